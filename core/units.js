@@ -1,0 +1,130 @@
+// Sizes are millimetres inside the product. They become inches and feet only here, on the way in and out.
+import { formatNumber, formatShortNumber, parseNumber, plainText } from "./numbers.js";
+import { roundTo } from "./statistics.js";
+import { TEXTS } from "./texts/index.js";
+
+const MM_PER_UNIT = { mm: 1, cm: 10, m: 1000, in: 25.4, ft: 304.8 };
+
+const UNIT_SPELLINGS = {
+  mm: ["mm", "мм", "毫米"],
+  cm: ["cm", "см", "厘米"],
+  m: ["m", "м", "米"],
+  in: ["in", "inch", "inches", '"'],
+  ft: ["ft", "foot", "feet", "'"],
+};
+
+const UNITS_BY_SPELLING = new Map([
+  ...Object.entries(UNIT_SPELLINGS).flatMap(([unit, spellings]) => spellings.map((spelling) => [spelling, unit])),
+  ...Object.values(TEXTS).flatMap(({ units }) => ["in", "ft"].map((unit) => [plainText(units[unit]), unit])),
+]);
+
+// `decimals` is how finely the size is stored. Four hold any sixteenth of an inch exactly.
+const SIZES = {
+  thickness: { imperialUnit: "in", decimals: 4, thousands: false },
+  width: { imperialUnit: "in", decimals: 0, thousands: true },
+  length: { imperialUnit: "ft", decimals: 0, thousands: true },
+};
+
+const LONGEST_ENTRY = 40;
+const FEET_AND_INCHES = /^(\d+) ?(?:'|ft|feet|foot) ?-? ?(\d[\d.,/ ]*?) ?(?:"|in|inch|inches)?$/;
+const AMOUNT_AND_UNIT = /^(.*[\d.,]) ?([^\d., ]+)?$/;
+
+const unitOf = (size, units) => (units === "imperial" ? SIZES[size].imperialUnit : "mm");
+
+function parseSize(size, text, units) {
+  const typed = plainText(String(text));
+  const mm = typed.length > LONGEST_ENTRY ? null : (parseFeetAndInches(typed) ?? parseAmount(size, typed, units));
+  return mm === null ? null : roundTo(mm, SIZES[size].decimals);
+}
+
+function parseFeetAndInches(typed) {
+  const [, feet, inchesText] = FEET_AND_INCHES.exec(typed) ?? [];
+  const inches = feet ? parseNumber(inchesText) : null;
+  return inches === null || inches >= 12 ? null : Number(feet) * MM_PER_UNIT.ft + inches * MM_PER_UNIT.in;
+}
+
+function parseAmount(size, typed, units) {
+  const [, amountText, spelling] = AMOUNT_AND_UNIT.exec(typed.replace(/(\p{L})\.$/u, "$1")) ?? [];
+  const unit = spelling ? UNITS_BY_SPELLING.get(spelling) : unitOf(size, units);
+  if (!amountText || !unit) return null;
+  // "5/4" is a size in inches, whatever the setting; as millimetres it could only be a mistake.
+  if (unit === "mm" && amountText.includes("/")) return null;
+  const amount = parseNumber(amountText, { thousands: unit === "mm" && SIZES[size].thousands });
+  return amount === null ? null : amount * MM_PER_UNIT[unit];
+}
+
+/** Typed text to millimetres, or null: mm or inches by the unit system, unless the text names its unit. */
+export const parseThickness = (text, units) => parseSize("thickness", text, units);
+
+/** Typed text to whole millimetres, or null: mm or inches by the unit system, unless the text names its unit. */
+export const parseWidth = (text, units) => parseSize("width", text, units);
+
+/** Typed text to whole millimetres, or null: mm or feet by the unit system, unless the text names its unit. */
+export const parseLength = (text, units) => parseSize("length", text, units);
+
+function inchFraction(sixteenths) {
+  const whole = Math.floor(sixteenths / 16);
+  let [numerator, denominator] = [sixteenths % 16, 16];
+  if (numerator === 0) return String(whole);
+  while (numerator % 2 === 0) [numerator, denominator] = [numerator / 2, denominator / 2];
+  return `${whole || ""} ${numerator}/${denominator}`.trim();
+}
+
+/** The ways to write a size, plainest first. Each is {text, hasUnit}. */
+function spellingsOf(size, mm, unit, language) {
+  const decimal = (decimals) => ({ text: formatShortNumber(mm / MM_PER_UNIT[unit], language, { decimals }) });
+  const inches = mm / MM_PER_UNIT.in;
+  if (unit === "mm") return [decimal(SIZES[size].decimals)];
+  if (unit === "ft") {
+    const wholeInches = Math.round(inches);
+    const feetAndInches = { text: `${Math.floor(wholeInches / 12)}' ${wholeInches % 12}"`, hasUnit: true };
+    return [decimal(2), feetAndInches, decimal(3)];
+  }
+  if (size === "width") return [decimal(0), decimal(2)];
+  return [{ text: inchFraction(Math.round(inches * 16)) }, decimal(3), decimal(6)];
+}
+
+/** The plainest text that reads back as exactly this size. */
+function exactSpelling(size, mm, units, language) {
+  const spellings = spellingsOf(size, mm, unitOf(size, units), language);
+  return spellings.find(({ text }) => parseSize(size, text, units) === mm) ?? spellings.at(-1);
+}
+
+/** Text for a thickness field, without the unit. It reads back as the same value. */
+export const thicknessEntry = (mm, units, language) => exactSpelling("thickness", mm, units, language).text;
+
+/** Text for a width field, without the unit. It reads back as the same value. */
+export const widthEntry = (mm, units, language) => exactSpelling("width", mm, units, language).text;
+
+/** Text for a length field, without the unit. It reads back as the same value. */
+export const lengthEntry = (mm, units, language) => exactSpelling("length", mm, units, language).text;
+
+/** The symbol that goes beside a "thickness", "width" or "length" field. */
+export const unitSymbol = (size, units, language) => TEXTS[language].units[unitOf(size, units)];
+
+function formatSize(size, mm, units, language) {
+  const unit = unitOf(size, units);
+  const { text, hasUnit } = unit === "mm" ? {} : exactSpelling(size, mm, units, language);
+  if (hasUnit) return text;
+  // A metric size shown in inches or feet has no plain spelling, and two decimals are enough to read.
+  const isPlain = text !== undefined && !/[.,]\d{3}/.test(text);
+  const amount = isPlain ? text : formatShortNumber(mm / MM_PER_UNIT[unit], language, { decimals: 2, grouped: true });
+  return `${amount} ${unitSymbol(size, units, language)}`;
+}
+
+/** Such as "25.4 mm" or "1 1/4 in". */
+export const formatThickness = (mm, units, language) => formatSize("thickness", mm, units, language);
+
+/** Such as "152 mm" or "6 in". */
+export const formatWidth = (mm, units, language) => formatSize("width", mm, units, language);
+
+/** Such as "3,000 mm", "10 ft" or `8' 7"`. */
+export const formatLength = (mm, units, language) => formatSize("length", mm, units, language);
+
+/** Such as "1.130 m³". */
+export const formatVolume = (volumeM3, language) =>
+  `${formatNumber(volumeM3, language, 3)} ${TEXTS[language].units.m3}`;
+
+/** Such as "478.74 bf". */
+export const formatBoardFeet = (boardFeet, language) =>
+  `${formatNumber(boardFeet, language, 2)} ${TEXTS[language].units.boardFeet}`;
