@@ -21,7 +21,7 @@ export const boardsFromAnalysis = (found) =>
 export function deriveMeasurement({ survey, form, boards }) {
   const calibration = calibrate(survey, form);
   const { plane, scalePxPerMm, referenceType } = calibration;
-  const sizes = boards.map((board) => plane && measureOutline(board.polygon, calibration, form.lumberType));
+  const sizes = plane ? measureBoards(boards, calibration, form.lumberType) : [];
 
   let lastLiveIndex = 0;
   let lastDeletedIndex = liveBoards(boards).length;
@@ -39,13 +39,26 @@ export function deriveMeasurement({ survey, form, boards }) {
   return { boards: derived, calibration, plane, scalePxPerMm, referenceType, ...totals, measuredThicknessMm, warnings };
 }
 
+// The app derives a measurement after every edit, and an edit replaces few outlines. Outlines are never changed in place.
+const lastSizes = new WeakMap();
+
+function measureBoards(boards, calibration, lumberType) {
+  const basis = [calibration.plane, calibration.scalePxPerMm, calibration.thicknessMm, lumberType].join();
+  return boards.map(({ polygon }) => {
+    if (lastSizes.get(polygon)?.basis !== basis) {
+      lastSizes.set(polygon, { basis, size: measureOutline(polygon, calibration, lumberType) });
+    }
+    return lastSizes.get(polygon).size;
+  });
+}
+
 const withFields = (board, fields) =>
   Object.keys(fields).every((key) => board[key] === fields[key]) ? board : { ...board, ...fields };
 
 /** Only markers can check the entered thickness, and only on boards that were not drawn to it by hand. */
 function measuredThickness(boards, sizes, { referenceType }) {
   if (referenceType === "none") return null;
-  const found = sizes.filter((size, i) => size && !boards[i].deleted && boards[i].source !== "manual");
+  const found = sizes.filter((_, i) => !boards[i].deleted && boards[i].source !== "manual");
   return found.length > 0 ? roundTo(median(found.map((size) => size.thicknessMm)), 1) : null;
 }
 
