@@ -1,0 +1,86 @@
+// tfjs builds its gradients from many small operations. Calling TensorFlow's own gradient kernels is much faster.
+import tf from "@tensorflow/tfjs-node";
+import { boardNetwork } from "./architecture.js";
+import { PARAMETERS, valuesOf, WEIGHT_COUNT } from "./weights.js";
+
+const backend = tf.backend();
+const { TF_ATTR_TYPE, TF_ATTR_INT, TF_ATTR_STRING, TF_FLOAT } = backend.binding;
+
+const kernelOp = (name, inputs, attributes = []) =>
+  backend.executeSingleOutput(name, [{ name: "T", type: TF_ATTR_TYPE, value: TF_FLOAT }, ...attributes], inputs);
+const shapeOf = (tensor) => tf.tensor1d(tensor.shape ?? tensor, "int32");
+const sliding = (stride) => [
+  { name: "strides", type: TF_ATTR_INT, value: [1, stride, stride, 1] },
+  { name: "padding", type: TF_ATTR_STRING, value: "SAME" },
+];
+
+// A node is {value, gradient}; `steps` gathers, in order, how each node hands its gradient back.
+function recordingOps(tensors, gradients, steps, source) {
+  const record = (value, handBack) => {
+    const node = { value, gradient: null };
+    steps.push(() => handBack(node.gradient));
+    return node;
+  };
+  const give = (node, gradient) =>
+    (node.gradient = node.gradient ? kernelOp("AddV2", [node.gradient, gradient]) : gradient);
+  return {
+    convolve({ name, stride }, x) {
+      const kernel = tensors[`${name}.kernel`];
+      const product = kernelOp("Conv2D", [x.value, kernel], sliding(stride));
+      const value = kernelOp("BiasAdd", [product, tensors[`${name}.bias`]]);
+      product.dispose();
+      return record(value, (gradient) => {
+        gradients[`${name}.bias`] = kernelOp("BiasAddGrad", [gradient]);
+        gradients[`${name}.kernel`] = kernelOp(
+          "Conv2DBackpropFilter",
+          [x.value, shapeOf(kernel), gradient],
+          sliding(stride),
+        );
+        if (x !== source)
+          give(x, kernelOp("Conv2DBackpropInput", [shapeOf(x.value), kernel, gradient], sliding(stride)));
+      });
+    },
+    enlarge({ name, stride, to }, x) {
+      const kernel = tensors[`${name}.kernel`];
+      const [batch, rows, columns] = x.value.shape;
+      const value = kernelOp(
+        "Conv2DBackpropInput",
+        [shapeOf([batch, stride * rows, stride * columns, to]), kernel, x.value],
+        sliding(stride),
+      );
+      return record(value, (gradient) => {
+        gradients[`${name}.kernel`] = kernelOp(
+          "Conv2DBackpropFilter",
+          [gradient, shapeOf(kernel), x.value],
+          sliding(stride),
+        );
+        give(x, kernelOp("Conv2D", [gradient, kernel], sliding(stride)));
+      });
+    },
+    add: (a, b) =>
+      record(kernelOp("AddV2", [a.value, b.value]), (gradient) => [a, b].forEach((node) => give(node, gradient))),
+    relu(x) {
+      const value = kernelOp("Relu", [x.value]);
+      return record(value, (gradient) => give(x, kernelOp("ReluGrad", [gradient, value])));
+    },
+  };
+}
+
+/**
+ * (weights, input: Float32Array, shape: [batch, rows, columns, channels], judge) -> the gradient of every weight.
+ * `judge(output)` returns the loss's gradient for each value of the network's output.
+ */
+export function backpropagate(weights, input, shape, judge) {
+  const flat = new Float32Array(WEIGHT_COUNT);
+  tf.tidy(() => {
+    const tensors = Object.fromEntries(
+      PARAMETERS.map((parameter) => [parameter.name, tf.tensor(valuesOf(weights, parameter), parameter.shape)]),
+    );
+    const [gradients, steps, source] = [{}, [], { value: tf.tensor(input, shape) }];
+    const output = boardNetwork(recordingOps(tensors, gradients, steps, source), source);
+    output.gradient = tf.tensor(judge(output.value.dataSync()), output.value.shape);
+    for (const step of steps.reverse()) step();
+    for (const parameter of PARAMETERS) flat.set(gradients[parameter.name].dataSync(), parameter.offset);
+  });
+  return flat;
+}

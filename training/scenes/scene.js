@@ -1,0 +1,118 @@
+import { createCamera } from "./camera.js";
+import { addTornFibres } from "./fibres.js";
+import { createLighting } from "./lighting.js";
+import { createRandom } from "./random.js";
+import { render } from "./render.js";
+import { toWorld } from "./solids.js";
+import { buildYard, drawBundlePlan } from "./yard.js";
+
+// The boards that show in the picture, with their outlines in pixels, anticlockwise as seen.
+function labelBoards(groups, camera, ends) {
+  const seen = new Set(ends);
+  return groups.flatMap((group, groupIndex) =>
+    group.prisms
+      .filter((prism) => seen.has(prism.number))
+      .map(({ outline, front, back, board, number }) => {
+        const fromBehind =
+          toWorld(group, [0, 0, back]).reduce(
+            (sum, value, k) => sum + (camera.position[k] - value) * group.axes[6 + k],
+            0,
+          ) > 0;
+        const polygon = outline.map(([x, y]) =>
+          camera.project(toWorld(group, [x, y, fromBehind ? back : front])).slice(0, 2),
+        );
+        const [bottom, top] = board.faceEdges.map((edge) => polygon[edge][1] + polygon[edge + 1][1]);
+        const glancing = fromBehind || Math.abs(group.axes[8]) < 0.6;
+        return {
+          ...board,
+          number,
+          polygon,
+          glancing,
+          thicknessPx: Math.max(1, Math.abs(bottom - top) / 2),
+          inSubject: groupIndex === 0,
+        };
+      }),
+  );
+}
+
+// Exposes for the boards, as a phone would, and rolls off the highlights.
+function develop(random, radiance, ends, brightness) {
+  let [sum, count] = [0, 0];
+  ends.forEach((end, at) => {
+    const weight = end ? 1 : 0.1;
+    sum += (weight * (radiance[3 * at] + radiance[3 * at + 1])) / 2;
+    count += weight;
+  });
+  const [shoulder, contrast] = [random.between(0, 1), random.between(1, 1.45)];
+  // Indexed by the square root of the light, as a share of the mean, so that the shadows keep their steps.
+  const curve = Uint8ClampedArray.from({ length: 4096 }, (_, step) => {
+    const exposed = brightness * (step / 800) ** (2 * contrast);
+    return 255 * ((exposed * (1 + shoulder / 2)) / (1 + shoulder * exposed)) ** (1 / 2.2);
+  });
+  const pixels = new Uint8ClampedArray(radiance.length);
+  for (let i = 0; i < pixels.length; i++)
+    pixels[i] = curve[Math.min(4095, 800 * Math.sqrt((radiance[i] * count) / sum)) | 0];
+  return pixels;
+}
+
+function shoot(random, yard, view, { brightness, raggedPx }) {
+  const groups = [...yard.near, ...yard.far];
+  const camera = createCamera(view);
+  const { width, height } = view;
+  const { radiance, ends } = render(groups, camera, createLighting(random, yard), raggedPx);
+  const boards = labelBoards(groups, camera, ends);
+  addTornFibres(random, { radiance, ends, width, height }, boards);
+  return { width, height, pixels: develop(random, radiance, ends, brightness), ends, boards };
+}
+
+// From above more often than from below, and never from under the ground.
+function drawViewpoint(random, target, distanceMm, spread) {
+  const pitch = Math.min(
+    random.normal(spread) - spread / 2,
+    Math.asin(Math.min(1, Math.max(0, target[1]) / distanceMm)),
+  );
+  return { target, distanceMm, yaw: random.normal(spread), pitch, roll: random.normal(0.03) };
+}
+
+/**
+ * (seed) -> {width, height, pixels (RGB), ends (a board's number for each pixel), boards}: part of a yard, mostly at
+ * the scale of the network's close look, and sometimes at those of its first look.
+ */
+export function trainingScene(seed) {
+  const random = createRandom(seed);
+  const plan = drawBundlePlan(random, { markers: random.chance(0.25) ? 2 : 0, lookalike: random.chance(0.1) });
+  const yard = buildYard(random, plan);
+  const thicknessPx = { close: random.between(22, 33), small: random.scale(8, 22), large: random.scale(33, 70) }[
+    random.weighted({ close: 74, small: 18, large: 8 })
+  ];
+  const target = [random.between(0.12, 0.88) * yard.subject.width, random.between(0.15, 0.9) * yard.subject.height, 0];
+  const distanceMm = yard.subject.width * random.scale(0.9, 2.6);
+  const view = {
+    width: 576,
+    height: 448,
+    pxPerMm: thicknessPx / plan.thicknessMm,
+    ...drawViewpoint(random, target, distanceMm, 0.22),
+  };
+  return shoot(random, yard, view, {
+    brightness: random.scale(0.1, 0.7),
+    raggedPx: (random.scale(0.08, 0.9) * thicknessPx) / 27,
+  });
+}
+
+/**
+ * (seed, {width, height, bundle: overrides of its plan, view: overrides of the camera}) -> as `trainingScene`, with the
+ * `plan`: one whole bundle, framed as a yard worker would with a 26 mm lens.
+ */
+export function photoScene(seed, { width = 1600, height = 1200, bundle, view } = {}) {
+  const random = createRandom(seed);
+  const plan = drawBundlePlan(random, { markers: 2, apart: true, ...bundle });
+  const yard = buildYard(random, plan);
+  const [wide, high] = [yard.subject.width + 200, yard.subject.height + 180];
+  const pxPerMm = 0.8 * Math.min(width / wide, height / high);
+  const focalPx = (26 / 43.27) * Math.hypot(width, height);
+  const viewpoint = drawViewpoint(random, [wide / 2 - 30, high / 2 - 20, 0], focalPx / pxPerMm, 0.13);
+  return {
+    ...shoot(random, yard, { width, height, pxPerMm, ...viewpoint, ...view }, { brightness: 0.36, raggedPx: 0.2 }),
+    plan,
+  };
+}

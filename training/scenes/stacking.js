@@ -1,0 +1,146 @@
+// Where the boards of a bundle lie. A layout is {places, spacers, width, height}: `places` are profiles with an `x`,
+// `y`, `angle` and `front`; `spacers` are the stickers between layers, as {bottom, height}.
+import { bouleProfile, edgedProfile, unedgedProfile } from "./profiles.js";
+
+const SKYLINE_STEP_MM = 4;
+
+function drawHabits(random, kind, thicknessMm) {
+  const unitMm = thicknessMm / 28;
+  const aspect = Math.min(random.chance(0.1) ? random.between(1, 2.2) : random.scale(2.2, 8.5), 330 / thicknessMm);
+  return {
+    unitMm,
+    widthMm: kind === "unedged" ? thicknessMm * random.between(4, 10) : thicknessMm * aspect,
+    widthSpread: kind === "uniform" ? 0.004 : random.between(0.15, 0.4),
+    // A careful stacker picks the last board of each layer to fit.
+    fillsLayers: kind !== "uniform" && random.chance(0.7),
+    thicknessSpread: random.scale(0.006, kind === "uniform" ? 0.03 : 0.07),
+    jointMm: unitMm * random.scale(0.4, 3.5),
+    tightShare: random.between(0, 0.4),
+    looseShare: random.chance(0.12) ? random.between(0.5, 1) : random.between(0, kind === "uniform" ? 0.05 : 0.2),
+    bedMm: unitMm * random.scale(0.12, 1.2),
+    tilt: random.scale(0.001, 0.014),
+    depthMm: unitMm * random.scale(0.6, 14),
+    recessedShare: random.chance(0.5) ? random.scale(0.01, 0.15) : 0,
+    raggedMm: unitMm * random.scale(1, kind === "uniform" ? 10 : 25),
+    stickerEvery: Number(random.weighted({ 1: kind === "unedged" ? 5 : 2, 3: 0.5, 6: 1, 9: 1, 1000: 5 })),
+    stickerMm: thicknessMm * random.between(0.25, 1.05),
+    onEdgeShare: kind !== "unedged" && random.chance(0.07) ? 0.15 : 0,
+    unedgedShare: kind === "unedged" ? random.pick([1, 1, 0.6]) : 0,
+    edging: {
+      waneShare: random.chance(0.45) ? random.scale(0.03, 0.35) : 0,
+      skew: random.scale(0.003, 0.06),
+      easedMm: random.chance(0.12) ? unitMm * random.between(1, 2.5) : 0,
+    },
+  };
+}
+
+function drawLayer(random, habits, thicknessMm, widthMm) {
+  const onEdge = random.chance(habits.onEdgeShare) && habits.widthMm < 4.5 * thicknessMm;
+  const layer = [];
+  let x = random.normal(habits.raggedMm);
+  for (;;) {
+    let width = Math.max(thicknessMm, habits.widthMm * Math.exp(random.normal(habits.widthSpread)));
+    const room = widthMm - x;
+    const leastRoom = Math.max(1.3 * thicknessMm, 0.5 * habits.widthMm);
+    if (habits.fillsLayers && room > leastRoom && room - width < leastRoom)
+      width = Math.max(thicknessMm, room + random.normal(habits.raggedMm));
+    const height = thicknessMm * (1 + random.normal(habits.thicknessSpread));
+    let profile;
+    if (onEdge) profile = { ...edgedProfile(random, height, habits.widthMm), widthMm: habits.widthMm };
+    else if (random.chance(habits.unedgedShare))
+      profile = unedgedProfile(random, Math.max(width, 2.5 * height), height);
+    else profile = edgedProfile(random, width, height, habits.edging);
+    if (layer.length && x + 0.7 * profile.width > widthMm) return layer;
+    layer.push({ ...profile, x: x + profile.width / 2 });
+    let joint = habits.jointMm * random.scale(0.3, 2.5);
+    if (random.chance(habits.tightShare)) joint = habits.unitMm * random.between(0, 0.25);
+    else if (random.chance(habits.looseShare)) joint = thicknessMm * random.scale(0.12, 1.4);
+    x += profile.width + joint;
+  }
+}
+
+function drawFront(random, habits) {
+  if (!random.chance(habits.recessedShare)) return random.normal(habits.depthMm);
+  return habits.unitMm * (random.chance(0.25) ? -random.between(10, 60) : random.scale(15, 160));
+}
+
+// Lets a board down onto what lies beneath it, tilting a little toward its lower support.
+function settle(random, habits, place, skyline, floor) {
+  const steps = [];
+  for (let x = place.x - place.width / 2 + 2; x < place.x + place.width / 2 - 2; x += SKYLINE_STEP_MM) steps.push(x);
+  const heightAt = (x) => Math.max(floor, skyline.get(Math.round(x / SKYLINE_STEP_MM)) ?? floor);
+  const support = (side) => Math.max(...steps.filter((x) => side * (x - place.x) >= -SKYLINE_STEP_MM).map(heightAt));
+  const angle = Math.max(-0.06, Math.min(0.06, (support(1) - support(-1)) / place.width)) + random.normal(habits.tilt);
+  const bottom =
+    Math.max(...steps.map((x) => heightAt(x) - angle * (x - place.x))) + habits.bedMm * random.between(-0.4, 1.6);
+  for (const x of steps) skyline.set(Math.round(x / SKYLINE_STEP_MM), bottom + place.height + angle * (x - place.x));
+  return { ...place, angle, y: bottom + place.height / 2, front: drawFront(random, habits) };
+}
+
+function stackLayers(random, habits, { thicknessMm, widthMm, layers }) {
+  const places = [];
+  const spacers = [];
+  const skyline = new Map();
+  let floor = 0;
+  for (let level = 1; level <= layers; level++) {
+    const partial = level === layers && level > 1 && random.chance(0.25 * Math.sign(habits.looseShare));
+    const layer = drawLayer(random, habits, thicknessMm, widthMm)
+      .filter((_, i) => !partial || i === 0 || random.chance(0.6))
+      .map((place) => settle(random, habits, place, skyline, floor));
+    places.push(...layer);
+    const tops = layer.map((place) => place.y + place.height / 2);
+    floor = Math.min(...tops) - 0.1 * thicknessMm;
+    if (level % habits.stickerEvery === 0 && level < layers) {
+      spacers.push({ bottom: Math.max(...tops), height: habits.stickerMm });
+      floor = Math.max(...tops) + habits.stickerMm;
+    }
+  }
+  return { places, spacers };
+}
+
+// Logs sawn through and through, and stacked again in their own order.
+function stackBoules(random, habits, { thicknessMm, widthMm }) {
+  const places = [];
+  const gapMm = random.chance(0.5) ? habits.stickerMm * 0.7 : habits.unitMm * random.between(0.4, 2.5);
+  for (let left = 0; left < widthMm;) {
+    const [radius, squash, shift] = [
+      thicknessMm * random.between(3, 7),
+      random.between(0.9, 1.3),
+      random.scale(0.5, 14) * habits.unitMm,
+    ];
+    const log = { seed: random.whole(0, 1e9), front: random.normal(25 * habits.unitMm) };
+    let y = 0;
+    for (
+      let bottom = -radius * random.between(0.6, 0.95);
+      bottom + thicknessMm < 0.98 * radius;
+      bottom += thicknessMm + 3
+    ) {
+      const profile = bouleProfile(radius, bottom, thicknessMm, squash);
+      const x = left + radius * squash + random.normal(shift);
+      places.push({
+        ...profile,
+        x,
+        y: y + thicknessMm / 2,
+        angle: random.normal(habits.tilt / 4),
+        front: log.front + random.normal(habits.depthMm),
+        pith: [0, -bottom - thicknessMm / 2],
+        logSeed: log.seed,
+      });
+      y += thicknessMm + gapMm * random.between(0.8, 1.2);
+    }
+    left += 2 * radius * squash + 3 * shift + random.between(0, thicknessMm);
+  }
+  return { places, spacers: [] };
+}
+
+/** (random, {kind: random | uniform | unedged | boules, thicknessMm, widthMm, layers, habits}) -> layout */
+export function stackBoards(random, plan) {
+  const habits = { ...drawHabits(random, plan.kind, plan.thicknessMm), ...plan.habits };
+  const { places, spacers } = (plan.kind === "boules" ? stackBoules : stackLayers)(random, habits, plan);
+  return {
+    places,
+    spacers,
+    width: Math.max(...places.map((place) => place.x + place.width / 2)),
+    height: Math.max(...places.map((place) => place.y + place.height / 2)),
+  };
+}
