@@ -1,0 +1,91 @@
+import js from "@eslint/js";
+import { defineConfig, globalIgnores } from "eslint/config";
+import expo from "eslint-config-expo/flat.js";
+import i18next from "eslint-plugin-i18next";
+import importPlugin from "eslint-plugin-import";
+import globals from "globals";
+
+// The folders of the project that each folder may import, besides itself. Tests and benchmarks may import any.
+const MAY_IMPORT = {
+  core: [],
+  vision: ["core"],
+  server: ["core", "vision"],
+  cli: ["core", "vision", "server"],
+  app: ["core"],
+  training: ["core", "vision"],
+};
+const FOLDERS = [...Object.keys(MAY_IMPORT), "e2e", "bench"];
+
+const importZones = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
+  target: folder,
+  from: FOLDERS.filter((other) => other !== folder && !allowed.includes(other)),
+  message: `${folder}/ may import ${allowed.join(", ") || "no other folder"}.`,
+}));
+
+const TESTS = ["**/test/**", "**/*.test.js"];
+const SPOKEN_PROPS = ["accessibilityLabel", "accessibilityHint", "aria-label", "label", "placeholder", "title", "hint"];
+
+export default defineConfig([
+  globalIgnores(["data", "app/dist", "app/android", "app/ios", "**/.expo", "training/work", "test-results"]),
+  {
+    ignores: ["app/**"],
+    extends: [js.configs.recommended],
+    plugins: { import: importPlugin },
+    languageOptions: { ecmaVersion: "latest", sourceType: "module" },
+    // Only the project's own modules are read for their exports: many packages declare theirs in ways lint can't follow.
+    settings: { "import/ignore": ["node_modules"] },
+  },
+  { files: ["app/**/*.js", "app/**/*.mjs"], extends: [expo] },
+  { ignores: ["app/**", "core/**"], languageOptions: { globals: globals.nodeBuiltin } },
+  { files: ["app/*.config.js", "app/scripts/**", "app/test/**"], languageOptions: { globals: globals.node } },
+  { files: ["app/test/**", "app/**/*.test.js"], languageOptions: { globals: globals.jest } },
+  // These hand functions to a browser page.
+  { files: ["e2e/**", "bench/**"], languageOptions: { globals: globals.browser } },
+  {
+    rules: {
+      eqeqeq: ["error", "smart"],
+      "no-unused-vars": ["error", { ignoreRestSiblings: true, argsIgnorePattern: "^_" }],
+      "no-var": "error",
+      "prefer-const": ["error", { destructuring: "all" }],
+      "import/default": "error",
+      "import/named": "error",
+      "import/namespace": "error",
+      "import/no-duplicates": "error",
+    },
+  },
+  {
+    ignores: ["app/**"],
+    // Packages are left to npm; those of training/ are not installed by default.
+    rules: { "import/no-unresolved": ["error", { ignore: ["^[^.]"] }] },
+  },
+  {
+    ignores: TESTS,
+    rules: { "import/no-restricted-paths": ["error", { basePath: import.meta.dirname, zones: importZones }] },
+  },
+  {
+    files: ["core/**"],
+    ignores: TESTS,
+    rules: {
+      "import/no-nodejs-modules": "error",
+      "no-restricted-imports": ["error", { patterns: ["react", "react-*", "expo", "expo-*"] }],
+    },
+  },
+  { files: ["core/test/**"], languageOptions: { globals: globals.nodeBuiltin } },
+  {
+    files: ["app/App.js", "app/src/**/*.js"],
+    ignores: TESTS,
+    plugins: { i18next },
+    rules: {
+      "i18next/no-literal-string": [
+        "error",
+        {
+          mode: "jsx-only",
+          "jsx-attributes": { include: SPOKEN_PROPS },
+          callees: { exclude: [".*"] },
+          // Digits and signs read the same in every language.
+          words: { exclude: [/^\P{L}*$/u] },
+        },
+      ],
+    },
+  },
+]);
