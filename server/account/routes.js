@@ -1,0 +1,59 @@
+import { z } from "zod";
+import { UNIT_SYSTEMS } from "../../core/limits.js";
+import { bundleSchema, nameSchema } from "../../core/validation.js";
+import { integer, listOf, object, oneOf, text, timestamp, uuid } from "../http/schema.js";
+import { reserveBundleNumbers } from "./bundle-numbers.js";
+import { actAsSupervisor } from "./lock.js";
+import { loadAccount, updateAccount } from "./queries.js";
+
+const MAX_SPECIES = 200;
+const MAX_RESERVE = 500;
+
+const tags = ["account"];
+const account = {
+  200: object({ id: uuid, name: text, defaultUnits: oneOf(UNIT_SYSTEMS), species: listOf(text), createdAt: timestamp }),
+};
+
+const accountChanges = z
+  .object({
+    name: nameSchema,
+    defaultUnits: z.enum(UNIT_SYSTEMS),
+    species: z
+      .array(bundleSchema.shape.species)
+      .max(MAX_SPECIES)
+      .overwrite((names) => [...new Set(names)]),
+  })
+  .partial();
+
+export async function accountRoutes(app) {
+  app.get("/account", { schema: { summary: "The account's settings", tags, response: account } }, ({ user }) =>
+    loadAccount(app.db, user.accountId),
+  );
+
+  app.put(
+    "/account",
+    {
+      config: { access: "supervisor" },
+      schema: { summary: "Change the account's settings", tags, body: accountChanges, response: account },
+    },
+    ({ user, body }) =>
+      actAsSupervisor(app.db, user, async (trx) => {
+        const changed = { ...(await loadAccount(trx, user.accountId)), ...body };
+        await updateAccount(trx, user.accountId, changed);
+        return changed;
+      }),
+  );
+
+  app.post(
+    "/account/bundle-numbers",
+    {
+      schema: {
+        summary: "Reserve bundle numbers for one phone",
+        tags,
+        body: z.object({ count: z.int().min(1).max(MAX_RESERVE) }),
+        response: { 200: object({ numbers: listOf(integer) }) },
+      },
+    },
+    async ({ user, body }) => ({ numbers: await reserveBundleNumbers(app.db, user, body.count) }),
+  );
+}

@@ -1,0 +1,15 @@
+import { Migrator } from "kysely";
+import * as accounts from "./migrations/001-accounts.js";
+import * as measurements from "./migrations/002-measurements.js";
+
+const MIGRATIONS = {
+  "001-accounts": accounts,
+  "002-measurements": measurements,
+};
+
+/** Applies the migrations that the database lacks. Refuses a database that a later release has migrated. */
+export async function migrate(db) {
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw new Error(`The database could not be opened: ${error.message || error.code}`, { cause: error });
+}

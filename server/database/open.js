@@ -1,0 +1,17 @@
+import { CamelCasePlugin, Kysely } from "kysely";
+import { migrate } from "./migrate.js";
+import { postgresDialect } from "./postgres.js";
+import { sqliteDialect } from "./sqlite.js";
+
+/** Opens PostgreSQL if there is a `databaseUrl`, else SQLite in `dataDir`, and migrates it. Resolves to a Kysely. */
+export async function openDatabase({ databaseUrl, dataDir }) {
+  const dialect = databaseUrl ? postgresDialect(databaseUrl) : sqliteDialect(dataDir);
+  const db = new Kysely({ dialect, plugins: [new CamelCasePlugin()] });
+  try {
+    await migrate(db);
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+  return db;
+}

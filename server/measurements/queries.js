@@ -1,0 +1,87 @@
+// A summary is a measurement's own row. Its details are its boards, survey, plane and history.
+import { bundleCodeKey } from "../../core/validation.js";
+import { inSnapshot } from "../database/snapshot.js";
+import { ApiError } from "../errors.js";
+import { photoUrls } from "../photos/renditions.js";
+import { findHistories } from "./history.js";
+import { findTallies, NO_TALLY } from "./tallies.js";
+
+function selectSummaries(db) {
+  return db
+    .selectFrom("measurements")
+    .innerJoin("users", "users.id", "measurements.createdBy")
+    .selectAll("measurements")
+    .select(["users.displayName as createdByName", "users.active as creatorActive"]);
+}
+
+function toSummary(row) {
+  return {
+    ...row,
+    ...photoUrls(row),
+    extraLengthsMm: JSON.parse(row.extraLengthsMm),
+    warnings: JSON.parse(row.warnings),
+    creatorActive: row.creatorActive === 1,
+  };
+}
+
+/** Resolves to the summaries of those ids that exist. The caller vouches for whose they are. */
+export async function findSummaries(db, ids) {
+  if (ids.length === 0) return [];
+  const rows = await selectSummaries(db).where("measurements.id", "in", ids).execute();
+  return rows.map(toSummary);
+}
+
+/** Resolves to the summary, or to undefined if this account has no such measurement. */
+export async function findSummary(db, accountId, id) {
+  const [summary] = await findSummaries(db, [id]);
+  return summary?.accountId === accountId ? summary : undefined;
+}
+
+/** `findSummary`, but throws `not_found`. */
+export async function loadSummary(db, accountId, id) {
+  const summary = await findSummary(db, accountId, id);
+  if (!summary) throw new ApiError("not_found", { message: "There is no such measurement." });
+  return summary;
+}
+
+/** Resolves to the summaries with `boards`, `survey`, `plane` and `statusEvents` added. */
+export async function withDetails(db, summaries) {
+  if (summaries.length === 0) return [];
+  const ids = summaries.map(({ id }) => id);
+  const tallies = await findTallies(db, ids);
+  const histories = await findHistories(db, ids);
+  return summaries.map((summary) => ({
+    ...summary,
+    ...(tallies.get(summary.id) ?? NO_TALLY),
+    statusEvents: histories.get(summary.id),
+  }));
+}
+
+/** Resolves to the measurement with its details, or throws `not_found`. */
+export async function loadMeasurement(db, accountId, id) {
+  if (!db.isTransaction) return inSnapshot(db, (trx) => loadMeasurement(trx, accountId, id));
+  const [measurement] = await withDetails(db, [await loadSummary(db, accountId, id)]);
+  return measurement;
+}
+
+/** Resolves to `{id, accountId, analysisId}` of every measurement that waits for analysis, longest waiting first. */
+export function listAnalysing(db) {
+  return db
+    .selectFrom("measurements")
+    .select(["id", "accountId", "analysisId"])
+    .where("status", "=", "analysing")
+    .orderBy("analysisStartedAt")
+    .execute();
+}
+
+/** Resolves to those of `codes` that a bundle of the account has, in any case. */
+export async function takenBundleCodes(db, accountId, codes) {
+  const rows = await db
+    .selectFrom("measurements")
+    .select("bundleCodeKey")
+    .where("accountId", "=", accountId)
+    .where("bundleCodeKey", "in", codes.map(bundleCodeKey))
+    .execute();
+  const takenKeys = new Set(rows.map((row) => row.bundleCodeKey));
+  return codes.filter((code) => takenKeys.has(bundleCodeKey(code)));
+}

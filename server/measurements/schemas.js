@@ -1,0 +1,88 @@
+// The shapes of measurements in replies.
+import { BOARD_SOURCES, LUMBER_TYPES, REFERENCE_TYPES, UNIT_SYSTEMS } from "../../core/limits.js";
+import { STATUSES } from "../../core/rights.js";
+import { WARNINGS } from "../../core/warnings.js";
+import { boolean, integer, listOf, nullable, number, object, oneOf, text, timestamp, uuid } from "../http/schema.js";
+
+const status = oneOf(STATUSES);
+const totalsFields = { boardCount: integer, volumeM3: number, boardFeet: number };
+
+export const boardReply = object({
+  id: uuid,
+  index: integer,
+  polygon: listOf(listOf(number)),
+  source: oneOf(BOARD_SOURCES),
+  confidence: nullable(number),
+  doubtful: boolean,
+  widthMm: integer,
+  lengthMm: integer,
+  widthTyped: boolean,
+  lengthTyped: boolean,
+  deleted: boolean,
+});
+
+const eventReply = object({
+  id: uuid,
+  kind: oneOf(["status", "retake", "edit"]),
+  fromStatus: status,
+  toStatus: status,
+  byUser: nullable(uuid),
+  byUserName: nullable(text),
+  comment: nullable(text),
+  at: timestamp,
+  totalsBefore: nullable(object(totalsFields)),
+  totalsAfter: nullable(object(totalsFields)),
+});
+
+export const summaryFields = {
+  id: uuid,
+  accountId: uuid,
+  createdBy: uuid,
+  createdByName: text,
+  creatorActive: boolean,
+  bundleCode: text,
+  lumberType: oneOf(LUMBER_TYPES),
+  species: text,
+  grade: nullable(text),
+  thicknessMm: number,
+  defaultLengthMm: integer,
+  extraLengthsMm: listOf(integer),
+  units: oneOf(UNIT_SYSTEMS),
+  referenceType: oneOf(REFERENCE_TYPES),
+  notes: nullable(text),
+  status,
+  archivedFrom: nullable(status),
+  attempts: integer,
+  analysisStartedAt: timestamp,
+  failureCode: nullable(text),
+  scalePxPerMm: nullable(number),
+  measuredThicknessMm: nullable(number),
+  warnings: listOf(oneOf(WARNINGS)),
+  ...totalsFields,
+  photoId: uuid,
+  photoWidth: integer,
+  photoHeight: integer,
+  photoUrl: text,
+  previewUrl: text,
+  thumbnailUrl: text,
+  createdAt: timestamp,
+  updatedAt: timestamp,
+  submittedAt: nullable(timestamp),
+  version: integer,
+};
+
+const detailFields = {
+  boards: listOf(boardReply),
+  statusEvents: listOf(eventReply),
+  survey: nullable({ type: "object", additionalProperties: true, description: "What the photo shows of its scale" }),
+  plane: nullable({ ...listOf(number), description: "From photo px to mm on the end face, as a row-major 3×3 matrix" }),
+};
+
+export const measurementReply = object({ ...summaryFields, ...detailFields });
+
+export const syncPageReply = object({
+  measurements: listOf(object(summaryFields, detailFields)),
+  deletedIds: listOf(uuid),
+  cursor: text,
+  hasMore: boolean,
+});

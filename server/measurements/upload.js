@@ -1,0 +1,79 @@
+// A photo is moved into place as the last step before the commit, so that a stored measurement never lacks it.
+import { randomUUID } from "node:crypto";
+import { actAs } from "../account/lock.js";
+import { ApiError } from "../errors.js";
+import { discardFolder, removeDiscardedFolders } from "../files/discard.js";
+import { photoFolder } from "../photos/library.js";
+import { findUser } from "../users/queries.js";
+import { findOwningAccount } from "./feed.js";
+import { findSummary, loadMeasurement, loadSummary } from "./queries.js";
+import { saveChange, saveNew } from "./records.js";
+import { clearTally, NO_FIGURES } from "./tallies.js";
+import { analysisFields, requireAllowed } from "./workflow.js";
+
+/** A deleted measurement must not come back when a phone that missed the reply sends it again. */
+async function requireUnusedId(trx, accountId, id) {
+  const owner = await findOwningAccount(trx, id);
+  if (owner) throw new ApiError(owner === accountId ? "measurement_deleted" : "id_taken", { field: "id" });
+}
+
+/** A phone says when the photo was taken, which may be days ago; but its clock can run ahead. */
+function creationTime(claimed) {
+  const now = Date.now();
+  return new Date(claimed ? Math.min(Date.parse(claimed), now) : now).toISOString();
+}
+
+/**
+ * Stores a received photo with its form, and has it analysed. Sending the same `id` again changes nothing.
+ * `createdBy` names the colleague whose queued bundle the caller is sending. Resolves to the measurement.
+ */
+export async function uploadMeasurement(services, caller, incomingFolder, sent) {
+  const { db, files, photos, analyses } = services;
+  const { accountId } = caller;
+  const { id = randomUUID(), createdBy = caller.id, createdAt, ...form } = sent;
+  const photoSize = await photos.examine(incomingFolder);
+
+  const measurement = await actAs(db, caller, async (trx) => {
+    const isRepeat = await findSummary(trx, accountId, id);
+    if (!isRepeat) {
+      await requireUnusedId(trx, accountId, id);
+      if (!(await findUser(trx, accountId, createdBy))) throw new ApiError("unknown_user", { field: "createdBy" });
+
+      // The first photo takes the measurement's id, so a repeat after a crash overwrites whatever was left of it.
+      const identity = { id, accountId, createdBy, createdAt: creationTime(createdAt), photoId: id };
+      const fields = { ...form, ...identity, ...photoSize, ...NO_FIGURES, ...analysisFields(1) };
+      const created = await saveNew(trx, fields, { kind: "status", byUser: caller.id });
+      await files.adopt(incomingFolder, photoFolder(created));
+    }
+    return loadMeasurement(trx, accountId, id);
+  });
+  if (measurement.status === "analysing") await analyses.request(measurement);
+  return measurement;
+}
+
+/**
+ * Replaces a measurement's photo and boards, and keeps its form and history. Sending the same `photoId` again changes
+ * nothing. Resolves to the measurement.
+ */
+export async function retakePhoto(services, caller, id, incomingFolder, sent) {
+  const { db, files, photos, analyses } = services;
+  const { photoId = randomUUID(), version, ...form } = sent;
+  const photoSize = await photos.examine(incomingFolder);
+
+  const measurement = await actAs(db, caller, async (trx, user) => {
+    const before = await loadSummary(trx, user.accountId, id);
+    const isRepeat = before.photoId === photoId;
+    if (!isRepeat) {
+      requireAllowed("retake", user, before, version);
+      await clearTally(trx, id);
+      const fields = { ...form, photoId, ...photoSize, ...NO_FIGURES, ...analysisFields(1) };
+      const after = await saveChange(trx, before, fields, { kind: "retake", byUser: user.id });
+      await discardFolder(trx, photoFolder(before));
+      await files.adopt(incomingFolder, photoFolder(after));
+    }
+    return loadMeasurement(trx, user.accountId, id);
+  });
+  if (measurement.status === "analysing") await analyses.request(measurement);
+  await removeDiscardedFolders(services);
+  return measurement;
+}

@@ -1,0 +1,34 @@
+import { availableParallelism } from "node:os";
+import { fileURLToPath } from "node:url";
+
+const fromHere = (path) => fileURLToPath(new URL(path, import.meta.url));
+
+export const DEFAULT_SETTINGS = {
+  host: "127.0.0.1",
+  port: 3000,
+  dataDir: "data",
+  webDir: fromHere("../app/dist"),
+  /** A PostgreSQL address. Without one the database is a SQLite file in `dataDir`. */
+  databaseUrl: undefined,
+  /** `{cert, key}` as PEM, to serve HTTPS. */
+  tls: undefined,
+  /** Addresses of the proxies whose X-Forwarded-For is believed. */
+  trustProxy: undefined,
+  logLevel: "warn",
+  /** Photos analysed at once. Each analysis is a process of its own and uses several cores. */
+  workers: Math.ceil(availableParallelism() / 4),
+  /** The module whose `analysePhoto` the analysis processes call. */
+  analyserModule: fromHere("../vision/index.js"),
+  /** An analysis that takes longer fails. On PostgreSQL a dead worker's job is handed on after this long, too. */
+  analysisTimeoutSeconds: 120,
+  /** How often rows that wait for analysis are put back on the queue, in case their job was lost. */
+  requeueSeconds: 30,
+  /** log2 of scrypt's N. At 15 a hash takes 32 MB; each step up doubles both memory and time. */
+  passwordCost: 15,
+};
+
+/** The defaults, overridden by every given value that is not undefined. */
+export function resolveSettings(given) {
+  const overrides = Object.entries(given).filter(([, value]) => value !== undefined);
+  return { ...DEFAULT_SETTINGS, ...Object.fromEntries(overrides) };
+}

@@ -1,0 +1,60 @@
+// Takes the model's place in tests: it sees a grid of 38 mm boards in any photo, at once.
+// A photo from photos.js can carry instructions for it after the end of the JPEG.
+import { existsSync } from "node:fs";
+import { setTimeout as sleep } from "node:timers/promises";
+import { inspectPhoto } from "../../../vision/photo.js";
+
+export const INSTRUCTIONS_MARK = "STAND-IN:";
+
+const THICKNESS_MM = 38;
+const WIDTHS_MM = [100, 120, 150, 150, 180];
+const CELL_MM = { width: 190, height: 58 };
+
+function instructionsIn(bytes) {
+  const start = bytes.lastIndexOf(INSTRUCTIONS_MARK);
+  return start < 0 ? {} : JSON.parse(bytes.subarray(start + INSTRUCTIONS_MARK.length));
+}
+
+/** The Analysis of a `width` by `height` px photo. */
+export function gridAnalysis({ width, height, boards: count = 20, markers = true }) {
+  const columns = Math.max(4, Math.round(Math.sqrt(count / 3)));
+  const rows = Math.ceil(count / columns);
+  const fittingScale = 0.8 * Math.min(width / (columns * CELL_MM.width), height / (rows * CELL_MM.height));
+  // A whole scale keeps the widths exact.
+  const scalePxPerMm = Math.floor(fittingScale) || fittingScale;
+  const toPhoto = ([x, y]) => [Math.round(width / 10 + x * scalePxPerMm), Math.round(height / 10 + y * scalePxPerMm)];
+
+  const boards = Array.from({ length: count }, (_, position) => {
+    const left = (position % columns) * CELL_MM.width;
+    const top = Math.floor(position / columns) * CELL_MM.height;
+    const [right, bottom] = [left + WIDTHS_MM[position % WIDTHS_MM.length], top + THICKNESS_MM];
+    const corners = [
+      [left, top],
+      [right, top],
+      [right, bottom],
+      [left, bottom],
+    ];
+    return { polygon: corners.map(toPhoto), confidence: 0.95, doubtful: false };
+  });
+
+  const planeOf = (unitPx) => [1 / unitPx, 0, 0, 0, 1 / unitPx, 0, 0, 0, 1];
+  const thicknessPx = THICKNESS_MM * scalePxPerMm;
+  const survey = {
+    photoWidth: width,
+    photoHeight: height,
+    markerFit: markers ? { plane: planeOf(scalePxPerMm), scalePxPerMm, warnings: [] } : null,
+    boardFit: count > 0 ? { plane: planeOf(thicknessPx), thicknessPx } : null,
+    warnings: [],
+  };
+  return { boards, survey };
+}
+
+export async function analysePhoto(bytes) {
+  const { fault, waitForFile, delayMs = 0, ...scene } = instructionsIn(bytes);
+  await sleep(delayMs);
+  while (waitForFile && !existsSync(waitForFile)) await sleep(20);
+  if (fault === "throw") throw new Error("The stand-in was told to fail");
+  if (fault === "crash") process.kill(process.pid, "SIGKILL");
+  if (fault === "hang") Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0);
+  return gridAnalysis({ ...(await inspectPhoto(bytes)), ...scene });
+}
