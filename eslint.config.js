@@ -81,7 +81,8 @@ export default defineConfig([
         {
           mode: "jsx-only",
           "jsx-attributes": { include: SPOKEN_PROPS },
-          callees: { exclude: [".*"] },
+          // Only these calls return markup; the strings passed to any other are keys and options.
+          callees: { include: ["map", "flatMap", "memo", "forwardRef", "useMemo", "useCallback"] },
           // Digits and signs read the same in every language.
           words: { exclude: [/^\P{L}*$/u] },
         },
