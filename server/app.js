@@ -4,11 +4,15 @@ import { accountRoutes } from "./account/routes.js";
 import { guardRoute } from "./auth/guard.js";
 import { authRoutes } from "./auth/routes.js";
 import { ApiError } from "./errors.js";
+import { exportRoutes } from "./exports/routes.js";
+import { helpRoutes } from "./help/routes.js";
 import { applyBrowserPolicy } from "./http/browser-policy.js";
 import { replyWithError } from "./http/error-handler.js";
 import { serveOpenApi } from "./http/openapi.js";
 import { siteRoutes } from "./http/site-routes.js";
 import { validateRequests } from "./http/validation.js";
+import { inventoryRoutes } from "./integration/inventory-routes.js";
+import { integrationRoutes } from "./integration/routes.js";
 import { measurementRoutes } from "./measurements/routes.js";
 import { uploadRoutes } from "./measurements/upload-routes.js";
 import { photoRoutes } from "./photos/routes.js";
@@ -23,6 +27,10 @@ const ROUTES = [
   measurementRoutes,
   uploadRoutes,
   photoRoutes,
+  exportRoutes,
+  integrationRoutes,
+  inventoryRoutes,
+  helpRoutes,
   siteRoutes,
 ];
 
@@ -53,7 +61,8 @@ export async function buildApp({ settings, log, db, files, photos, analyses }) {
   });
   validateRequests(app);
   await applyBrowserPolicy(app);
-  await app.register(compress, { encodings: ["gzip"], globalDecompression: false });
+  // Level 1 makes a page of tallies a tenth larger than the default level does, in a third of the time.
+  await app.register(compress, { encodings: ["gzip"], zlibOptions: { level: 1 }, globalDecompression: false });
   app.addHook("onRequest", guardRoute);
   await serveOpenApi(app);
 

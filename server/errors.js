@@ -41,6 +41,12 @@ export const ERRORS = {
   unknown_user: [422, "The user who made this measurement does not belong to this account."],
   invalid_cursor: [422, "The value of since is not a cursor from this server."],
 
+  api_key_invalid: [401, "The API key is missing, wrong or revoked. Send it as: Authorization: Bearer KEY"],
+  webhook_url_private: [
+    422,
+    "The webhook address is on a private network, which this server's operator has not allowed.",
+  ],
+
   photo_missing: [422, "The request has no file named photo."],
   photo_empty: [422, "The photo is empty."],
   photo_unreadable: [422, "The photo cannot be read."],

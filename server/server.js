@@ -1,7 +1,7 @@
 import { buildApp } from "./app.js";
 import { startServices } from "./services.js";
 
-/** Starts the services and listens. `settings` override those of settings.js. Resolves to `{url, app, close()}`. */
+/** Starts the services and listens. `settings` override those of settings.js. Resolves to `{url, app, log, close()}`. */
 export async function startServer(settings) {
   const services = await startServices(settings);
   let app;
@@ -14,7 +14,7 @@ export async function startServer(settings) {
   try {
     app = await buildApp(services);
     const url = await app.listen({ host: services.settings.host, port: services.settings.port });
-    return { url, app, close };
+    return { url, app, log: services.log, close };
   } catch (error) {
     await close();
     throw error;

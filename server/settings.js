@@ -23,6 +23,13 @@ export const DEFAULT_SETTINGS = {
   analysisTimeoutSeconds: 120,
   /** How often rows that wait for analysis are put back on the queue, in case their job was lost. */
   requeueSeconds: 30,
+  tutorialsDir: fromHere("./help/tutorials"),
+  /** Lets webhooks reach this machine and its network. Safe only where everyone who can sign up is trusted. */
+  allowPrivateWebhooks: false,
+  /** The pauses between a webhook message's attempts, as Standard Webhooks suggests: about three days in all. */
+  webhookRetrySeconds: [5, 300, 1800, 7200, 18_000, 36_000, 50_400, 72_000, 86_400],
+  webhookTimeoutSeconds: 15,
+  webhookPollSeconds: 1,
   /** log2 of scrypt's N. At 15 a hash takes 32 MB; each step up doubles both memory and time. */
   passwordCost: 15,
 };

@@ -19,6 +19,7 @@ async function serve(options) {
     workers: options.workers,
     tls: await readTls(options),
     trustProxy: options.trustProxy,
+    allowPrivateWebhooks: options.allowPrivateWebhooks,
     logLevel: options.logRequests ? "info" : undefined,
   });
   const stopped = stopSignal();
@@ -43,6 +44,7 @@ export function register(program) {
     .option("--tls-cert <file>", "the certificate chain for HTTPS, as PEM")
     .option("--tls-key <file>", "its private key, as PEM")
     .option("--trust-proxy <addresses>", "believe X-Forwarded-For from these addresses, separated by commas")
+    .option("--allow-private-webhooks", "let webhooks reach this machine and its private network")
     .option("--web <dir>", "serve another build of the web app")
     .option("--log-requests", "log every request, not only faults")
     .action(serve);

@@ -1,10 +1,12 @@
 import { Migrator } from "kysely";
 import * as accounts from "./migrations/001-accounts.js";
 import * as measurements from "./migrations/002-measurements.js";
+import * as integrationAndHelp from "./migrations/003-integration-and-help.js";
 
 const MIGRATIONS = {
   "001-accounts": accounts,
   "002-measurements": measurements,
+  "003-integration-and-help": integrationAndHelp,
 };
 
 /** Applies the migrations that the database lacks. Refuses a database that a later release has migrated. */

@@ -51,9 +51,9 @@ async function receivePhoto(request) {
     request.body = await readForm(request, folder);
     request.incomingFolder = folder;
   } catch (error) {
+    await remove(folder);
     // Many clients read no reply until they have sent everything, so the rest is let through and dropped.
     request.raw.unpipe().resume();
-    await remove(folder);
     throw blameSender(error);
   }
 }

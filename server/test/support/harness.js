@@ -1,21 +1,12 @@
 import { after, before } from "node:test";
-import { fileURLToPath } from "node:url";
 import { startServer } from "../../server.js";
 import { Client, newSupervisor } from "./client.js";
+import { TEST_SETTINGS } from "./settings.js";
 import { createStorage } from "./storage.js";
-
-/** What makes a server quick enough to test: the stand-in analyser and a cheap password hash. */
-export const TEST_SETTINGS = {
-  port: 0,
-  workers: 1,
-  analyserModule: fileURLToPath(new URL("./stand-in-analyser.js", import.meta.url)),
-  passwordCost: 4,
-  logLevel: process.env.TEST_LOG_LEVEL ?? "silent",
-};
 
 /**
  * Runs a real server on loopback, with its own database, around the tests of this file or suite. `settings` override
- * TEST_SETTINGS. The result's `url`, `app`, `db`, `dataDir` and `databaseUrl` are set once the tests begin.
+ * TEST_SETTINGS. The result's `url`, `app`, `log`, `db`, `dataDir` and `databaseUrl` are set once the tests begin.
  */
 export function useServer(settings = {}) {
   let storage;
@@ -36,7 +27,8 @@ export function useServer(settings = {}) {
       await running?.close();
       const { dataDir, databaseUrl } = storage;
       running = await startServer({ ...TEST_SETTINGS, dataDir, databaseUrl, ...settings, ...changedSettings });
-      Object.assign(server, { url: running.url, app: running.app, db: running.app.db, dataDir, databaseUrl });
+      const { url, app, log } = running;
+      Object.assign(server, { url, app, log, db: app.db, dataDir, databaseUrl });
     },
   };
 
