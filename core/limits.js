@@ -5,6 +5,7 @@ export const LUMBER_TYPES = ["edged", "unedged"];
 export const UNIT_SYSTEMS = ["metric", "imperial"];
 export const REFERENCE_TYPES = ["marker_pair", "none"];
 export const BOARD_SOURCES = ["ai", "manual"];
+export const PAPER_SIZES = ["a4", "letter"];
 export const EXPORT_FORMATS = ["csv", "xls", "pdf"];
 
 /** What inputs may hold. Texts are counted in characters and lists in items. */

@@ -8,6 +8,9 @@ export const STATUSES = ["queued", "analysing", "draft", "submitted", "redo_requ
 /** The statuses in which an inventory system sees a measurement. */
 export const PUBLISHED_STATUSES = ["submitted", "locked"];
 
+/** Whether an inventory system sees the measurement. */
+export const isPublished = ({ status }) => PUBLISHED_STATUSES.includes(status);
+
 const SETTLED = STATUSES.filter((status) => status !== "queued" && status !== "analysing");
 const except = (statuses, ...left) => statuses.filter((status) => !left.includes(status));
 

@@ -1,0 +1,16 @@
+import { writeFile } from "node:fs/promises";
+import { Option } from "commander";
+import { PAPER_SIZES } from "../../core/limits.js";
+
+export function register(program) {
+  program
+    .command("markers")
+    .description("write the printable marker sheets, as PDF")
+    .argument("[file]", "where to write them", "markers.pdf")
+    .addOption(new Option("--paper <size>", "only this paper size, instead of both").choices(PAPER_SIZES))
+    .action(async (file, { paper }) => {
+      const { markerSheets } = await import("../../vision/markers/sheet.js");
+      await writeFile(file, await markerSheets(paper));
+      console.log(`Wrote ${file}. Print it at 100% (actual size), and check its ruler with a tape.`);
+    });
+}
