@@ -1,0 +1,48 @@
+import { z } from "zod";
+import { LANGUAGES } from "../../core/languages.js";
+import { PAPER_SIZES } from "../../core/limits.js";
+import { supportMessageSchema } from "../../core/validation.js";
+import { file, object, uuid } from "../http/schema.js";
+import { optional } from "../http/validation.js";
+import { saveMessage } from "./messages.js";
+import { tutorialRoutes } from "./tutorials.js";
+
+const tags = ["help"];
+
+export async function helpRoutes(app) {
+  const sheetsByPaper = new Map();
+
+  app.get(
+    "/help/markers.pdf",
+    {
+      config: { access: "public" },
+      schema: {
+        summary: "The printable marker sheets, for one paper size or both",
+        tags,
+        querystring: z.object({ paper: optional(z.enum(PAPER_SIZES)) }),
+        response: { 200: file("application/pdf") },
+      },
+    },
+    async ({ query: { paper } }, reply) => {
+      // Few servers are ever asked for the sheets, so the PDF library stays out of their start and memory.
+      const { markerSheets } = await import("../../vision/markers/sheet.js");
+      if (!sheetsByPaper.has(paper)) sheetsByPaper.set(paper, await markerSheets(paper));
+      return reply.type("application/pdf").send(sheetsByPaper.get(paper));
+    },
+  );
+
+  app.post(
+    "/help/messages",
+    {
+      schema: {
+        summary: "Write to support",
+        tags,
+        body: z.object({ message: supportMessageSchema, language: z.enum(LANGUAGES) }),
+        response: { 201: object({ id: uuid }) },
+      },
+    },
+    async ({ user, body }, reply) => reply.code(201).send({ id: await saveMessage(app.db, user, body) }),
+  );
+
+  await app.register(tutorialRoutes);
+}
