@@ -22,6 +22,11 @@ async function replacePassword(trx, userId, passwordHash, keptToken) {
   await endAllSessions(trx, userId, keptToken);
 }
 
+/** Whom wrong passwords are counted against. Their hash stands for a user, so a reset also ends a lock-out. */
+export async function guessTarget(db, email) {
+  return (await findCredentials(db, email))?.passwordHash ?? email;
+}
+
 /** Resolves to `{token, user}`. */
 export async function signIn({ db }, { email, password }) {
   const credentials = await findCredentials(db, email);

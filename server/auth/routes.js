@@ -4,7 +4,7 @@ import { emailSchema, inviteCodeSchema, nameSchema, passwordSchema } from "../..
 import { noContent, object, text } from "../http/schema.js";
 import { optional } from "../http/validation.js";
 import { languageSettingSchema, userReply } from "../users/schemas.js";
-import { changePassword, signIn } from "./credentials.js";
+import { changePassword, guessTarget, signIn } from "./credentials.js";
 import { join, signUp } from "./enrolment.js";
 import { bearerToken } from "./guard.js";
 import { createGuessLimiter } from "./guessing.js";
@@ -26,8 +26,9 @@ const typedPassword = z.string().max(2 * LIMITS.password.max);
 
 export async function authRoutes(app) {
   // Separate, so that mistyped passwords do not stand in the way of joining, nor the other way round.
-  const limitPasswordGuess = createGuessLimiter();
-  const limitCodeGuess = createGuessLimiter();
+  const [passwordLimiter, codeLimiter] = [createGuessLimiter(), createGuessLimiter()];
+  const limitPasswordGuess = async (email, address, check) =>
+    passwordLimiter({ person: await guessTarget(app.db, email), address }, check);
 
   app.post(
     "/auth/signup",
@@ -54,7 +55,7 @@ export async function authRoutes(app) {
         response: session,
       },
     },
-    ({ body, ip }) => limitPasswordGuess({ email: body.email, address: ip }, () => signIn(app, body)),
+    ({ body, ip }) => limitPasswordGuess(body.email, ip, () => signIn(app, body)),
   );
 
   app.post(
@@ -68,7 +69,7 @@ export async function authRoutes(app) {
         response: session,
       },
     },
-    ({ body, ip }) => limitCodeGuess({ email: body.email, address: ip }, () => join(app, body)),
+    ({ body, ip }) => codeLimiter({ person: body.email, address: ip }, () => join(app, body)),
   );
 
   app.post(
@@ -93,7 +94,7 @@ export async function authRoutes(app) {
     async (request, reply) => {
       const { user, body, ip } = request;
       const change = () => changePassword(app, user, { ...body, token: bearerToken(request) });
-      await limitPasswordGuess({ email: user.email, address: ip }, change);
+      await limitPasswordGuess(user.email, ip, change);
       return reply.code(204).send();
     },
   );

@@ -1,7 +1,7 @@
 import { existsSync } from "node:fs";
 import { constants, copyFile, mkdir, readdir, rm, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
-import { FileStore, remove, UNFINISHED_BACKUP_MARK } from "../files/store.js";
+import { FileStore, flush, remove, UNFINISHED_BACKUP_MARK } from "../files/store.js";
 import { photoFolder } from "../photos/library.js";
 import { ORIGINAL_FILE } from "../photos/renditions.js";
 import { snapshotPostgres, snapshotSqlite } from "./snapshots.js";
@@ -54,6 +54,7 @@ export async function createBackup(storage, targetDir) {
 
   const named = new Set(folders);
   for (const folder of [...copied].filter((name) => !named.has(name))) await remove(target.locate(folder));
+  for (const name of await readdir(targetDir, { recursive: true })) await flush(join(targetDir, name));
   await rm(mark);
 
   const missingPhotos = folders.filter((folder) => missing.has(folder));

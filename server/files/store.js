@@ -11,11 +11,11 @@ export const UNFINISHED_BACKUP_MARK = "UNFINISHED";
 /** Removes a file or a folder, if it is there. */
 export const remove = (path) => rm(path, { recursive: true, force: true, maxRetries: 3 });
 
-/** Makes a folder's list of entries outlive a power cut. Windows needs no such step, and refuses it. */
-async function flushFolder(path) {
+/** Makes a file, or a folder's list of entries, outlive a power cut. Windows cannot be asked for this by path. */
+export async function flush(path) {
   if (process.platform === "win32") return;
-  const folder = await open(path, "r");
-  await folder.sync().finally(() => folder.close());
+  const handle = await open(path, "r");
+  await handle.sync().finally(() => handle.close());
 }
 
 /** The folder that holds all of a measurement's files, relative to the store. */
@@ -78,7 +78,7 @@ export class FileStore {
     await remove(target);
     await mkdir(dirname(target), { recursive: true });
     await rename(incomingFolder, target);
-    for (let path = target; path.startsWith(this.#root); path = dirname(path)) await flushFolder(path);
+    for (let path = target; path.startsWith(this.#root); path = dirname(path)) await flush(path);
   }
 
   /** Clears what a killed process left in `incoming/`. Recent entries may belong to another server, and stay. */

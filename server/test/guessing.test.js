@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { resetPassword } from "../auth/credentials.js";
 import { accepted, assertRefused, newEmail, PASSWORD } from "./support/client.js";
 import { useServer } from "./support/harness.js";
 
@@ -25,6 +26,14 @@ test("a burst of password guesses is cut off, and the rest of the yard still sig
   accepted(await yard("/auth/login", rightPassword(measurer)));
   accepted(await from("192.0.2.2")("/auth/login", rightPassword(supervisor)));
   accepted(await supervisor.get("/me"));
+});
+
+test("someone who locked themself out can sign in as soon as their password is reset", async () => {
+  const { measurer } = await server.newTeam();
+  const yard = from("192.0.2.6");
+  assert.equal(countOf(429, await times(11, () => yard("/auth/login", wrongPassword(measurer)))), 1);
+  await resetPassword(server.app, measurer.user.email, PASSWORD);
+  accepted(await yard("/auth/login", rightPassword(measurer)));
 });
 
 test("right passwords are never counted", async () => {
