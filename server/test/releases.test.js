@@ -1,0 +1,75 @@
+// Each folder in releases/ is a data folder that an earlier release wrote, with what that release answered about it.
+import assert from "node:assert/strict";
+import { readdirSync } from "node:fs";
+import { cp, readFile } from "node:fs/promises";
+import { join } from "node:path";
+import { test } from "node:test";
+import { sql } from "kysely";
+import { openDatabase } from "../database/open.js";
+import { startServer } from "../server.js";
+import { accepted, Client, signIn } from "./support/client.js";
+import { TEST_SETTINGS } from "./support/settings.js";
+import { createStorage } from "./support/storage.js";
+
+const RELEASES_DIR = join(import.meta.dirname, "releases");
+const releases = readdirSync(RELEASES_DIR).filter((name) => /^\d/.test(name));
+
+/** `actual` without the fields that `expected` lacks, since a later release may add some. */
+function trimTo(expected, actual) {
+  if (Array.isArray(expected) && Array.isArray(actual)) return actual.map((item, i) => trimTo(expected[i], item));
+  if (!expected || !actual || typeof expected !== "object") return actual;
+  return Object.fromEntries(Object.keys(expected).map((key) => [key, trimTo(expected[key], actual[key])]));
+}
+
+const assertStillHas = (actual, expected) => assert.deepEqual(trimTo(expected, actual), expected);
+
+async function openRelease(t, release) {
+  const storage = await createStorage({ postgres: false });
+  await cp(join(RELEASES_DIR, release, "data"), storage.dataDir, { recursive: true });
+  const server = await startServer({ ...TEST_SETTINGS, ...storage });
+  t.after(() => server.close().then(storage.remove));
+  return { server, expected: JSON.parse(await readFile(join(RELEASES_DIR, release, "expected.json"))) };
+}
+
+for (const release of releases) {
+  test(`the data of release ${release} reads as it did`, async (t) => {
+    const { server, expected } = await openRelease(t, release);
+    const supervisor = new Client(server, expected);
+    assertStillHas(accepted(await supervisor.get("/team")).users, expected.users);
+    assertStillHas(accepted(await supervisor.get("/account")), expected.account);
+    assert.deepEqual((await supervisor.sync()).deletedIds, expected.feed.deletedIds);
+    assert.deepEqual((await supervisor.sync(expected.feed.cursor)).measurements, []);
+    for (const measurement of expected.feed.measurements) {
+      assertStillHas(await supervisor.reload(measurement), measurement);
+      accepted(await supervisor.get(measurement.photoUrl));
+    }
+
+    assert.ok(accepted(await supervisor.get("/integration")).webhook.url);
+    const published = accepted(await new Client(server, { token: expected.apiKey }).get("/api/v1/measurements"));
+    assert.deepEqual(
+      published.measurements.map(({ bundleCode }) => bundleCode),
+      ["1"],
+    );
+  });
+
+  test(`work can go on with the data of release ${release}`, async (t) => {
+    const { server, expected } = await openRelease(t, release);
+    const measurer = await signIn(server, expected.email, expected.password);
+    const draft = expected.feed.measurements.find(({ status }) => status === "draft");
+    const edited = await measurer.edit(draft, { defaultLengthMm: draft.defaultLengthMm / 2 });
+    assert.equal(edited.volumeM3.toFixed(6), (draft.volumeM3 / 2).toFixed(6));
+
+    assert.deepEqual(accepted(await measurer.post("/account/bundle-numbers", { count: 1 })).numbers, [11]);
+    const next = await measurer.measure({ bundleCode: "11" });
+    assert.deepEqual((await measurer.sync(expected.feed.cursor)).measurements, [edited, next]);
+  });
+}
+
+test("a database that a later release has migrated is refused", async (t) => {
+  const storage = await createStorage();
+  t.after(storage.remove);
+  const db = await openDatabase(storage);
+  await sql`insert into kysely_migration values ('999-later', '2999-01-01T00:00:00.000Z')`.execute(db);
+  await db.destroy();
+  await assert.rejects(openDatabase(storage), /could not be opened: .*999-later/);
+});
