@@ -6,13 +6,18 @@ export function openLocalQueue({ log }) {
   const unfinished = new Set();
   let handle;
 
+  function reportFailure(job, error) {
+    const isShuttingDown = queue.isPaused;
+    if (!isShuttingDown) log.error({ err: error }, `The analysis of ${job.id} will be run again`);
+  }
+
   return {
     async add(job) {
       if (unfinished.has(job.analysisId)) return;
       unfinished.add(job.analysisId);
       queue
         .add(() => handle(job))
-        .catch((error) => log.error({ err: error }, `The analysis of ${job.id} will be run again`))
+        .catch((error) => reportFailure(job, error))
         .finally(() => unfinished.delete(job.analysisId));
     },
 
