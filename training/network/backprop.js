@@ -1,18 +1,10 @@
-// tfjs builds its gradients from many small operations. Calling TensorFlow's own gradient kernels is much faster.
 import tf from "@tensorflow/tfjs-node";
 import { boardNetwork } from "./architecture.js";
+import { kernelOp } from "./kernels.js";
 import { PARAMETERS, valuesOf, WEIGHT_COUNT } from "./weights.js";
 
-const backend = tf.backend();
-const { TF_ATTR_TYPE, TF_ATTR_INT, TF_ATTR_STRING, TF_FLOAT } = backend.binding;
-
-const kernelOp = (name, inputs, attributes = []) =>
-  backend.executeSingleOutput(name, [{ name: "T", type: TF_ATTR_TYPE, value: TF_FLOAT }, ...attributes], inputs);
 const shapeOf = (tensor) => tf.tensor1d(tensor.shape ?? tensor, "int32");
-const sliding = (stride) => [
-  { name: "strides", type: TF_ATTR_INT, value: [1, stride, stride, 1] },
-  { name: "padding", type: TF_ATTR_STRING, value: "SAME" },
-];
+const sliding = (stride) => ({ strides: [1, stride, stride, 1], padding: "SAME" });
 
 // A node is {value, gradient}; `steps` gathers, in order, how each node hands its gradient back.
 function recordingOps(tensors, gradients, steps, source) {

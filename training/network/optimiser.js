@@ -1,6 +1,7 @@
 // Muon for the kernels: each step is the momentum with its singular values made equal. The small first and last layers,
 // and the biases, use Adam.
 import tf from "@tensorflow/tfjs-node";
+import { kernelOp } from "./kernels.js";
 import { PARAMETERS, valuesOf, WEIGHT_COUNT } from "./weights.js";
 
 const MOMENTUM = 0.93;
@@ -10,21 +11,30 @@ const ADAM_RATE_SHARE = 0.3;
 const MIN_MUON_WEIGHTS = 2000;
 const NEWTON_SCHULZ = { steps: 4, a: 3.4445, b: -4.775, c: 2.0315 };
 
+const times = (a, b) => kernelOp("MatMul", [a, b]);
+const plus = (a, b) => kernelOp("AddV2", [a, b]);
+const scaled = (matrix, factor) => kernelOp("Mul", [matrix, tf.scalar(factor)]);
+
+// The iteration runs on the small Gram matrix, and its product is applied to the tall one once.
 function orthogonalised(values, columns) {
-  return tf.tidy(() => {
-    const { steps, a, b, c } = NEWTON_SCHULZ;
-    let x = tf.tensor2d(values, [values.length / columns, columns]);
-    // Scaled by the Gram matrix's norm, which bounds the largest singular value more tightly than the matrix's own.
-    let gram = tf.matMul(x, x, true, false);
-    const bound = Math.sqrt(gram.square().sum().dataSync()[0]) + 1e-30;
-    gram = gram.div(bound);
-    for (let step = 0; step < steps; step++) {
-      if (step > 0) gram = tf.matMul(x, x, true, false);
-      const factor = gram.mul(b).add(tf.matMul(gram, gram).mul(c)).add(tf.eye(columns).mul(a));
-      x = tf.matMul(x, step === 0 ? factor.div(Math.sqrt(bound)) : factor);
+  const { steps, a, b, c } = NEWTON_SCHULZ;
+  const result = tf.tidy(() => {
+    const tall = tf.tensor2d(values, [values.length / columns, columns]);
+    let gram = kernelOp("MatMul", [tall, tall], { transpose_a: true });
+    const bound = Math.sqrt(gram.dataSync().reduce((sum, value) => sum + value * value, 1e-60));
+    gram = scaled(gram, 1 / bound);
+    const diagonal = kernelOp("Diag", [tf.tensor1d(new Float32Array(columns).fill(a))]);
+    let product;
+    for (let step = 1; step <= steps; step++) {
+      const factor = plus(plus(diagonal, scaled(gram, b)), scaled(times(gram, gram), c));
+      product = product ? times(product, factor) : scaled(factor, 1 / Math.sqrt(bound));
+      if (step < steps) gram = times(times(factor, gram), factor);
     }
-    return x.dataSync();
+    return times(tall, product);
   });
+  const direction = result.dataSync();
+  result.dispose();
+  return direction;
 }
 
 /** (weights) -> step(gradient, rate), which changes the weights in place. */

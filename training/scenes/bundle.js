@@ -118,10 +118,10 @@ function strapsAndTags(random, { width, height, places }, thicknessMm) {
   return pieces;
 }
 
-/** (random, plan as for stackBoards, with `look` overrides) -> {prisms, width, height, colour}; the face's lower left is the origin. */
+/** (random, plan as for stackBoards, with `look` overrides or a whole `layout`) -> {prisms, width, height, colour}; the face's lower left is the origin. */
 export function buildBundle(random, plan) {
   const { thicknessMm } = plan;
-  const layout = stackBoards(random, plan);
+  const layout = plan.layout ?? stackBoards(random, plan);
   const look = { ...drawWoodLook(random, thicknessMm), ...plan.look };
   const lengthMm = random.between(1800, 4500);
   const sideGain = random.between(0.9, 1.5);
@@ -131,7 +131,7 @@ export function buildBundle(random, plan) {
     sideGain * random.between(1, 1.3),
     random.chance(0.3) ? random.between(0, 0.2) : 0,
   ];
-  const marks = plan.bare ? [] : drawMarks(random, layout, thicknessMm);
+  const marks = plan.tidy ? [] : drawMarks(random, layout, thicknessMm);
   const crossing = {
     width: layout.width,
     lengthMm,
@@ -146,7 +146,7 @@ export function buildBundle(random, plan) {
       { bottom: -BEARER_MM, height: BEARER_MM },
       { ...crossing, setBackMm: random.scale(10, 600) },
     ),
-    ...(plan.bare ? [] : strapsAndTags(random, layout, thicknessMm)),
+    ...(plan.tidy ? [] : strapsAndTags(random, layout, thicknessMm)),
   ];
   return { prisms, width: layout.width, height: layout.height, lengthMm, colour: look.colour };
 }

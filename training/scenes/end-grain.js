@@ -84,6 +84,11 @@ function drawCrack(random, { unitMm }, pith, width, height) {
   };
 }
 
+const drawCracks = (random, look, ...board) =>
+  Array.from({ length: Math.floor(look.cracksPerBoard * random.between(0, 2) + random.next()) }, () =>
+    drawCrack(random, look, ...board),
+  );
+
 function crackShade(cracks, u, v, mmPerPx, unitMm) {
   let shade = 1;
   for (let i = 0; i < cracks.length; i++) {
@@ -106,13 +111,23 @@ function paintStamp(stamp, u, v, out) {
 }
 
 /**
- * (random, look, {shape, angle, x, y, width, height, barkEdges, pith}) -> {colour, paintEnd}. `shape` is the outline
+ * (random, look, {shape, angle, x, y, width, height, barkEdges, pith, cracks}) -> {colour, paintEnd}. `shape` is the outline
  * about the board's centre, before it is turned by `angle` and moved to `x`, `y`.
  */
 export function createEndGrain(
   random,
   look,
-  { shape, angle, x, y, width, height, barkEdges = [], pith = drawPith(random, look, width, height) },
+  {
+    shape,
+    angle,
+    x,
+    y,
+    width,
+    height,
+    barkEdges = [],
+    pith = drawPith(random, look, width, height),
+    cracks = drawCracks(random, look, pith, width, height),
+  },
 ) {
   const { unitMm } = look;
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
@@ -152,8 +167,6 @@ export function createEndGrain(
     random.scale(2, 12),
     random.chance(0.35),
   ];
-  const crackCount = Math.floor(look.cracksPerBoard * random.between(0, 2) + (weathered ? 1.5 : 1) * random.next());
-  const cracks = Array.from({ length: crackCount }, () => drawCrack(random, look, pith, width, height));
   const knot = random.chance(look.knotShare)
     ? {
         u: random.normal(width / 4),

@@ -2,8 +2,10 @@ import { varied } from "./colour.js";
 import { cloudNoise, saturate } from "./noise.js";
 import { createHit, trace } from "./tracer.js";
 
-const SKY_RAYS = 2;
+// The sides of boards show as slivers in the joints, with few neighbours to be averaged with, so they get more rays.
+const SKY_RAYS = { end: 2, side: 6 };
 const SKY_DIRECTIONS = 32;
+const JOINT_DEPTH_MM = 25;
 
 function unit(vector) {
   const length = Math.hypot(...vector);
@@ -55,10 +57,11 @@ export function createLighting(random, { subject, near }) {
   function sample(point, normal, pattern, out) {
     for (let k = 0; k < 3; k++) ray[k] = point[k] + 0.02 * normal[k];
     let open = 0;
-    for (let i = 0; i < SKY_RAYS; i++) {
-      const direction = skyDirections[pattern * SKY_RAYS + i];
+    const rays = normal[2] < -0.5 || point[2] > JOINT_DEPTH_MM ? SKY_RAYS.end : SKY_RAYS.side;
+    for (let i = 0; i < rays; i++) {
+      const direction = skyDirections[(pattern * rays + i) % SKY_DIRECTIONS];
       for (let k = 0; k < 3; k++) ray[3 + k] = 1.05 * normal[k] + direction[k] + skyPull[k];
-      if (!trace(near, ray, hit, false)) open += 1 / SKY_RAYS;
+      if (!trace(near, ray, hit, false)) open += 1 / rays;
     }
     const facing = Math.max(0.3, 1 + 0.8 * (normal[0] * skyPull[0] + normal[1] * skyPull[1]));
     out[0] = open * facing;

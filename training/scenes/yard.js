@@ -2,11 +2,13 @@ import { markerCells } from "../../vision/markers/pattern.js";
 import { BEARER_MM, buildBundle } from "./bundle.js";
 import { anyColour, setColour } from "./colour.js";
 import { buildLookalike } from "./lookalikes.js";
+import { saturate } from "./noise.js";
 import { createGroup, createPrism, placed, rectangle } from "./solids.js";
 import { clutter, coated, mottled } from "./surfaces.js";
 
 const MARKER_MM = 100;
 const SHEET_MM = 150;
+const WHITE = [1, 1, 1];
 
 /** (random, overrides) -> a plan for `buildBundle`. */
 export function drawBundlePlan(random, overrides = {}) {
@@ -23,15 +25,25 @@ export function drawBundlePlan(random, overrides = {}) {
 
 function markerSheet(random, id, x, y) {
   const cells = markerCells(id);
-  const paint = (u, v, out) => {
-    const cell = cells[Math.floor((0.5 - v / MARKER_MM) * 8)]?.[Math.floor((0.5 + u / MARKER_MM) * 8)] ?? 1;
-    setColour(out, [1, 1, 1], cell ? 0.85 : 0.025);
+  const cellMm = MARKER_MM / cells.length;
+  const whiteAt = (column, row) => cells[row]?.[column] ?? 1;
+  // Averaged over the pixel, since the scale of a whole scene rests on these edges.
+  const paintEnd = (u, v, mmPerPx, out) => {
+    const [[column, across], [row, down]] = [u, -v].map((mm) => {
+      const border = Math.round(mm / cellMm);
+      return [border + cells.length / 2, saturate(0.5 + (mm - border * cellMm) / mmPerPx)];
+    });
+    const inRow = (at) => whiteAt(column - 1, at) * (1 - across) + whiteAt(column, at) * across;
+    const white = inRow(row - 1) * (1 - down) + inRow(row) * down;
+    setColour(out, WHITE, (0.19 + 0.74 * white) ** 2.2);
   };
+  const outline = rectangle(-SHEET_MM / 2, -SHEET_MM / 2, SHEET_MM, SHEET_MM);
   const sheet = createPrism({
-    outline: rectangle(-SHEET_MM / 2, -SHEET_MM / 2, SHEET_MM, SHEET_MM),
+    outline,
     front: 0,
     back: 3,
-    ...coated(paint),
+    ...coated((_x, _y, out) => setColour(out, WHITE, 0.8)),
+    paintEnd,
   });
   return createGroup([sheet], {
     origin: [x, y, 0],
@@ -131,25 +143,26 @@ function sign(random, { width, height }) {
   });
 }
 
-function groundAndWall(random, groundY) {
+function groundAndWall(random, groundY, isTidy) {
   const ground = createPrism({
     outline: rectangle(-4e4, groundY - 10, 8e4, 10),
     front: -2e4,
     back: 8000,
-    ...coated(clutter(random, random.scale(0.6, 3))),
+    ...coated(isTidy ? mottled(random, [0.2, 0.19, 0.18]) : clutter(random, random.scale(0.6, 3))),
   });
   const wall = createPrism({
     outline: rectangle(-4e4, groundY, 8e4, 4e4),
     front: 8000,
     back: 8010,
-    ...coated(clutter(random, random.scale(1.5, 8))),
+    ...coated(isTidy ? mottled(random, [0.24, 0.27, 0.3], 4) : clutter(random, random.scale(1.5, 8))),
   });
   return [createGroup([ground]), createGroup([wall])];
 }
 
 /**
- * (random, bundle plan with {markers, lookalike, apart}) -> {subject, near, far}: the subject's size and colour, the
- * groups that cast shadows (the subject's is first), and those that do not. `apart` keeps neighbours clear of it.
+ * (random, bundle plan with {markers, lookalike, apart, tidy}) -> {subject, near, far}: the subject's size and colour, the
+ * groups that cast shadows (the subject's is first), and those that do not. `apart` keeps neighbours clear of it,
+ * and `tidy` leaves it alone in a plain yard.
  */
 export function buildYard(random, plan) {
   const subject = plan.lookalike
@@ -159,15 +172,12 @@ export function buildYard(random, plan) {
       }
     : buildBundle(random, plan);
   const near = [createGroup(subject.prisms), ...markerSheets(random, subject, plan.markers)];
-  if (!plan.markers && random.chance(0.25)) near.push(sign(random, subject));
-  const far = [
-    ...(plan.alone ? [] : neighbours(random, subject, plan)),
-    ...(random.chance(0.4) ? [beams(random)] : []),
-  ];
+  if (!plan.markers && !plan.tidy && random.chance(0.25)) near.push(sign(random, subject));
+  const far = plan.tidy ? [] : [...neighbours(random, subject, plan), ...(random.chance(0.4) ? [beams(random)] : [])];
   const isNear = (group) => group.origin[2] < 2000;
   return {
     subject,
     near: [...near, ...far.filter(isNear)],
-    far: [...far.filter((group) => !isNear(group)), ...groundAndWall(random, -BEARER_MM)],
+    far: [...far.filter((group) => !isNear(group)), ...groundAndWall(random, -BEARER_MM, plan.tidy)],
   };
 }

@@ -1,0 +1,68 @@
+// The network sees best when boards are about 24 px thick. A first look at the whole picture finds the bundle and its
+// thickness; a close look at that scale finds the boards.
+import { median, sum } from "../../core/statistics.js";
+import { chooseBundle, extentOf } from "./bundle.js";
+import { look } from "./look.js";
+import { segmentBoards } from "./segment.js";
+
+const T = globalThis.TUNE ?? {};
+// Long sides to try, in pixels: the usual one, then those for a distant bundle and for a close-up of a few boards.
+const FIRST_LOOK_SIDES = [768, 1408, 320];
+const IDEAL_THICKNESS_PX = T.px ?? 24;
+const MAX_LOOK_PIXELS = 2.6e6;
+const MAX_CLOSE_LOOKS = 3;
+// Around the bundle, in thicknesses.
+const MARGIN = 3;
+
+const thicknessOf = (boards) => median(boards.map((board) => board.thickness));
+const liesOnSide = (boards) => sum(boards.map((board) => (board.height - board.width) * board.thickness)) > 0;
+
+function grown(region, margin, { width, height }) {
+  return {
+    left: Math.max(0, region.left - margin),
+    top: Math.max(0, region.top - margin),
+    right: Math.min(width, region.right + margin),
+    bottom: Math.min(height, region.bottom + margin),
+  };
+}
+
+function framingFor(boards, picture, turned, margin) {
+  const thickness = thicknessOf(boards);
+  const region = grown(extentOf(boards), margin * thickness, picture);
+  const largest = Math.sqrt(MAX_LOOK_PIXELS / ((region.right - region.left) * (region.bottom - region.top)));
+  return { region, scale: Math.min(largest, IDEAL_THICKNESS_PX / thickness), turned: turned !== liesOnSide(boards) };
+}
+
+// Whether a look showed the whole bundle, the right way up and at a good scale.
+function wasEnough(framing, boards, picture) {
+  const needed = framingFor(boards, picture, framing.turned, 0.7);
+  const { left, top, right, bottom } = framing.region;
+  const covers =
+    needed.region.left >= left &&
+    needed.region.top >= top &&
+    needed.region.right <= right &&
+    needed.region.bottom <= bottom;
+  return covers && needed.turned === framing.turned && Math.abs(Math.log(needed.scale / framing.scale)) < 0.25;
+}
+
+/** (picture, markers) -> Promise<{boards (as from segmentBoards), lookScale}> for the one bundle that the picture is of. */
+export async function findBoards(picture, markers) {
+  const boardsIn = async (framing) => {
+    const all = segmentBoards(await look(picture, framing));
+    globalThis.DEBUG?.(framing, all);
+    return chooseBundle(all, markers, picture);
+  };
+  const region = { left: 0, top: 0, right: picture.width, bottom: picture.height };
+
+  for (const side of FIRST_LOOK_SIDES) {
+    let framing = { region, scale: side / Math.max(picture.width, picture.height), turned: false };
+    let boards = await boardsIn(framing);
+    for (let count = 0; count < MAX_CLOSE_LOOKS && boards.length > 0; count++) {
+      if (count > 0 && wasEnough(framing, boards, picture)) break;
+      framing = framingFor(boards, picture, framing.turned, MARGIN * 3 ** count);
+      boards = await boardsIn(framing);
+    }
+    if (boards.length > 0) return { boards, lookScale: framing.scale };
+  }
+  return { boards: [], lookScale: 1 };
+}

@@ -1,0 +1,71 @@
+import { bounds } from "../core/geometry.js";
+import { orderByLayer } from "../core/numbering.js";
+import { clamp, roundTo } from "../core/statistics.js";
+import { markersBy } from "./boards/bundle.js";
+import { fitEdges } from "./boards/edges.js";
+import { findBoards } from "./boards/find.js";
+import { mapShape, polygonOf, sizeOf } from "./boards/shape.js";
+import { squareEnds } from "./boards/square.js";
+import { judgeBoards } from "./doubts.js";
+import { findMarkers } from "./markers/find.js";
+import { decodePicture } from "./picture.js";
+import { surveyFace } from "./survey.js";
+
+export { PhotoError } from "./photo.js";
+
+// A board that comes this close to the frame, in thicknesses, probably goes on beyond it.
+const FRAME_MARGIN = 0.08;
+
+function inPhoto(board, toPhoto, { width, height }) {
+  const shape = mapShape(board.shape, toPhoto);
+  const size = sizeOf(shape);
+  const { left, top, right, bottom } = bounds(polygonOf(shape));
+  return {
+    ...board,
+    ...size,
+    shape,
+    isCut: Math.min(left, top, width - right, height - bottom) < FRAME_MARGIN * size.thickness,
+  };
+}
+
+/**
+ * Finds the boards of one bundle and the plane of its end face. It needs nothing from the bundle form: core's
+ * `deriveMeasurement` turns the result into widths. Throws a PhotoError for a file that cannot be read.
+ *
+ * (bytes) -> Promise<{boards: [{polygon, confidence, doubtful}], survey: {photoWidth, photoHeight, markerFit, boardFit,
+ * warnings}}>, in whole pixels of the upright photo and in tally order. `markerFit` is {plane (to mm), scalePxPerMm,
+ * warnings} and `boardFit` is {plane (to thicknesses), thicknessPx}; each is null when there is nothing to fit it to.
+ */
+export async function analysePhoto(bytes) {
+  const picture = await decodePicture(bytes);
+  const allMarkers = await findMarkers(picture);
+  const found = await findBoards(picture, allMarkers);
+  const { boards: fitted, edgeSpread } = fitEdges(picture, found.boards, found.lookScale);
+
+  const frame = { ...picture.photo, focalShare: picture.focalShare };
+  const toPhoto = ([x, y]) => [(x * frame.width) / picture.width, (y * frame.height) / picture.height];
+  const boards = fitted.map((board) => inPhoto(board, toPhoto, frame));
+  const markers = markersBy(allMarkers, fitted).map(({ id, corners }) => ({ id, corners: corners.map(toPhoto) }));
+  const { markerFit, boardFit, isSteep } = surveyFace(boards, markers, frame);
+
+  const plane = (markerFit ?? boardFit)?.plane;
+  const { verdicts, warnings } = judgeBoards(boards, plane, edgeSpread);
+  const outlines = boards.map(({ shape }, i) => ({
+    polygon: polygonOf(squareEnds(shape, plane)).map(([x, y]) => [
+      clamp(Math.round(x), 0, frame.width),
+      clamp(Math.round(y), 0, frame.height),
+    ]),
+    confidence: roundTo(verdicts[i].confidence, 2),
+    doubtful: verdicts[i].doubtful,
+  }));
+  return {
+    boards: orderByLayer(outlines, plane),
+    survey: {
+      photoWidth: frame.width,
+      photoHeight: frame.height,
+      markerFit,
+      boardFit,
+      warnings: isSteep ? [...warnings, "steep_view"] : warnings,
+    },
+  };
+}
