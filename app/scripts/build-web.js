@@ -1,0 +1,30 @@
+// Builds the web app into app/dist, or into the folder given as the argument.
+const { execFileSync } = require("node:child_process");
+const path = require("node:path");
+const { generateSW } = require("workbox-build");
+
+const appDir = path.dirname(require.resolve("../package.json"));
+const outputDir = path.resolve(process.argv[2] ?? path.join(appDir, "dist"));
+
+execFileSync(
+  process.execPath,
+  [require.resolve("expo/bin/cli"), "export", "--platform", "web", "--output-dir", outputDir],
+  // Progress goes to standard error, because `npm pack` prints its result on standard output.
+  { cwd: appDir, stdio: ["ignore", 2, 2], env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" } },
+);
+
+// The service worker keeps every file of the build, so that the page opens without a connection.
+generateSW({
+  globDirectory: outputDir,
+  globPatterns: ["**/*"],
+  globIgnores: ["metadata.json"],
+  swDest: path.join(outputDir, "service-worker.js"),
+  maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
+  ignoreURLParametersMatching: [/./],
+  inlineWorkboxRuntime: true,
+  sourcemap: false,
+  skipWaiting: true,
+  clientsClaim: true,
+}).then(({ warnings }) => {
+  if (warnings.length > 0) throw new Error(warnings.join("\n"));
+});

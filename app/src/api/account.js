@@ -1,0 +1,41 @@
+import { beginSession, currentUser, endSession, refreshSession } from "../state/sessionStore";
+import { changeSettings, useSettingsStore } from "../state/settingsStore";
+import { api, unreachable } from "./client";
+
+async function authenticate(path, fields) {
+  const session = await api.post(path, fields);
+  if (!session?.token) throw unreachable();
+  if (session.user.language !== "device") changeSettings({ language: session.user.language });
+  beginSession(session);
+}
+
+export const signIn = (credentials) => authenticate("/auth/login", credentials);
+
+export function createAccount(fields) {
+  const { language, units } = useSettingsStore.getState();
+  return authenticate("/auth/signup", { ...fields, language, defaultUnits: units });
+}
+
+export function joinAccount(fields) {
+  return authenticate("/auth/join", { ...fields, language: useSettingsStore.getState().language });
+}
+
+/** Signs out at once, also offline; the server revokes the token if it can be reached. */
+export function signOut() {
+  api.post("/auth/logout").catch(() => {});
+  endSession();
+}
+
+export async function fetchProfile() {
+  const user = await api.get("/me");
+  if (user?.id !== currentUser().id) throw unreachable();
+  return refreshSession("user", user);
+}
+
+export const fetchAccount = async () => refreshSession("account", await api.get("/account"));
+
+export const updateProfile = async (changes) => refreshSession("user", await api.put("/me", changes));
+
+export const updateAccount = async (changes) => refreshSession("account", await api.put("/account", changes));
+
+export const changePassword = (passwords) => api.post("/auth/password", passwords);

@@ -1,0 +1,24 @@
+// Each call resolves to a file: {name, contentType, content (text or bytes)}.
+import { fileNameFor } from "../../../core/file-name.js";
+import { charactersToDraw, tagToZpl } from "../../../core/tag/zpl.js";
+import { api } from "./client";
+
+/** A measurement's tally as "csv", "xls" or "pdf". */
+export async function fetchExport(id, format, language) {
+  const { url, fileName, contentType } = await api.post(`/measurements/${id}/exports`, { format, language });
+  return { name: fileName, contentType, content: await api.bytes(url) };
+}
+
+/** The ZPL of a tag's layout. Letters that a label printer's font lacks are drawn from outlines that the server has. */
+export async function buildTagFile(layout, bundleCode) {
+  const characters = charactersToDraw(layout);
+  const { glyphs } = characters ? await api.post("/glyphs", { characters }) : {};
+  const name = fileNameFor(bundleCode, "zpl");
+  return { name, contentType: "application/octet-stream", content: tagToZpl(layout, glyphs) };
+}
+
+/** The printable markers, for "a4" or "letter" paper. */
+export async function fetchMarkerSheets(paper) {
+  const content = await api.bytes(`/help/markers.pdf?paper=${paper}`);
+  return { name: `markers-${paper}.pdf`, contentType: "application/pdf", content };
+}

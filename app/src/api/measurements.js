@@ -1,0 +1,47 @@
+import { statusAfter } from "../../../core/rights.js";
+import { expectChanges, saveList } from "../state/measurementsStore";
+import { api, unreachable } from "./client";
+
+// The server holds the truth, so a phone too full to keep a copy must not turn a success into a failure.
+const store = (applied) => applied.then(saveList).catch((error) => console.warn("The copy was not stored", error));
+
+/** Sends a request that answers with the measurement `id`, and caches it. Any other answer is not our server's. */
+export async function requestMeasurement(id, send) {
+  const apply = expectChanges();
+  const measurement = await send();
+  if (measurement?.id !== id) throw unreachable();
+  await store(apply({ measurements: [measurement] }));
+  return measurement;
+}
+
+const forget = (id) => store(expectChanges()({ deletedIds: [id] }));
+
+export async function fetchMeasurement(id) {
+  try {
+    return await requestMeasurement(id, () => api.get(`/measurements/${id}`));
+  } catch (error) {
+    if (error.code === "not_found") await forget(id);
+    throw error;
+  }
+}
+
+/** `changes` holds `version`, with any form fields and `boards`. */
+export const saveMeasurement = (id, changes) => requestMeasurement(id, () => api.put(`/measurements/${id}`, changes));
+
+const ACTIONS_WITH_OWN_ROUTE = ["restore", "retry"];
+
+/** Carries out one of core's ACTIONS on the version that the user saw. Resolves to the measurement; after delete, null. */
+export async function performAction(action, measurement, { comment } = {}) {
+  const { id, version } = measurement;
+  const path = `/measurements/${id}`;
+  if (action === "delete") {
+    await api.delete(path);
+    await forget(id);
+    return null;
+  }
+  if (ACTIONS_WITH_OWN_ROUTE.includes(action)) {
+    return requestMeasurement(id, () => api.post(`${path}/${action}`, { version }));
+  }
+  const toStatus = statusAfter(action, measurement);
+  return requestMeasurement(id, () => api.post(`${path}/status`, { toStatus, comment, version }));
+}

@@ -1,0 +1,52 @@
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { colors, column, sheet, space } from "../theme";
+import { IconButton } from "./IconButton";
+import { Text } from "./Text";
+
+/** A sheet that rises from the bottom and stays above the keyboard. `footer` stays in view while the rest scrolls. */
+export function SheetModal({ visible, title, onClose, footer, scroll = true, children }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      visible={visible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+      aria-label={title}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top + space.xl }]}>
+        <Pressable style={StyleSheet.absoluteFill} onPress={onClose} aria-hidden tabIndex={-1} />
+        <View style={[styles.sheet, { paddingBottom: insets.bottom + space.lg }]}>
+          <View style={styles.header}>
+            <Text variant="title" role="heading" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" kind="fill" label={t("common.close")} onPress={onClose} />
+          </View>
+          {scroll ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.content, styles.shrinking]}>{children}</View>
+          )}
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, justifyContent: "flex-end", backgroundColor: colors.scrim },
+  sheet: { ...sheet, ...column, flexShrink: 1 },
+  header: { flexDirection: "row", alignItems: "center", gap: space.md, padding: space.lg, paddingBottom: space.sm },
+  title: { flex: 1, paddingLeft: space.xs },
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.xs },
+  shrinking: { flexShrink: 1 },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.md },
+});

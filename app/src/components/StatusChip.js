@@ -1,0 +1,18 @@
+import { useTranslation } from "react-i18next";
+import { Pill } from "./Pill";
+
+export const STATUS_LOOKS = {
+  queued: { tone: "neutral", icon: "cloud-upload-outline" },
+  analysing: { tone: "accent", icon: "scan-outline" },
+  draft: { tone: "info", icon: "create-outline" },
+  submitted: { tone: "success", icon: "checkmark-circle-outline" },
+  redo_requested: { tone: "warning", icon: "refresh-outline" },
+  locked: { tone: "accent", icon: "lock-closed-outline" },
+  archived: { tone: "neutral", icon: "archive-outline" },
+  failed: { tone: "danger", icon: "alert-circle-outline" },
+};
+
+export function StatusChip({ status }) {
+  const { t } = useTranslation();
+  return <Pill label={t(`trade.statuses.${status}`)} {...STATUS_LOOKS[status]} />;
+}

@@ -1,0 +1,92 @@
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { LUMBER_TYPES, REFERENCE_TYPES, UNIT_SYSTEMS } from "../../../../core/limits.js";
+import { space } from "../../theme";
+import { sizesInUnits } from "../../utils/bundleForm";
+import { Card } from "../Card";
+import { FormField } from "../FormField";
+import { Segmented } from "../Segmented";
+import { Text } from "../Text";
+import { ExtraLengths } from "./ExtraLengths";
+import { SizeField } from "./SizeField";
+import { SpeciesField } from "./SpeciesField";
+
+/** The fields of BundleForm. What changes from one bundle to the next comes first. */
+export function BundleFields({ form }) {
+  const { t, i18n } = useTranslation();
+  const { control, getValues, setValue } = form;
+  const [lumberType, units, referenceType] = useWatch({ control, name: ["lumberType", "units", "referenceType"] });
+
+  const setter = (name) => (value) =>
+    setValue(name, value, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
+  const optionsOf = (values, textKey) => values.map((value) => ({ value, label: t(`${textKey}.${value}`) }));
+
+  function changeUnits(newUnits) {
+    const changes = { units: newUnits, ...sizesInUnits(getValues(), newUnits, i18n.language) };
+    for (const [name, value] of Object.entries(changes)) setter(name)(value);
+  }
+
+  return (
+    <>
+      <Card>
+        <View style={styles.pair}>
+          <FormField
+            control={control}
+            name="bundleCode"
+            label={t("trade.terms.bundleCode")}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            style={styles.half}
+          />
+          <FormField control={control} name="grade" label={t("trade.terms.grade")} style={styles.half} />
+        </View>
+        <SpeciesField control={control} onChoose={setter("species")} />
+        <View style={styles.pair}>
+          <SizeField
+            control={control}
+            name="thickness"
+            dimension="thickness"
+            label={t("trade.terms.thickness")}
+            style={styles.half}
+          />
+          <SizeField
+            control={control}
+            name="defaultLength"
+            dimension="length"
+            label={t("bundle.defaultLength")}
+            style={styles.half}
+          />
+        </View>
+        <ExtraLengths control={control} onChange={setter("extraLengths")} />
+      </Card>
+      <Card>
+        <Segmented
+          label={t("trade.terms.lumberType")}
+          options={optionsOf(LUMBER_TYPES, "trade.lumberTypes")}
+          value={lumberType}
+          onChange={setter("lumberType")}
+        />
+        <Segmented
+          label={t("bundle.units")}
+          options={optionsOf(UNIT_SYSTEMS, "bundle.unitSystems")}
+          value={units}
+          onChange={changeUnits}
+        />
+        <Segmented
+          label={t("bundle.reference")}
+          options={optionsOf(REFERENCE_TYPES, "bundle.referenceTypes")}
+          value={referenceType}
+          onChange={setter("referenceType")}
+        />
+        {referenceType === "none" && <Text variant="caption">{t("bundle.noReferenceHint")}</Text>}
+        <FormField control={control} name="notes" label={t("trade.terms.notes")} multiline />
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: "row", gap: space.md },
+  half: { flex: 1 },
+});

@@ -1,0 +1,51 @@
+import { StyleSheet } from "react-native";
+import Svg, { Image, Path } from "react-native-svg";
+import { bounds } from "../../../../core/geometry.js";
+import { liveBoards } from "../../../../core/tally.js";
+import { lengthsOf } from "../../editing/lengths";
+import { usePhotoUri } from "../../hooks/usePhotoUri";
+import { outline } from "../../theme";
+import { padRect } from "../../utils/viewport";
+import { outlinesPath } from "../results/sketch";
+
+// Shares of the bundle's size. There is more room above and below, where the buttons and the sheet overlap the photo.
+const MARGIN = { x: 0.08, y: 0.2 };
+const LINE_WIDTH = 1 / 300;
+const ODD_LENGTH_OPACITY = 0.5;
+
+function viewOf({ photoWidth, photoHeight }, live) {
+  if (live.length === 0) return { left: 0, top: 0, right: photoWidth, bottom: photoHeight };
+  const box = bounds(live.flatMap((board) => board.polygon));
+  return padRect(box, MARGIN.x * (box.right - box.left), MARGIN.y * (box.bottom - box.top));
+}
+
+/** Fills its parent with the bundle's photo, framed on the boards and outlined in the colours of their lengths. */
+export function OutlinedPhoto({ measurement }) {
+  const thumbnail = usePhotoUri(measurement, "thumbnail");
+  const uri = usePhotoUri(measurement, "preview") ?? thumbnail;
+  const live = liveBoards(measurement.boards ?? []);
+  const { left, top, right, bottom } = viewOf(measurement, live);
+  const pathOf = (lengthMm) =>
+    outlinesPath(live.filter((board) => board.lengthMm === lengthMm).map((board) => board.polygon));
+  return (
+    <Svg
+      width="100%"
+      height="100%"
+      viewBox={`${left} ${top} ${right - left} ${bottom - top}`}
+      style={StyleSheet.absoluteFill}
+    >
+      {uri && <Image href={{ uri }} width={measurement.photoWidth} height={measurement.photoHeight} />}
+      {lengthsOf({ form: measurement, live }).map(({ lengthMm, color, isDefault }) => (
+        <Path
+          key={lengthMm}
+          d={pathOf(lengthMm)}
+          fill={color}
+          fillOpacity={isDefault ? outline.fillOpacity : ODD_LENGTH_OPACITY}
+          stroke={color}
+          strokeWidth={(right - left) * LINE_WIDTH}
+          strokeLinejoin="round"
+        />
+      ))}
+    </Svg>
+  );
+}

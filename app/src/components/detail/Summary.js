@@ -1,0 +1,70 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useFormat } from "../../hooks/useFormat";
+import { hasResults } from "../../navigation/shortcuts";
+import { colors, space } from "../../theme";
+import { Card } from "../Card";
+import { StatusChip } from "../StatusChip";
+import { Text } from "../Text";
+
+function Figure({ label, value, note }) {
+  return (
+    <Card style={styles.figure}>
+      <Text variant="label">{label}</Text>
+      <Text variant="title">{value}</Text>
+      <Text variant="caption">{note}</Text>
+    </Card>
+  );
+}
+
+/** What the bundle is, and what it comes to. */
+export function Summary({ measurement }) {
+  const { t } = useTranslation();
+  const format = useFormat(measurement.units);
+  const { bundleCode, status, species, grade, lumberType, boardCount, thicknessMm, defaultLengthMm } = measurement;
+  return (
+    <>
+      <View style={styles.heading}>
+        <View style={styles.titleRow}>
+          <Text variant="hero" role="heading" style={styles.code}>
+            {bundleCode}
+          </Text>
+          <View testID="status">
+            <StatusChip status={status} />
+          </View>
+        </View>
+        <Text color={colors.textSecondary}>
+          {[species, grade, t(`trade.lumberTypes.${lumberType}`)].filter(Boolean).join(" · ")}
+        </Text>
+      </View>
+      {hasResults(measurement) && (
+        <View style={styles.figures}>
+          <Figure
+            label={t("trade.terms.volume")}
+            value={format.amount(measurement)}
+            note={format.otherAmount(measurement)}
+          />
+          <Figure
+            label={t("trade.terms.pieces")}
+            value={format.number(boardCount)}
+            note={`${format.thickness(thicknessMm)} × ${format.length(defaultLengthMm)}`}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: space.xs },
+  titleRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: space.md,
+  },
+  code: { maxWidth: "100%" },
+  figures: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  figure: { flexGrow: 1, gap: 0, paddingVertical: space.md },
+});

@@ -1,0 +1,51 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useState } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+import { LANGUAGE_NAMES } from "../../../../core/languages.js";
+import { supportMessageSchema } from "../../../../core/validation.js";
+import { sendSupportMessage } from "../../api/help";
+import { useAction } from "../../hooks/useAction";
+import { useOnline } from "../../state/connectionStore";
+import { useUser } from "../../state/sessionStore";
+import { Banner } from "../Banner";
+import { Button } from "../Button";
+import { Card } from "../Card";
+import { ErrorBanner } from "../ErrorBanner";
+import { FormField } from "../FormField";
+
+const resolver = zodResolver(z.object({ message: supportMessageSchema }));
+
+/** A message to whoever runs the server, tagged with the user's language. */
+export function ContactForm() {
+  const { t, i18n } = useTranslation();
+  const { email } = useUser();
+  const online = useOnline();
+  const { run, busy, error } = useAction();
+  const [wasSent, setWasSent] = useState(false);
+  const { control, handleSubmit, reset, formState } = useForm({ resolver, defaultValues: { message: "" } });
+
+  const send = handleSubmit(({ message }) =>
+    run(async () => {
+      await sendSupportMessage(message, i18n.language);
+      reset();
+      setWasSent(true);
+    }),
+  );
+
+  return (
+    <Card title={t("help.contact.title")}>
+      <FormField
+        control={control}
+        name="message"
+        multiline
+        label={t("help.contact.message")}
+        hint={t("help.contact.hint", { email, language: LANGUAGE_NAMES[i18n.language] })}
+      />
+      <ErrorBanner error={error} />
+      {wasSent && !formState.isDirty && <Banner tone="success" text={t("help.contact.sent")} />}
+      <Button icon="send-outline" label={t("help.contact.send")} busy={busy} disabled={!online} onPress={send} />
+    </Card>
+  );
+}

@@ -1,0 +1,77 @@
+import { isToday } from "date-fns/isToday";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useFormat } from "../../hooks/useFormat";
+import { usePhotoUri } from "../../hooks/usePhotoUri";
+import { hasResults } from "../../navigation/shortcuts";
+import { colors, radius, space, tones } from "../../theme";
+import { Icon } from "../Icon";
+import { Pill } from "../Pill";
+import { StatusChip } from "../StatusChip";
+import { Text } from "../Text";
+import { Thumbnail } from "../Thumbnail";
+import { Touchable } from "../Touchable";
+
+const TEXT_HEIGHT = 68;
+
+/** The height of a row with the gap below it. Rows are all alike, so the list can jump far without measuring them. */
+export const rowHeightAt = (fontScale) => Math.round(TEXT_HEIGHT * Math.max(1, fontScale)) + 2 * space.md + space.sm;
+
+export const BundleRow = memo(function BundleRow({ bundle, height, onOpen }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const thickness = useFormat(bundle.units).thickness(bundle.thicknessMm);
+  const thumbnail = usePhotoUri(bundle, "thumbnail");
+  const isMeasured = hasResults(bundle);
+  const when = isToday(bundle.createdAt) ? format.time(bundle.createdAt) : format.date(bundle.createdAt);
+  const hasWarnings = isMeasured && bundle.warnings.length > 0;
+  return (
+    <Touchable testID="bundle" onPress={() => onOpen(bundle)} style={[styles.row, { height: height - space.sm }]}>
+      <Thumbnail uri={thumbnail} size={TEXT_HEIGHT} />
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <Text variant="heading" numberOfLines={1} ellipsizeMode="middle" style={styles.wide}>
+            {bundle.bundleCode}
+          </Text>
+          {hasWarnings && (
+            <View role="img" aria-label={t("home.hasWarnings")}>
+              <Icon name="warning-outline" size={18} color={tones.warning.ink} />
+            </View>
+          )}
+          {isMeasured && <Text variant="heading">{format.amount(bundle)}</Text>}
+        </View>
+        <View style={styles.line}>
+          <Text variant="caption" color={colors.textSecondary} numberOfLines={1} style={styles.wide}>
+            {`${bundle.species} · ${thickness}`}
+          </Text>
+          {isMeasured && <Text variant="label">{t("common.pieces", { count: bundle.boardCount })}</Text>}
+        </View>
+        <View style={styles.line}>
+          {bundle.upload?.refusal ? (
+            <Pill tone="danger" icon="alert-circle-outline" label={t("home.notSent")} />
+          ) : (
+            <StatusChip status={bundle.status} />
+          )}
+          <Text variant="caption">{when}</Text>
+        </View>
+      </View>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    marginHorizontal: space.md,
+    marginBottom: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.panel,
+    backgroundColor: colors.surface,
+  },
+  lines: { flex: 1, gap: 2 },
+  line: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", gap: space.xs },
+  wide: { flex: 1 },
+});

@@ -1,0 +1,63 @@
+import { useTranslation } from "react-i18next";
+import { Image, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { usePhotoUri } from "../../hooks/usePhotoUri";
+import { hasResults } from "../../navigation/shortcuts";
+import { colors, column, radius, space } from "../../theme";
+import { BackButton } from "../BackButton";
+import { FocusedStatusBar } from "../FocusedStatusBar";
+import { Glass } from "../Glass";
+import { Text } from "../Text";
+import { Analysing } from "./Analysing";
+import { Failed } from "./Failed";
+import { NotLoaded } from "./NotLoaded";
+import { Parked } from "./Parked";
+import { Queued } from "./Queued";
+
+/** Whether there are no boards to show yet, so that AwaitingResults takes the screen. */
+export const isAwaitingResults = (measurement) => !measurement?.boards || !hasResults(measurement);
+
+function Stage({ measurement, error, reload }) {
+  if (measurement?.upload?.refusal) return <Parked measurement={measurement} />;
+  if (measurement?.upload) return <Queued measurement={measurement} />;
+  if (measurement?.status === "analysing") return <Analysing measurement={measurement} />;
+  if (measurement?.status === "failed") return <Failed measurement={measurement} />;
+  return <NotLoaded measurement={measurement} error={error} reload={reload} />;
+}
+
+/** A bundle on its way from the shutter to its boards. Takes what useMeasurement gives. */
+export function AwaitingResults({ measurement, error, reload }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const uri = usePhotoUri(measurement, "preview");
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      <FocusedStatusBar onDark />
+      <View style={styles.bar}>
+        <BackButton kind="onDark" />
+        <Text variant="heading" role="heading" color={colors.onDark} numberOfLines={1} style={styles.fill}>
+          {measurement ? `${measurement.bundleCode} · ${measurement.species}` : t("common.appName")}
+        </Text>
+      </View>
+      <View style={styles.fill}>
+        {uri && <Image source={{ uri }} resizeMode="contain" resizeMethod="resize" style={StyleSheet.absoluteFill} />}
+      </View>
+      <View style={styles.dock}>
+        <Glass style={styles.panel}>
+          <ScrollView contentContainerStyle={styles.content}>
+            <Stage measurement={measurement} error={error} reload={reload} />
+          </ScrollView>
+        </Glass>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.black },
+  bar: { flexDirection: "row", alignItems: "center", gap: space.md, padding: space.lg, paddingVertical: space.sm },
+  fill: { flex: 1 },
+  dock: { ...column, flexShrink: 1, padding: space.sm },
+  panel: { flexShrink: 1, borderRadius: radius.sheet },
+  content: { gap: space.md, padding: space.lg },
+});

@@ -1,0 +1,10 @@
+import { createContext, use } from "react";
+
+export const ResultsContext = createContext(null);
+
+/**
+ * What the panels of the Results screen share: the commands' state {tally, mode, selection, isEditable}, and
+ * {measurement, editor, saving, commands, notice, lengths, format, isExpanded, toggleExpanded, openSheet, retake}.
+ * `retake` is null when this user may not.
+ */
+export const useResults = () => use(ResultsContext);

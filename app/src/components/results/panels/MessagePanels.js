@@ -1,0 +1,93 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { warningText } from "../../../../../core/warnings.js";
+import { colors, space } from "../../../theme";
+import { Button } from "../../Button";
+import { ConfirmModal } from "../../ConfirmModal";
+import { IconBadge } from "../../IconBadge";
+import { OfflineBanner } from "../../OfflineBanner";
+import { Text } from "../../Text";
+import { useResults } from "../ResultsContext";
+
+function Message({ icon, title, text }) {
+  return (
+    <View style={styles.message} role="alert">
+      <IconBadge icon={icon} tone="warning" />
+      <View style={styles.words}>
+        <Text variant="heading">{title}</Text>
+        {text ? <Text color={colors.textSecondary}>{text}</Text> : null}
+      </View>
+    </View>
+  );
+}
+
+export function NoBoardsPanel() {
+  const { t } = useTranslation();
+  const { tally, isEditable, format, commands, retake } = useResults();
+  return (
+    <>
+      <Message icon="scan-outline" title={warningText("no_boards", format.language)} />
+      {isEditable && tally.plane && (
+        <Button kind="secondary" icon="add" label={t("results.add.byHand")} onPress={commands.startAdding} />
+      )}
+      <View style={styles.row}>
+        {retake && <Button icon="camera-outline" label={t("common.retake")} onPress={retake} style={styles.button} />}
+        {isEditable && <Button kind="secondary" label={t("common.submit")} disabled style={styles.button} />}
+      </View>
+    </>
+  );
+}
+
+/** The server refused a save, because the bundle had changed meanwhile. */
+export function ConflictPanel() {
+  const { t } = useTranslation();
+  const { editor, saving } = useResults();
+  return (
+    <>
+      <Message
+        icon="people-outline"
+        title={t("errors.version_conflict")}
+        text={editor.editCount > 0 && t("results.conflict.kept", { count: editor.editCount })}
+      />
+      <OfflineBanner />
+      <Button size="large" icon="refresh" label={t("common.reload")} onPress={saving.reload} />
+    </>
+  );
+}
+
+/** The newer version is on screen, and this phone's edits wait for the user's word. */
+export function ReapplyPanel() {
+  const { t } = useTranslation();
+  const { editor, commands } = useResults();
+  const [isAsking, setIsAsking] = useState(false);
+  const count = editor.editCount;
+
+  function reapply() {
+    const skipped = editor.reapply();
+    commands.announce(skipped > 0 ? { key: "editsSkipped", count: skipped } : { key: "editsApplied" });
+  }
+
+  return (
+    <>
+      <Message icon="people-outline" title={t("results.conflict.newer")} text={t("results.conflict.kept", { count })} />
+      <Button label={t("results.conflict.reapply")} onPress={reapply} />
+      <Button kind="secondary" label={t("results.conflict.discard")} onPress={() => setIsAsking(true)} />
+      <ConfirmModal
+        visible={isAsking}
+        danger
+        title={t("results.conflict.discardQuestion")}
+        confirmLabel={t("results.conflict.discard")}
+        onConfirm={editor.discard}
+        onCancel={() => setIsAsking(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { flexGrow: 1, flexDirection: "row", alignItems: "center", gap: space.md, padding: space.sm },
+  words: { flex: 1, gap: space.xs },
+  row: { flexDirection: "row", gap: 6 },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,29 @@
+import { useTranslation } from "react-i18next";
+import { warningText } from "../../../../../core/warnings.js";
+import { errorText } from "../../../api/errorText";
+import { useOnline } from "../../../state/connectionStore";
+import { Banner } from "../../Banner";
+import { useResults } from "../ResultsContext";
+
+/** What the user must know before submitting. Warnings are never pushed aside by a passing state. */
+export function StateBanner() {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const { tally, editor, saving, format, openSheet } = useResults();
+  const [warning, ...others] = tally.warnings;
+  return (
+    <>
+      {warning && (
+        <Banner
+          tone="warning"
+          text={warningText(warning, format.language)}
+          actionLabel={others.length > 0 ? t("results.moreWarnings", { count: others.length }) : undefined}
+          onAction={() => openSheet("scale")}
+        />
+      )}
+      {editor.isUnstored && <Banner tone="danger" text={t("results.unstored")} />}
+      {online && saving.error && <Banner tone="danger" text={errorText(saving.error)} />}
+      {!online && editor.mayEdit && <Banner icon="cloud-offline-outline" text={t("results.offline")} />}
+    </>
+  );
+}

@@ -1,0 +1,119 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { colors, space, TOUCH } from "../../../theme";
+import { Banner } from "../../Banner";
+import { Button } from "../../Button";
+import { IconButton } from "../../IconButton";
+import { Text } from "../../Text";
+import { Touchable } from "../../Touchable";
+import { useResults } from "../ResultsContext";
+import { BoardGrid } from "./BoardGrid";
+import { StateBanner } from "./StateBanner";
+import { Tool, ToolRow } from "../../Tool";
+import { WidthGrid } from "./WidthGrid";
+
+/** A total that is also the tab of the list behind it. */
+function TotalTab({ figure, caption, selected, onPress, testID }) {
+  return (
+    <Touchable role="tab" selected={selected} onPress={onPress} style={[styles.tab, selected && styles.selectedTab]}>
+      <Text variant="title" numberOfLines={1} adjustsFontSizeToFit testID={testID}>
+        {figure}
+      </Text>
+      <Text variant="label" color={selected ? colors.actionInk : colors.textMuted} numberOfLines={1}>
+        {caption}
+      </Text>
+    </Touchable>
+  );
+}
+
+function MainButton() {
+  const { t } = useTranslation();
+  const { saving } = useResults();
+  return (
+    <Button
+      label={t(`common.${saving.kind}`)}
+      busy={saving.busy}
+      disabled={!saving.isPossible}
+      onPress={saving.finish}
+      style={styles.main}
+    />
+  );
+}
+
+function Actions() {
+  const { t } = useTranslation();
+  const { measurement, editor, isEditable, commands } = useResults();
+  if (!editor.mayEdit) {
+    const status = t(`trade.statuses.${measurement.status}`);
+    const key = editor.editCount > 0 ? "results.readOnlyWithEdits" : "results.readOnly";
+    return <Banner icon="lock-closed-outline" text={t(key, { status })} />;
+  }
+  const tool = { grows: false, disabled: !isEditable };
+  return (
+    <ToolRow>
+      <Tool icon="lasso" label={t("results.tools.cluster")} onPress={commands.startCluster} {...tool} />
+      <Tool icon="add" label={t("results.tools.add")} onPress={commands.startAdding} {...tool} />
+      <MainButton />
+    </ToolRow>
+  );
+}
+
+/** The panel at rest: the totals, each board's width or the tally by width, and the way on. */
+export function TallyPanel() {
+  const { t } = useTranslation();
+  const { tally, format, commands, isExpanded, toggleExpanded } = useResults();
+  const [showsTally, setShowsTally] = useState(false);
+
+  function showBoards() {
+    setShowsTally(false);
+    commands.close();
+  }
+
+  return (
+    <>
+      <View style={styles.header}>
+        <View role="tablist" style={styles.tabs}>
+          <TotalTab
+            figure={t("common.pieces", { count: tally.boardCount })}
+            caption={t("results.widths")}
+            selected={!showsTally}
+            onPress={showBoards}
+            testID="board-count"
+          />
+          <TotalTab
+            figure={format.amount(tally)}
+            caption={t("results.byWidth")}
+            selected={showsTally}
+            onPress={() => setShowsTally(true)}
+            testID="volume"
+          />
+        </View>
+        <IconButton
+          icon={isExpanded ? "chevron-down" : "chevron-up"}
+          label={t(isExpanded ? "results.shorterList" : "results.longerList")}
+          onPress={toggleExpanded}
+        />
+      </View>
+      {showsTally ? <WidthGrid /> : <BoardGrid boards={tally.live} />}
+      <StateBanner />
+      <Actions />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: "row", alignItems: "center" },
+  tabs: { flex: 1, flexDirection: "row", gap: space.xs },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: TOUCH,
+    paddingHorizontal: space.xs,
+    paddingBottom: space.xs,
+    borderBottomWidth: 3,
+    borderColor: colors.line,
+  },
+  selectedTab: { borderColor: colors.actionInk },
+  main: { flex: 1 },
+});

@@ -1,0 +1,86 @@
+import { useEffect, useMemo, useRef, useState } from "react";
+import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
+import { colors, MAX_CONTENT_WIDTH, radius, TOUCH } from "../../../theme";
+import { Touchable } from "../../Touchable";
+
+const GAP = 4;
+const PANEL_MARGINS = 34;
+
+/** Text in a tile grows only this much with the phone's setting, since the rows have one height. */
+export const TILE_FONT_SCALE = 1.3;
+
+export function Tile({ selected, style, ...props }) {
+  return <Touchable selected={selected} style={[styles.tile, style, selected && styles.selected]} {...props} />;
+}
+
+const inRows = (items, columns) =>
+  Array.from({ length: Math.ceil(items.length / columns) }, (_, row) =>
+    items.slice(row * columns, (row + 1) * columns),
+  );
+
+/** Tiles in rows that scroll in whatever height the panel has left. It keeps the item at `focusIndex` in view. */
+export function TileGrid({ items, renderTile, minTileWidth, focusIndex = -1, label }) {
+  const { width, fontScale } = useWindowDimensions();
+  const list = useRef(null);
+  const offset = useRef(null);
+  const [height, setHeight] = useState(0);
+
+  const growth = Math.min(fontScale, TILE_FONT_SCALE);
+  const rowHeight = Math.round(TOUCH * growth) + GAP;
+  const columns = Math.max(
+    1,
+    Math.floor((Math.min(width, MAX_CONTENT_WIDTH) - PANEL_MARGINS) / (minTileWidth * growth)),
+  );
+  const rows = useMemo(() => inRows(items, columns), [items, columns]);
+  const focusRow = Math.floor(focusIndex / columns);
+  const [firstRow] = useState(Math.max(0, focusRow));
+
+  useEffect(() => {
+    if (focusRow < 0 || height === 0) return;
+    const top = focusRow * rowHeight;
+    const isInView =
+      offset.current !== null && top >= offset.current && top + rowHeight - GAP <= offset.current + height;
+    if (!isInView) list.current.scrollToOffset({ offset: top, animated: false });
+  }, [focusRow, rowHeight, height]);
+
+  const renderRow = ({ item: row }) => (
+    <View style={[styles.row, { height: rowHeight }]}>
+      {row.map(renderTile)}
+      {row.length < columns && (
+        <View style={{ flex: columns - row.length, marginLeft: (columns - row.length - 1) * GAP }} />
+      )}
+    </View>
+  );
+
+  return (
+    <View style={styles.room} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
+      <FlatList
+        ref={list}
+        aria-label={label}
+        style={styles.list}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={(_, index) => String(index)}
+        getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
+        onScroll={(event) => (offset.current = event.nativeEvent.contentOffset.y)}
+        initialScrollIndex={firstRow}
+        initialNumToRender={4}
+        windowSize={3}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  room: { flexGrow: 1, minHeight: TOUCH },
+  list: { position: "absolute", inset: 0 },
+  row: { flexDirection: "row", gap: GAP, paddingBottom: GAP },
+  tile: {
+    flex: 1,
+    justifyContent: "center",
+    paddingHorizontal: 6,
+    borderRadius: radius.chip,
+    backgroundColor: colors.surface,
+  },
+  selected: { backgroundColor: colors.text },
+});

@@ -1,0 +1,33 @@
+import { useTranslation } from "react-i18next";
+import { BundleForm } from "../../bundle/BundleForm";
+import { Button } from "../../Button";
+import { SheetModal } from "../../SheetModal";
+import { Text } from "../../Text";
+import { useResults } from "../ResultsContext";
+
+/** The bundle form after analysis. A change is an edit like any other: the totals follow, and it can be undone. */
+export function FormModal({ onClose }) {
+  const { t } = useTranslation();
+  const { measurement, tally, commands, saving } = useResults();
+
+  function apply(form) {
+    commands.changeForm(form);
+    saving.clearError();
+    onClose();
+  }
+
+  const renderFrame = ({ fields, submit, isDirty }) => (
+    <SheetModal
+      visible
+      title={t("results.editBundle")}
+      // Closing keeps what was typed, since undo can take it back.
+      onClose={isDirty ? submit : onClose}
+      footer={<Button size="large" label={t("common.done")} onPress={submit} />}
+    >
+      <Text variant="caption">{t("results.formNote")}</Text>
+      {fields}
+    </SheetModal>
+  );
+
+  return <BundleForm initial={tally.form} measurementId={measurement.id} onSubmit={apply} renderFrame={renderFrame} />;
+}

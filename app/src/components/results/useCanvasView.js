@@ -1,0 +1,59 @@
+import { useEffect, useMemo, useState } from "react";
+import { useWindowDimensions } from "react-native";
+import { bounds } from "../../../../core/geometry.js";
+import { useStableCallback } from "../../hooks/useStableCallback";
+import { useZoom } from "../../hooks/useZoom";
+import { TOUCH } from "../../theme";
+import { encloses, padRect, photoRectIn } from "../../utils/viewport";
+import { drawsWithOneFinger } from "./toolGestures";
+
+const LABELS_FROM_ZOOM = 1.5;
+const BUNDLE_MARGIN = 0.04;
+// A close-up makes a board this many points high, unless it would then be too wide to show with its neighbours.
+const CLOSE_UP_HEIGHT = 44;
+const CLOSE_UP_MARGIN = 0.35;
+// Outlines are drawn this many screen widths beyond each edge, to be there when the photo is dragged.
+const OVERSCAN = 0.6;
+
+function withMargin(rect, share) {
+  const margin = share * Math.max(rect.right - rect.left, rect.bottom - rect.top);
+  return padRect(rect, margin, margin);
+}
+
+const bundleRect = (boards) =>
+  boards.length > 0 ? withMargin(bounds(boards.flatMap((board) => board.polygon)), BUNDLE_MARGIN) : undefined;
+
+/**
+ * The zoom of the Results photo: it opens on the bundle, and brings the board of each `reveal` into view.
+ * Adds to `useZoom` the `area` of the photo to draw outlines for, and `labelArea` (null while numbers are hidden).
+ */
+export function useCanvasView({ measurement, state, frame, reveal }) {
+  const { tally, mode, selection } = state;
+  const { photoWidth, photoHeight } = measurement;
+  const { width, height } = useWindowDimensions();
+  const [home] = useState(() => bundleRect(tally.live));
+  const zoom = useZoom({ photoWidth, photoHeight, frame, home, oneFingerIsTaken: drawsWithOneFinger(mode) });
+  const { view, restingView, photo, wholeScale, show } = zoom;
+
+  const aim = useStableCallback(() => {
+    const board = selection.find(({ id }) => id === reveal?.boardId);
+    if (!board) return show(home ?? photo);
+    const rect = bounds(board.polygon);
+    const closeUpScale = CLOSE_UP_HEIGHT / (tally.scalePxPerMm * tally.form.thicknessMm);
+    if (reveal.closeUp) return show(withMargin(rect, CLOSE_UP_MARGIN), closeUpScale);
+    if (!encloses(photoRectIn(view.get(), frame, photo), rect)) show(rect, view.get().scale);
+  });
+  useEffect(() => void aim(), [aim, reveal, frame]);
+
+  const areas = useMemo(() => {
+    const around = (margin) =>
+      photoRectIn(restingView, padRect({ left: 0, top: 0, right: width, bottom: height }, margin, margin), photo);
+    const showsLabels = restingView.scale >= LABELS_FROM_ZOOM * wholeScale;
+    return {
+      area: around(OVERSCAN * width),
+      labelArea: showsLabels ? photoRectIn(restingView, padRect(frame, TOUCH, 2 * TOUCH), photo) : null,
+    };
+  }, [restingView, width, height, photo, frame, wholeScale]);
+
+  return { ...zoom, ...areas };
+}

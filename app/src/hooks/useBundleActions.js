@@ -1,0 +1,53 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { can } from "../../../core/rights.js";
+import { performAction } from "../api/measurements";
+import { useOnline } from "../state/connectionStore";
+import { useUser } from "../state/sessionStore";
+import { worksOffline } from "../utils/detailActions";
+import { haptics } from "../utils/haptics";
+import { useAction } from "./useAction";
+
+const ACTIONS_THAT_ASK_FIRST = ["requestRedo", "delete"];
+
+/**
+ * Carries out Detail's actions. `start(action)` does one, or makes it the open `question`, which `confirm({comment})`
+ * or `dismiss()` answers. `onSettled` is called when an action has gone through or failed.
+ */
+export function useBundleActions(measurement, onSettled) {
+  const navigation = useNavigation();
+  const user = useUser();
+  const online = useOnline();
+  const { run, busy, error, clearError } = useAction();
+  const [question, setQuestion] = useState(null);
+  const { id } = measurement;
+
+  async function carryOut(action, options) {
+    if (action === "retake") return navigation.navigate("Camera", { retakeId: id });
+    if (action === "edit") {
+      if (online && can("reopen", user, measurement)) await performAction("reopen", measurement);
+      return navigation.navigate("Results", { id });
+    }
+    await performAction(action, measurement, options);
+    haptics.commit();
+    return action === "delete" ? navigation.popToTop() : setQuestion(null);
+  }
+
+  function start(action) {
+    clearError();
+    if (ACTIONS_THAT_ASK_FIRST.includes(action)) setQuestion(action);
+    else run(() => carryOut(action).finally(onSettled));
+  }
+
+  // A failed redo request stays open with its comment. A failed deletion has nothing to keep.
+  function confirm(options) {
+    if (question === "requestRedo") return run(() => carryOut(question, options).then(onSettled));
+    setQuestion(null);
+    onSettled();
+    return run(() => carryOut(question));
+  }
+
+  const isEnabled = (action) => !busy && can(action, user, measurement) && (online || worksOffline(action));
+
+  return { start, isEnabled, question, confirm, dismiss: () => setQuestion(null), busy, error, clearError };
+}

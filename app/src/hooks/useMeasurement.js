@@ -1,0 +1,52 @@
+import { useCallback, useEffect, useMemo, useState } from "react";
+import { fetchMeasurement } from "../api/measurements";
+import { useReconnections } from "../state/connectionStore";
+import { loadStoredDetail, useMeasurementsStore, watchDetail } from "../state/measurementsStore";
+import { withUpload } from "../utils/queuedBundle";
+import { useOwnQueue } from "./useOwnQueue";
+
+const POLL_INTERVAL_MS = 3000;
+
+/**
+ * One bundle as {measurement, error, reload}: the phone's copy at once, then the server's, and polled while it is
+ * analysed. `measurement` lacks `boards` until they are loaded, and is null when the bundle is unknown or deleted.
+ */
+export function useMeasurement(id) {
+  const reconnections = useReconnections();
+  const summary = useMeasurementsStore((cache) => cache.summaries.get(id));
+  const detail = useMeasurementsStore((cache) => cache.details.get(id));
+  const item = useOwnQueue().find(({ measurementId }) => measurementId === id);
+  const [error, setError] = useState(null);
+
+  const stored = detail && detail.version === summary?.version ? detail : summary;
+  const measurement = useMemo(() => withUpload(stored, item), [stored, item]);
+  const isQueued = measurement?.status === "queued";
+  const isAnalysing = measurement?.status === "analysing";
+  const isComplete = Boolean(stored?.boards);
+  const isKnown = Boolean(summary);
+
+  const reload = useCallback(async () => {
+    try {
+      const fresh = await fetchMeasurement(id);
+      setError(null);
+      return fresh;
+    } catch (failure) {
+      setError(failure);
+      return null;
+    }
+  }, [id]);
+
+  useEffect(() => watchDetail(id), [id]);
+
+  useEffect(() => {
+    if (!isQueued) loadStoredDetail(id).then(reload, reload);
+  }, [id, isQueued, isKnown, isComplete, reconnections, reload]);
+
+  useEffect(() => {
+    if (!isAnalysing) return undefined;
+    const timer = setInterval(reload, POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isAnalysing, reload]);
+
+  return { measurement, error, reload };
+}

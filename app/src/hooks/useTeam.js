@@ -1,0 +1,42 @@
+import { useEffect, useMemo, useState } from "react";
+import { fetchProfile } from "../api/account";
+import { fetchTeam } from "../api/team";
+import { useReconnections } from "../state/connectionStore";
+import { singleFlight } from "../utils/concurrency";
+import { useAction } from "./useAction";
+
+// Often enough to see a colleague, who stands beside the supervisor, join.
+const REFRESH_INTERVAL_MS = 5000;
+
+/** The team, kept fresh. `change(request)` sends one of api/team's requests, then loads the team and the user's role. */
+export function useTeam() {
+  const reconnections = useReconnections();
+  const [{ team, loadError }, setLoaded] = useState({ team: null, loadError: null });
+  const { run, busy, error } = useAction();
+
+  // One load at a time, so that a slow reply cannot undo a later one on screen.
+  const reload = useMemo(
+    () =>
+      singleFlight(() =>
+        fetchTeam().then(
+          (fresh) => setLoaded({ team: fresh, loadError: null }),
+          (failure) => setLoaded((loaded) => ({ ...loaded, loadError: failure })),
+        ),
+      ),
+    [],
+  );
+
+  useEffect(() => {
+    reload();
+    const timer = setInterval(reload, REFRESH_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [reload, reconnections]);
+
+  const change = (request) =>
+    run(async () => {
+      await request();
+      if ((await fetchProfile()).role === "supervisor") await reload();
+    });
+
+  return { team, loadError, reload, change, busy, error };
+}

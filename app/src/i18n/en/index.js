@@ -1,0 +1,33 @@
+import account from "./account.json";
+import bundle from "./bundle.json";
+import camera from "./camera.json";
+import common from "./common.json";
+import detail from "./detail.json";
+import errors from "./errors.json";
+import help from "./help.json";
+import home from "./home.json";
+import integration from "./integration.json";
+import progress from "./progress.json";
+import results from "./results.json";
+import settings from "./settings.json";
+import sharing from "./sharing.json";
+import signIn from "./signIn.json";
+import team from "./team.json";
+
+export const en = {
+  account,
+  bundle,
+  camera,
+  common,
+  detail,
+  errors,
+  help,
+  home,
+  integration,
+  progress,
+  results,
+  settings,
+  sharing,
+  signIn,
+  team,
+};

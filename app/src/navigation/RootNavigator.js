@@ -1,0 +1,61 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { AccountScreen } from "../screens/AccountScreen";
+import { BundleFormScreen } from "../screens/BundleFormScreen";
+import { CameraScreen } from "../screens/CameraScreen";
+import { DetailScreen } from "../screens/DetailScreen";
+import { ExportPreviewScreen } from "../screens/ExportPreviewScreen";
+import { HelpScreen } from "../screens/HelpScreen";
+import { HomeScreen } from "../screens/HomeScreen";
+import { IntegrationScreen } from "../screens/IntegrationScreen";
+import { MarkerSheetsScreen } from "../screens/MarkerSheetsScreen";
+import { ResultsScreen } from "../screens/ResultsScreen";
+import { SettingsScreen } from "../screens/SettingsScreen";
+import { SignInScreen } from "../screens/SignInScreen";
+import { TagScreen } from "../screens/TagScreen";
+import { TeamScreen } from "../screens/TeamScreen";
+import { TutorialScreen } from "../screens/TutorialScreen";
+import { useUser } from "../state/sessionStore";
+import { linking } from "./linking";
+
+const SIGNED_IN_SCREENS = {
+  Home: HomeScreen,
+  Camera: CameraScreen,
+  BundleForm: BundleFormScreen,
+  Results: ResultsScreen,
+  Detail: DetailScreen,
+  ExportPreview: ExportPreviewScreen,
+  Tag: TagScreen,
+  Team: TeamScreen,
+  Account: AccountScreen,
+  Integration: IntegrationScreen,
+  Settings: SettingsScreen,
+  Help: HelpScreen,
+  Tutorial: TutorialScreen,
+  MarkerSheets: MarkerSheetsScreen,
+};
+
+const SIGNED_OUT_SCREENS = { SignIn: SignInScreen };
+
+// A swipe on these screens moves the photo, and must not also go back.
+const SCREENS_WITH_OWN_GESTURES = ["Camera", "Results"];
+
+const Stack = createNativeStackNavigator();
+
+const optionsOf = ({ route }) => ({
+  headerShown: false,
+  gestureEnabled: !SCREENS_WITH_OWN_GESTURES.includes(route.name),
+});
+
+export function RootNavigator() {
+  const screens = useUser() ? SIGNED_IN_SCREENS : SIGNED_OUT_SCREENS;
+  return (
+    <NavigationContainer linking={linking} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={optionsOf}>
+        {Object.entries(screens).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

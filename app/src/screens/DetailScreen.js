@@ -1,0 +1,70 @@
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { BackButton } from "../components/BackButton";
+import { Banner } from "../components/Banner";
+import { Card } from "../components/Card";
+import { ActionBar } from "../components/detail/ActionBar";
+import { Facts } from "../components/detail/Facts";
+import { History } from "../components/detail/History";
+import { Notices } from "../components/detail/Notices";
+import { PhotoHeader } from "../components/detail/PhotoHeader";
+import { Summary } from "../components/detail/Summary";
+import { TallyTable } from "../components/detail/TallyTable";
+import { ErrorBanner } from "../components/ErrorBanner";
+import { FocusedStatusBar } from "../components/FocusedStatusBar";
+import { AwaitingResults } from "../components/progress/AwaitingResults";
+import { ShareActions } from "../components/sharing/ShareActions";
+import { Text } from "../components/Text";
+import { useMeasurement } from "../hooks/useMeasurement";
+import { useHasUnsentEdits } from "../state/editsStore";
+import { useUser } from "../state/sessionStore";
+import { colors, column, sheet, space } from "../theme";
+
+function Tally({ measurement, error, reload }) {
+  const { t } = useTranslation();
+  if (!measurement.boards) {
+    return error ? <ErrorBanner error={error} onRetry={reload} /> : <Banner text={t("common.loading")} />;
+  }
+  if (measurement.boardCount === 0) return null;
+  return (
+    <Card title={t("trade.terms.tallyByWidth")}>
+      <TallyTable measurement={measurement} />
+      <Text variant="caption">{t(`trade.widthRules.${measurement.lumberType}`)}</Text>
+    </Card>
+  );
+}
+
+export function DetailScreen({ route }) {
+  const insets = useSafeAreaInsets();
+  const loaded = useMeasurement(route.params.id);
+  const hasUnsentEdits = useHasUnsentEdits(useUser().id, route.params.id);
+  const { measurement, reload } = loaded;
+  if (!measurement || measurement.upload) return <AwaitingResults {...loaded} />;
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <FocusedStatusBar onDark />
+      <ScrollView contentContainerStyle={styles.page} bounces={false}>
+        <PhotoHeader measurement={measurement} />
+        <View style={[styles.sheet, { paddingBottom: insets.bottom + space.lg }]}>
+          <Summary measurement={measurement} />
+          <Notices measurement={measurement} hasUnsentEdits={hasUnsentEdits} />
+          <ShareActions measurement={measurement} />
+          <Tally {...loaded} />
+          <Facts measurement={measurement} />
+          {measurement.statusEvents && <History measurement={measurement} />}
+        </View>
+      </ScrollView>
+      <BackButton kind="onDark" style={[styles.back, { top: insets.top + space.sm }]} />
+      <ActionBar measurement={measurement} hasUnsentEdits={hasUnsentEdits} reload={reload} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.black },
+  page: { ...column, flexGrow: 1 },
+  sheet: { ...sheet, flexGrow: 1, gap: space.md, padding: space.lg },
+  back: { position: "absolute", left: space.lg },
+});

@@ -1,0 +1,33 @@
+import { useTranslation } from "react-i18next";
+import { fetchIntegration } from "../api/integration";
+import { Banner } from "../components/Banner";
+import { ApiKeyCard } from "../components/integration/ApiKeyCard";
+import { WebhookCard } from "../components/integration/WebhookCard";
+import { OfflineBanner } from "../components/OfflineBanner";
+import { Pending } from "../components/Pending";
+import { Screen } from "../components/Screen";
+import { useRequest } from "../hooks/useRequest";
+import { useUser } from "../state/sessionStore";
+
+function Connections() {
+  const request = useRequest(fetchIntegration);
+  const { value: integration, reload } = request;
+  if (!integration) return <Pending {...request} />;
+  return (
+    <>
+      <OfflineBanner />
+      <ApiKeyCard integration={integration} reload={reload} />
+      <WebhookCard webhook={integration.webhook} reload={reload} />
+    </>
+  );
+}
+
+export function IntegrationScreen() {
+  const { t } = useTranslation();
+  const isSupervisor = useUser().role === "supervisor";
+  return (
+    <Screen title={t("integration.title")}>
+      {isSupervisor ? <Connections /> : <Banner text={t("errors.supervisor_only")} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import { useTranslation } from "react-i18next";
+import { LANGUAGE_NAMES, LANGUAGES } from "../../../core/languages.js";
+import { REFERENCE_TYPES, UNIT_SYSTEMS } from "../../../core/limits.js";
+import { updateAccount, updateProfile } from "../api/account";
+import { Card } from "../components/Card";
+import { Chip, ChipGroup } from "../components/Chip";
+import { Screen } from "../components/Screen";
+import { Segmented } from "../components/Segmented";
+import { SpeciesList } from "../components/settings/SpeciesList";
+import { Text } from "../components/Text";
+import { useOnline } from "../state/connectionStore";
+import { useAccount, useUser } from "../state/sessionStore";
+import { changeSettings, useSettingsStore } from "../state/settingsStore";
+
+const LANGUAGE_CHOICES = ["device", ...LANGUAGES];
+
+function chooseLanguage(language) {
+  changeSettings({ language });
+  // The server's copy only sets the language of the user's next phone, so this one need not wait for it.
+  updateProfile({ language }).catch(() => {});
+}
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  const settings = useSettingsStore();
+  const user = useUser();
+  const account = useAccount();
+  const online = useOnline();
+  const languageNames = { device: t("settings.deviceLanguage"), ...LANGUAGE_NAMES };
+
+  const choice = (name, values, labelKey, textKey) => (
+    <Segmented
+      label={t(labelKey)}
+      options={values.map((value) => ({ value, label: t(`${textKey}.${value}`) }))}
+      value={settings[name]}
+      onChange={(value) => changeSettings({ [name]: value })}
+    />
+  );
+
+  return (
+    <Screen title={t("settings.title")}>
+      <Card title={t("settings.language")}>
+        <ChipGroup role="radiogroup" aria-label={t("settings.language")}>
+          {LANGUAGE_CHOICES.map((language) => (
+            <Chip
+              key={language}
+              role="radio"
+              label={languageNames[language]}
+              selected={settings.language === language}
+              onPress={() => chooseLanguage(language)}
+            />
+          ))}
+        </ChipGroup>
+      </Card>
+      <Card title={t("settings.newBundles")}>
+        {choice("units", UNIT_SYSTEMS, "bundle.units", "bundle.unitSystems")}
+        {choice("referenceType", REFERENCE_TYPES, "bundle.reference", "bundle.referenceTypes")}
+        <Text variant="caption">{t("settings.newBundlesNote")}</Text>
+      </Card>
+      <SpeciesList
+        title={t("settings.species.own")}
+        note={t("settings.species.ownNote")}
+        species={settings.speciesList}
+        onChange={(speciesList) => changeSettings({ speciesList })}
+      />
+      {user.role === "supervisor" && account && (
+        <SpeciesList
+          title={t("settings.species.team")}
+          note={t(online ? "settings.species.teamNote" : "common.offline")}
+          species={account.species}
+          disabled={!online}
+          onChange={(species) => updateAccount({ species })}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { createInvite, revokeInvite } from "../api/team";
+import { Button } from "../components/Button";
+import { Card } from "../components/Card";
+import { EmptyState } from "../components/EmptyState";
+import { ErrorBanner } from "../components/ErrorBanner";
+import { OfflineBanner } from "../components/OfflineBanner";
+import { Screen } from "../components/Screen";
+import { InviteCard } from "../components/team/InviteCard";
+import { MemberModal } from "../components/team/MemberModal";
+import { MemberRow } from "../components/team/MemberRow";
+import { Text } from "../components/Text";
+import { useTeam } from "../hooks/useTeam";
+import { useOnline } from "../state/connectionStore";
+import { useUser } from "../state/sessionStore";
+
+function SupervisorsTeam({ user }) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const { team, loadError, reload, change, busy, error } = useTeam();
+  const [openMemberId, setOpenMemberId] = useState(null);
+  const openMember = team?.users.find(({ id }) => id === openMemberId);
+  const disabled = busy || !online;
+
+  const footer = (
+    <>
+      <ErrorBanner error={error} />
+      <Button
+        size="large"
+        icon="person-add-outline"
+        label={t("team.invite")}
+        disabled={disabled}
+        onPress={() => change(createInvite)}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t("team.title")} footer={footer}>
+      <OfflineBanner text={t("team.offline")} />
+      <ErrorBanner error={online ? loadError : null} onRetry={reload} />
+      {!team && !loadError && <EmptyState busy text={t("common.loading")} />}
+      {team?.invites.map((invite) => (
+        <InviteCard
+          key={invite.code}
+          invite={invite}
+          disabled={disabled}
+          onRevoke={() => change(() => revokeInvite(invite.code))}
+        />
+      ))}
+      {team && (
+        <Card title={t("team.members", { count: team.users.length })}>
+          {team.users.map((member) => (
+            <MemberRow
+              key={member.id}
+              member={member}
+              isSelf={member.id === user.id}
+              onPress={() => setOpenMemberId(member.id)}
+            />
+          ))}
+          {team.users.length === 1 && <Text variant="caption">{t("team.alone")}</Text>}
+        </Card>
+      )}
+      {openMember && (
+        <MemberModal member={openMember} disabled={disabled} onChange={change} onClose={() => setOpenMemberId(null)} />
+      )}
+    </Screen>
+  );
+}
+
+export function TeamScreen({ navigation }) {
+  const { t } = useTranslation();
+  const user = useUser();
+  if (user.role === "supervisor") return <SupervisorsTeam user={user} />;
+  return (
+    <Screen title={t("team.title")}>
+      <EmptyState icon="person-outline" title={t("team.nowMeasurer")} text={t("team.supervisorManages")}>
+        <Button label={t("common.done")} onPress={() => navigation.popToTop()} />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { create } from "zustand";
+import { documents } from "../device/files";
+import { inTurn } from "../utils/concurrency";
+
+const KEY_PREFIX = "queue:";
+const FORMAT_VERSION = 1;
+
+/**
+ * Every upload that waits on this phone, oldest first, whoever made it. An item is
+ * {localId, kind: "new" | "retake", measurementId, accountId, senderId, createdBy, createdByName, createdAt,
+ *  payload (the form), photoPath, attempts, lastError, refusal}. One with a `refusal` is parked until it is corrected.
+ */
+export const useQueueStore = create(() => ({ items: [] }));
+
+const keyOf = (localId) => KEY_PREFIX + localId;
+const takeTurn = inTurn();
+
+async function readItems() {
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+  const entries = await AsyncStorage.multiGet(keys);
+  return entries.map(([, text]) => JSON.parse(text)).sort((a, b) => a.position - b.position);
+}
+
+// Storage is the truth, and the store a copy of it: a change shows only once it is saved, and browser tabs agree.
+function changeStorage(change) {
+  return takeTurn(async () => {
+    await change();
+    const items = await readItems();
+    if (JSON.stringify(items) !== JSON.stringify(useQueueStore.getState().items)) useQueueStore.setState({ items });
+    return items;
+  });
+}
+
+const writeItem = (item) => AsyncStorage.setItem(keyOf(item.localId), JSON.stringify(item));
+
+/** Reads the queue from storage, and resolves to its items. */
+export const loadQueue = () => changeStorage(() => {});
+
+export function addToQueue(item) {
+  return changeStorage(async () => {
+    const position = ((await readItems()).at(-1)?.position ?? 0) + 1;
+    await writeItem({ formatVersion: FORMAT_VERSION, position, attempts: 0, lastError: null, refusal: null, ...item });
+  });
+}
+
+/** Changes an item, unless it has left the queue meanwhile. */
+export function changeQueueItem(localId, changes) {
+  return changeStorage(async () => {
+    const text = await AsyncStorage.getItem(keyOf(localId));
+    if (text) await writeItem({ ...JSON.parse(text), ...changes });
+  });
+}
+
+/** Drops an item together with its photo. */
+export async function removeFromQueue(item) {
+  await changeStorage(() => AsyncStorage.removeItem(keyOf(item.localId)));
+  await documents.remove(item.photoPath);
+}

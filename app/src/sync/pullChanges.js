@@ -1,0 +1,46 @@
+import { api, unreachable } from "../api/client";
+import { expectChanges, saveList, useMeasurementsStore } from "../state/measurementsStore";
+
+// A page of 100 bundles with their boards can be several megabytes.
+const PAGE_TIMEOUT_MS = 120_000;
+// Saving rewrites much of the list, so a long first sync saves only now and then.
+const PAGES_PER_SAVE = 10;
+
+const { getState, setState } = useMeasurementsStore;
+
+async function pullPage() {
+  const since = encodeURIComponent(getState().cursor ?? "");
+  const { userId } = getState();
+  const apply = expectChanges();
+  const page = await api.get(`/measurements?since=${since}`, { timeoutMs: PAGE_TIMEOUT_MS });
+  if (!Array.isArray(page?.measurements)) throw unreachable();
+  await apply(page);
+  if (getState().userId !== userId) return false;
+  setState({ cursor: page.cursor, catchingUp: page.hasMore });
+  return page.hasMore;
+}
+
+async function pullAllPages() {
+  const cursorBefore = getState().cursor;
+  try {
+    for (let pages = 1; await pullPage(); pages++) {
+      if (pages % PAGES_PER_SAVE === 0) await saveList();
+    }
+  } finally {
+    setState({ catchingUp: false });
+    if (getState().cursor !== cursorBefore) await saveList();
+  }
+}
+
+/** Brings the phone's copy of the bundles up to date. */
+export async function pullChanges() {
+  try {
+    await pullAllPages();
+  } catch (error) {
+    if (error.code !== "invalid_cursor") throw error;
+    // The server does not know where we left off, as after a restore from a backup.
+    await expectChanges()({ deletedIds: [...getState().summaries.keys()] });
+    setState({ cursor: null });
+    await pullAllPages();
+  }
+}

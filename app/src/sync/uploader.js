@@ -1,0 +1,65 @@
+import { api, ApiError } from "../api/client";
+import { requestMeasurement } from "../api/measurements";
+import { documents } from "../device/files";
+import { changeQueueItem, loadQueue, removeFromQueue } from "../state/queueStore";
+import { currentUser } from "../state/sessionStore";
+import { singleFlight } from "../utils/concurrency";
+
+/** After this many failures an item no longer holds up those behind it. It is still tried for ever. */
+const ATTEMPTS_BEFORE_OTHERS_PASS = 3;
+
+// These say nothing against the bundle: the same upload can succeed after a sign-in, or a moment later.
+const PASSING_STATUSES = [401, 408, 429];
+
+// How the server says that the supervisor has deleted the bundle, which leaves nothing to send.
+const DELETED_CODES = { new: "measurement_deleted", retake: "not_found" };
+
+const isRefusal = ({ status }) => status >= 400 && status < 500 && !PASSING_STATUSES.includes(status);
+
+async function formDataOf(item, fields) {
+  const photo = await documents.formPart(item.photoPath);
+  if (!photo) throw new ApiError(422, { code: "photo_missing" });
+  const formData = new FormData();
+  for (const [name, value] of Object.entries(fields)) {
+    if (value !== null) formData.append(name, Array.isArray(value) ? JSON.stringify(value) : String(value));
+  }
+  formData.append("photo", photo);
+  return formData;
+}
+
+// Both requests carry an id made on the phone, so sending one again after a lost reply changes nothing.
+async function upload(item) {
+  const { kind, localId, measurementId: id, payload, createdAt, createdBy } = item;
+  if (kind === "retake") return api.upload(`/measurements/${id}/retake`, await formDataOf(item, { photoId: localId }));
+  return api.upload("/measurements", await formDataOf(item, { ...payload, id, createdAt, createdBy }));
+}
+
+/** Sends one item, and resolves to whether the next may follow. */
+async function send(item) {
+  try {
+    await requestMeasurement(item.measurementId, () => upload(item));
+  } catch (error) {
+    if (error.code !== DELETED_CODES[item.kind]) return recordFailure(item, error);
+  }
+  await removeFromQueue(item);
+  return true;
+}
+
+async function recordFailure(item, error) {
+  const attempts = item.attempts + 1;
+  const refusal = isRefusal(error) ? { code: error.code, message: error.message } : null;
+  await changeQueueItem(item.localId, { attempts, lastError: error.code ?? error.message, refusal });
+  return Boolean(refusal) || attempts >= ATTEMPTS_BEFORE_OTHERS_PASS;
+}
+
+/** Uploads the signed-in user's queue in order. The phone drops its copy only when the server echoes the bundle's id. */
+export const flushQueue = singleFlight(async () => {
+  const tried = new Set();
+  const isDue = (item) => item.senderId === currentUser()?.id && !item.refusal && !tried.has(item.localId);
+  for (;;) {
+    const item = (await loadQueue()).find(isDue);
+    if (!item) return;
+    tried.add(item.localId);
+    if (!(await send(item))) return;
+  }
+});

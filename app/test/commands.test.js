@@ -1,0 +1,122 @@
+import { bounds } from "../../core/geometry.js";
+import { liveBoards } from "../../core/tally.js";
+import { BROWSING, COMMANDS, stateOf } from "../src/editing/commands";
+import { tallyAfter } from "../src/editing/edits";
+import { lengthsOf } from "../src/editing/lengths";
+import { drawnOutline } from "../src/editing/newBoard";
+import { rectangle, twelveBoards } from "./support/sheets";
+
+const REACH = 20;
+
+/** Plays commands, each [name, ...values], as the screen would. Gives the last state with its notice and the edits. */
+function play(measurement, ...steps) {
+  const edits = [];
+  const stateIn = (mode) => {
+    const tally = tallyAfter(measurement, edits);
+    return stateOf({ ...tally, live: liveBoards(tally.boards) }, mode, true);
+  };
+  let state = stateIn(BROWSING);
+  for (const [name, ...values] of steps) {
+    const { edit, mode = state.mode, notice } = COMMANDS[name](state, ...values);
+    if (edit) edits.push(edit);
+    state = { ...stateIn(mode), notice };
+  }
+  return { ...state, edits, chosen: state.selection.map((board) => board.index) };
+}
+
+const draft = twelveBoards();
+const widthsOf = ({ tally }) => tally.live.map((board) => board.widthMm);
+
+describe("picking a board", () => {
+  test("takes the nearest one in reach, and lets go on a tap far from any", () => {
+    expect(play(draft, ["tapPhoto", [300, 88], REACH]).chosen).toEqual([2]);
+    expect(play(draft, ["pickBoard", "b2"], ["tapPhoto", [300, 20], REACH]).mode).toEqual(BROWSING);
+  });
+
+  test("steps round from the first board to the last", () => {
+    expect(play(draft, ["pickBoard", "b1"], ["step", -1]).chosen).toEqual([12]);
+    expect(play(draft, ["pickBoard", "b12"], ["step", 1]).chosen).toEqual([1]);
+  });
+
+  test("and choosing the length that it has records no edit", () => {
+    expect(play(draft, ["pickBoard", "b1"], ["setLength", 3000]).edits).toEqual([]);
+  });
+
+  test("is all that is left without the right to edit", () => {
+    const { tally } = play(draft);
+    expect(stateOf(tally, { name: "cluster", ids: ["b1"] }, false).mode).toEqual(BROWSING);
+    expect(stateOf(tally, { name: "board", ids: ["b1"] }, false).selection).toHaveLength(1);
+  });
+});
+
+describe("a cluster", () => {
+  const firstColumn = ["circle", rectangle(90, 90, 170, 110)];
+
+  test("grows with each circle, and a tap puts a board in or takes it out", () => {
+    const taps = [
+      ["tapPhoto", [150, 110], REACH],
+      ["tapPhoto", [600, 170], REACH],
+    ];
+    const state = play(draft, ["startCluster"], firstColumn, ["circle", rectangle(90, 128, 320, 30)], ...taps);
+    expect(state.chosen).toEqual([5, 6, 9, 12]);
+  });
+
+  test("takes one length as one step of undo, and the legend follows", () => {
+    const { edits, tally, mode } = play(draft, ["startCluster"], firstColumn, ["setLength", 2400]);
+    expect(edits).toHaveLength(1);
+    expect(mode).toEqual(BROWSING);
+    expect(lengthsOf(tally)).toMatchObject([
+      { lengthMm: 3000, boardCount: 9 },
+      { lengthMm: 2400, boardCount: 3 },
+    ]);
+  });
+
+  test("is not merged when its boards lie apart", () => {
+    const state = play(draft, ["startCluster"], ["pickBoard", "b1"], ["pickBoard", "b12"], ["mergeCluster"]);
+    expect(state).toMatchObject({ edits: [], notice: { key: "notOneBoard" } });
+  });
+});
+
+describe("mending outlines", () => {
+  test("a split at a tapped joint and a merge give the board back", () => {
+    const splitting = [["pickBoard", "b1"], ["startSplit"], ["tapPhoto", [160, 110], REACH], ["split"]];
+    expect(widthsOf(play(draft, ...splitting)).slice(0, 3)).toEqual([60, 90, 150]);
+    expect(widthsOf(play(draft, ...splitting, ["startMerge"], ["tapPhoto", [200, 110], REACH]))).toEqual(
+      widthsOf(play(draft)),
+    );
+  });
+
+  test("a cut outside the board is ignored", () => {
+    expect(play(draft, ["pickBoard", "b1"], ["startSplit"], ["moveCut", [600, 110]]).mode.cut).toEqual([175, 112.5]);
+  });
+
+  test("two layers taken for one board are split along it", () => {
+    const stacked = [["pickBoard", "b1"], ["startMerge"], ["pickBoard", "b5"], ["startSplit"]];
+    expect(play(draft, ...stacked).mode.direction).toBe("along");
+    expect(widthsOf(play(draft, ...stacked, ["split"]))).toEqual(widthsOf(play(draft)));
+  });
+
+  test("a board is not added on top of another", () => {
+    expect(play(draft, ["add", rectangle(110, 100, 100)])).toMatchObject({ edits: [], notice: { key: "placeTaken" } });
+    expect(play(draft, ["add", rectangle(700, 100, 80)]).chosen).toEqual([5]);
+  });
+
+  test("a drawn board keeps to its layer wherever the finger slides, unless it is drawn across the layers", () => {
+    const { calibration } = play(draft).tally;
+    const drawn = (finger) =>
+      bounds(drawnOutline({ start: [100, 300], finger, crosshair: [finger[0], finger[1] - 40] }, calibration));
+    expect(drawn([220, 300])).toEqual({ left: 100, right: 220, top: 288, bottom: 313 });
+    expect(drawn([220, 360])).toEqual(drawn([220, 300]));
+    expect(drawn([104, 490])).toMatchObject({ top: 300, bottom: 450 });
+  });
+});
+
+test("checking goes through the doubtful boards, whether each is confirmed or deleted", () => {
+  const doubted = twelveBoards({ doubtful: ["b3", "b7", "b11"] });
+  expect(play(doubted, ["startChecking"], ["step", 1]).chosen).toEqual([7]);
+  expect(play(doubted, ["startChecking"], ["confirm"], ["remove"]).selection[0].id).toBe("b11");
+
+  const finished = play(doubted, ["startChecking"], ["confirm"], ["remove"], ["confirm"]);
+  expect(finished).toMatchObject({ mode: BROWSING, notice: { key: "allChecked" }, tally: { boardCount: 11 } });
+  expect(finished.tally.live.filter((board) => board.doubtful)).toEqual([]);
+});
