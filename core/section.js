@@ -1,7 +1,7 @@
 // A section is a board's end, seen in the board's own frame: millimetres along its sawn faces and across them.
 import { convexHull, cross, distance, dot, edgesOf, vector } from "./geometry.js";
 import { invertPlane, project, projectAll } from "./plane.js";
-import { maxBy, mean, sum } from "./statistics.js";
+import { clamp, maxBy, mean, sum } from "./statistics.js";
 
 const cosine = (degrees) => Math.cos((degrees * Math.PI) / 180);
 
@@ -9,6 +9,8 @@ const cosine = (degrees) => Math.cos((degrees * Math.PI) / 180);
 const FACE_ALIGNMENT = cosine(11);
 // A face with no such edge, as a short or badly outlined one may be, is its best edge within this angle.
 const LOOSE_FACE_ALIGNMENT = cosine(25);
+// An edge that turns further than this from the likeliest axis may belong to the true faces instead.
+const SIDE_ALIGNMENT = cosine(28);
 // Two corners of one square-cut end can differ by this much from rounding to whole pixels alone.
 const ROUNDING_PX = 1.5;
 // Sides within this ratio can't be told apart by their size.
@@ -19,7 +21,7 @@ const THICKNESS_MATCH = 0.1;
 /**
  * (polygon in photo px, calibration) -> {axis, outline, start, end, thickness, faces}. `axis` is a unit vector on the
  * plane, `outline` the convex outline in the board's frame, `start` and `end` its bounds along the axis, and `faces`
- * the top and bottom face as {start, end, level}.
+ * the top and bottom face as {start, end, level, isParallel}.
  */
 export function sectionOf(polygon, { plane, scalePxPerMm, thicknessMm }) {
   const hull = convexHull(projectAll(plane, polygon));
@@ -28,9 +30,9 @@ export function sectionOf(polygon, { plane, scalePxPerMm, thicknessMm }) {
 
   const mainAxis = bestAxis(edges) ?? [1, 0];
   const main = sectionAlong(mainAxis, hull, roundingMm);
-  const crossAxis = bestAxis(edges.filter((edge) => Math.abs(dot(edge.direction, mainAxis)) < Math.SQRT1_2));
+  const crossAxis = bestAxis(edges.filter((edge) => Math.abs(dot(edge.direction, mainAxis)) < SIDE_ALIGNMENT));
   const other = crossAxis && sectionAlong(crossAxis, hull, roundingMm);
-  return other?.faces.every((face) => face.end > face.start) ? chooseSection(main, other, thicknessMm) : main;
+  return other?.faces.every((face) => face.isParallel) ? chooseSection(main, other, thicknessMm) : main;
 }
 
 /** A photo point in a section's frame. */
@@ -93,15 +95,17 @@ function sectionAlong(axis, hull, roundingMm) {
 
 function faceOf(outline, edges, heading) {
   const alignment = (edge) => edge.direction[0] * heading;
-  const needed = Math.max(LOOSE_FACE_ALIGNMENT, Math.min(FACE_ALIGNMENT, Math.max(...edges.map(alignment))));
+  const best = Math.max(...edges.map(alignment));
+  const isParallel = best >= FACE_ALIGNMENT;
+  const needed = clamp(best, LOOSE_FACE_ALIGNMENT, FACE_ALIGNMENT);
   const parts = edges.filter((edge) => alignment(edge) >= needed);
   if (parts.length === 0) {
     const [along, level] = maxBy(outline, ([, across]) => -across * heading);
-    return { start: along, end: along, level };
+    return { start: along, end: along, level, isParallel };
   }
   const positions = parts.flatMap(({ from, to }) => [from[0], to[0]]);
   const level = sum(parts.map(({ from, to, length }) => ((from[1] + to[1]) / 2) * length)) / totalLength(parts);
-  return { start: Math.min(...positions), end: Math.max(...positions), level };
+  return { start: Math.min(...positions), end: Math.max(...positions), level, isParallel };
 }
 
 /** Settles which pair of sides are the sawn faces. */

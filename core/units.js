@@ -26,7 +26,8 @@ const SIZES = {
 };
 
 const LONGEST_ENTRY = 40;
-const FEET_AND_INCHES = /^(\d+) ?(?:'|ft|feet|foot) ?-? ?(\d[\d.,/ ]*?) ?(?:"|in|inch|inches)?$/;
+// Three digits after an apostrophe are thousands, as in the Swiss "3'000".
+const FEET_AND_INCHES = /^(\d+) ?(?:'|ft|feet|foot) ?-? ?(?!\d{3})(\d[\d.,/ ]*?) ?(?:"|in|inch|inches)?$/;
 const AMOUNT_AND_UNIT = /^(.*[\d.,]) ?([^\d., ]+)?$/;
 
 const unitOf = (size, units) => (units === "imperial" ? SIZES[size].imperialUnit : "mm");

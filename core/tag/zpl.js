@@ -6,9 +6,6 @@ const PRINTER_FONT_TEXT = /^[ -~¡-ÿ–]*$/;
 // A printer starts a QR code this far below its field's origin.
 const QR_OFFSET_DOTS = 10;
 
-// The same Code 128 subset as in the layout, so that the bars come out as wide as it planned.
-const START_SUBSET_B = ">:";
-
 const needsDrawing = (item) => item.type === "text" && !PRINTER_FONT_TEXT.test(item.text);
 
 /** The characters whose glyph outlines `tagToZpl` needs; empty when the printer's own font will do. */
@@ -27,13 +24,17 @@ const hex = (byte) => byte.toString(16).toUpperCase().padStart(2, "0");
 /** After ^FH, "_" starts a byte in hex. So written, the characters that would start a command stay text. */
 const fieldData = (text) => `^FH^FD${text.replace(/[\^~_\\]/g, (character) => `_${hex(character.charCodeAt(0))}`)}^FS`;
 
+// Mode N keeps to subset B, as the layout does, so the bars are as wide as planned. Some ZPL interpreters drop a lone
+// character in that mode; the automatic mode gives the same bars for it.
+const code128Mode = (text) => (text.length === 1 ? "A" : "N");
+
 const FIELDS = {
   box: ({ x, y, width, height }) => `^FO${x},${y}^GB${width},${height},${Math.min(width, height)}^FS`,
   text: ({ x, baseline, size, text }) => `^FT${x},${baseline}^A0N,${size},${size}${fieldData(text)}`,
   barcode: ({ symbology, x, y, height, moduleDots, text }) =>
     symbology === "qr"
       ? `^BY2,3,${QR_OFFSET_DOTS}^FO${x},${y - QR_OFFSET_DOTS}^BQN,2,${moduleDots}${fieldData(`MA,${text}`)}`
-      : `^BY${moduleDots}^FO${x},${y}^BCN,${height},N,N,N${fieldData(START_SUBSET_B + text)}`,
+      : `^BY${moduleDots}^FO${x},${y}^BCN,${height},N,N,N,${code128Mode(text)}${fieldData(text)}`,
 };
 
 function drawnText(item, glyphs) {
