@@ -4,27 +4,28 @@ import { openSync } from "fontkit";
 
 const { resolve } = createRequire(import.meta.url);
 
-const FAMILIES = ["noto-sans/%/NotoSans_%.ttf", "noto-sans-sc/%/NotoSansSC_%.ttf"];
-const WEIGHTS = { regular: "400Regular", bold: "700Bold" };
 const REPLACEMENT_CHARACTER = "\ufffd";
 
-const opened = new Map();
-
-function open(family, weight) {
-  const name = family.replaceAll("%", WEIGHTS[weight]);
-  if (!opened.has(name)) {
-    const path = resolve(`@expo-google-fonts/${name}`);
-    opened.set(name, { path, face: openSync(path) });
-  }
-  return opened.get(name);
+function lazyFont(file) {
+  const path = resolve(`@expo-google-fonts/${file}`);
+  let face;
+  return {
+    path,
+    get face() {
+      return (face ??= openSync(path));
+    },
+  };
 }
+
+const fontsOf = (style) =>
+  [`noto-sans/${style}/NotoSans_${style}.ttf`, `noto-sans-sc/${style}/NotoSansSC_${style}.ttf`].map(lazyFont);
+const FONTS = { regular: fontsOf("400Regular"), bold: fontsOf("700Bold") };
 
 /**
  * How to draw a character in a weight ("regular" or "bold"): {font: {path, face}, character}. A character that no font
  * has becomes U+FFFD, which a reader knows as "could not be shown".
  */
 export function drawable(character, weight) {
-  const codePoint = character.codePointAt(0);
-  const family = FAMILIES.find((candidate) => open(candidate, weight).face.hasGlyphForCodePoint(codePoint));
-  return { font: open(family ?? FAMILIES[0], weight), character: family ? character : REPLACEMENT_CHARACTER };
+  const font = FONTS[weight].find(({ face }) => face.hasGlyphForCodePoint(character.codePointAt(0)));
+  return font ? { font, character } : { font: FONTS[weight][0], character: REPLACEMENT_CHARACTER };
 }

@@ -10,6 +10,7 @@ const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
 /** Sets text on a pdfkit document. A style is {size, bold, colour, align: "left" | "centre" | "right"}, in points. */
 export class Typesetter {
   #pdf;
+  #knownRuns = new Map();
 
   constructor(pdf) {
     this.#pdf = pdf;
@@ -47,13 +48,24 @@ export class Typesetter {
     });
   }
 
+  /** [{font, text, width}]. Tables repeat their cells, and measuring is most of the cost of setting them. */
   #runs(text, { size, bold }) {
-    const runs = [];
-    for (const wanted of text.replace(INVISIBLE, "")) {
-      const { font, character } = drawable(wanted, bold ? "bold" : "regular");
-      if (runs.at(-1)?.font === font) runs.at(-1).text += character;
-      else runs.push({ font, text: character });
+    const weight = bold ? "bold" : "regular";
+    const key = `${weight} ${size} ${text}`;
+    if (!this.#knownRuns.has(key)) {
+      const measured = (run) => ({ ...run, width: this.#pdf.font(run.font.path, size).widthOfString(run.text) });
+      this.#knownRuns.set(key, splitByFont(text, weight).map(measured));
     }
-    return runs.map((run) => ({ ...run, width: this.#pdf.font(run.font.path, size).widthOfString(run.text) }));
+    return this.#knownRuns.get(key);
   }
+}
+
+function splitByFont(text, weight) {
+  const runs = [];
+  for (const wanted of text.replace(INVISIBLE, "")) {
+    const { font, character } = drawable(wanted, weight);
+    if (runs.at(-1)?.font === font) runs.at(-1).text += character;
+    else runs.push({ font, text: character });
+  }
+  return runs;
 }
