@@ -32,7 +32,8 @@ export default defineConfig([
     extends: [js.configs.recommended],
     plugins: { import: importPlugin },
     languageOptions: { ecmaVersion: "latest", sourceType: "module" },
-    // Only the project's own modules are read for their exports: many packages declare theirs in ways lint can't follow.
+    // Only the project's own modules are read for their exports:
+    // many packages declare theirs in ways lint can't follow.
     settings: { "import/ignore": ["node_modules"] },
   },
   { files: ["app/**/*.js", "app/**/*.mjs"], extends: [expo] },

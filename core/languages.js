@@ -14,7 +14,10 @@ export const LANGUAGES = Object.keys(LANGUAGE_NAMES);
 
 const primarySubtag = (tag) => tag.toLowerCase().split(/[-_]/)[0];
 
-/** The language to use: the setting, else the first of the device's tags (such as "de-AT") that we have, else English. */
+/**
+ * The language to use:
+ * the setting, else the first of the device's tags (such as "de-AT") that we have, else English.
+ */
 export function resolveLanguage(setting, deviceTags = []) {
   if (LANGUAGES.includes(setting)) return setting;
   const offered = deviceTags.map((tag) => LANGUAGES.find((language) => primarySubtag(language) === primarySubtag(tag)));

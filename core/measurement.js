@@ -39,7 +39,8 @@ export function deriveMeasurement({ survey, form, boards }) {
   return { boards: derived, calibration, plane, scalePxPerMm, referenceType, ...totals, measuredThicknessMm, warnings };
 }
 
-// The app derives a measurement after every edit, and an edit replaces few outlines. Outlines are never changed in place.
+// The app derives a measurement after every edit, and an edit replaces few outlines.
+// Outlines are never changed in place.
 const lastSizes = new WeakMap();
 
 function measureBoards(boards, calibration, lumberType) {

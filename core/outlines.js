@@ -19,7 +19,10 @@ function outlineInPhoto(section, plane, points) {
   return area(polygon) > 0 ? polygon : null;
 }
 
-/** A new board, one thickness high, whose width was dragged from one point to another; null if the drag is too short. */
+/**
+ * A new board, one thickness high, whose width was dragged from one point to
+ * another; null if the drag is too short.
+ */
 export function outlineFromDrag(from, to, { plane, thicknessMm }) {
   const dragged = projectAll(plane, [from, to]);
   const length = distance(...dragged);

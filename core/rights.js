@@ -1,15 +1,13 @@
-// Who may do what to a measurement, and where it leads. The app hides buttons by this table and the server decides by it.
+// Who may do what to a measurement, and where it leads.
+// The app hides buttons by this table and the server decides by it.
 // user = {id, role}; measurement = {status, createdBy, archivedFrom, creatorActive, attempts, boardCount}
 import { LIMITS } from "./limits.js";
 
 export const ROLES = ["measurer", "supervisor"];
 export const STATUSES = ["queued", "analysing", "draft", "submitted", "redo_requested", "locked", "archived", "failed"];
 
-/** The statuses in which an inventory system sees a measurement. */
-export const PUBLISHED_STATUSES = ["submitted", "locked"];
-
 /** Whether an inventory system sees the measurement. */
-export const isPublished = ({ status }) => PUBLISHED_STATUSES.includes(status);
+export const isPublished = ({ status }) => status === "submitted" || status === "locked";
 
 const SETTLED = STATUSES.filter((status) => status !== "queued" && status !== "analysing");
 const except = (statuses, ...left) => statuses.filter((status) => !left.includes(status));

@@ -11,6 +11,8 @@ const FACE_ALIGNMENT = cosine(11);
 const LOOSE_FACE_ALIGNMENT = cosine(25);
 // An edge that turns further than this from the likeliest axis may belong to the true faces instead.
 const SIDE_ALIGNMENT = cosine(28);
+// Only the longest edges are tried as the axis, so that a finely traced outline costs no more than its points.
+const MAX_AXIS_CANDIDATES = 12;
 // Two corners of one square-cut end can differ by this much from rounding to whole pixels alone.
 const ROUNDING_PX = 1.5;
 // Sides within this ratio can't be told apart by their size.
@@ -61,7 +63,8 @@ const totalLength = (edges) => sum(edges.map((edge) => edge.length));
 /** The direction in which the outline has the longest pair of opposite faces, as the mean of their edges. */
 function bestAxis(edges) {
   if (edges.length === 0) return null;
-  const candidates = edges.map(({ direction }) => ({
+  const longest = [...edges].sort((a, b) => b.length - a.length).slice(0, MAX_AXIS_CANDIDATES);
+  const candidates = longest.map(({ direction }) => ({
     forward: edges.filter((edge) => dot(edge.direction, direction) > FACE_ALIGNMENT),
     backward: edges.filter((edge) => dot(edge.direction, direction) < -FACE_ALIGNMENT),
   }));

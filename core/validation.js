@@ -41,7 +41,8 @@ export function firstProblem({ issues: [issue] }) {
 /** Two bundle codes are the same when their keys are. */
 export const bundleCodeKey = (code) => cleanLine(code).normalize("NFKC").toUpperCase().toLowerCase();
 
-// Pasted text brings along control characters, invisible marks and broken surrogates, which no export or database wants.
+// Pasted text brings along control characters, invisible marks and broken
+// surrogates, which no export or database wants.
 const UNPRINTABLE = /(?![\t\n])[\p{Cc}\p{Cs}\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/gu;
 const cleanText = (text) => text.replace(/\r\n?/g, "\n").replace(UNPRINTABLE, "").normalize("NFC").trim();
 const cleanLine = (text) => cleanText(text).replace(/\s+/g, " ");
@@ -185,7 +186,7 @@ const polygon = z
   .refine((points) => area(points) > 0, "outline_invalid");
 
 /** A board as a client sends it. A width or length that was not typed is worked out again, so any number will do. */
-export const boardSchema = z
+const boardSchema = z
   .object({
     id: z.guid("value_invalid").toLowerCase(),
     polygon,

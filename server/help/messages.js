@@ -9,7 +9,10 @@ export async function saveMessage(db, user, { message, language }) {
   return id;
 }
 
-/** Resolves to the latest `limit` messages, oldest first: [{createdAt, language, message, displayName, email, accountName}]. */
+/**
+ * Resolves to the latest `limit` messages, oldest first:
+ * [{createdAt, language, message, displayName, email, accountName}].
+ */
 export async function latestMessages(db, { language, limit }) {
   const newestFirst = await db
     .selectFrom("supportMessages as m")

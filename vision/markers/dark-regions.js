@@ -1,6 +1,7 @@
 // Finds the connected patches of a grey image that are much darker than their surroundings.
 
-// Brightness is judged over 3 x 3 tiles of this many pixels. Larger tiles cope with more blur, smaller with more shadow.
+// Brightness is judged over 3 x 3 tiles of this many pixels.
+// Larger tiles cope with more blur, smaller with more shadow.
 const TILE = 4;
 // Surroundings with less contrast than this hold no ink on paper. Wood grain mostly stays below it.
 const MIN_CONTRAST = 20;
