@@ -69,6 +69,9 @@ export const type = {
   caption: textStyle(14, 18, "400", colors.textMuted),
 };
 
+/** For figures in tight places, on top of a variant. */
+export const smallPrint = { fontSize: 13, lineHeight: 17 };
+
 /** A browser would set text inside an SVG in a serif. */
 export const svgFontFamily = Platform.select({ web: "-apple-system, Roboto, Helvetica, Arial, sans-serif" });
 

@@ -1,4 +1,6 @@
 // Real touch events, through the browser's debugging protocol. Points are [x, y] on the page.
+import { setTimeout as sleep } from "node:timers/promises";
+
 const FRAME_MS = 16;
 const LONG_PRESS_MS = 650;
 
@@ -22,13 +24,16 @@ export async function fingersOn(page) {
       "touchStart",
       paths.map(([start]) => start),
     );
-    await page.waitForTimeout(holdMs);
+    await sleep(holdMs);
     const trails = paths.map((corners) => along(corners, steps));
-    for (const step of trails[0].keys())
-      await send(
-        "touchMove",
-        trails.map((trail) => trail[step]),
-      );
+    // A screen reports a finger once a frame, whether or not the page keeps up.
+    const moves = [];
+    for (const step of trails[0].keys()) {
+      const points = trails.map((trail) => trail[step]);
+      moves.push(send("touchMove", points));
+      await sleep(FRAME_MS);
+    }
+    await Promise.all(moves);
     await beforeLift?.();
     await send("touchEnd", []);
   }

@@ -84,12 +84,10 @@ export const COMMANDS = {
     return ["browse", "board"].includes(mode.name) ? { mode: BROWSING } : {};
   },
 
-  pickBoard: (state, id) =>
-    pick(
-      state,
-      state.tally.live.find((board) => board.id === id),
-      true,
-    ),
+  pickBoard(state, id) {
+    const board = state.tally.live.find((candidate) => candidate.id === id);
+    return board ? pick(state, board, true) : {};
+  },
 
   /** Lights up the boards of one width, or puts them out again. */
   pickWidth({ tally, selection }, widthMm) {

@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent, useState } from "react";
-import { useOnline } from "../state/connectionStore";
+import { useReconnections } from "../state/connectionStore";
 
 /**
  * What `request` resolves to, as {value, error, reload}; `value` is null until then. It is asked for again by `reload`
  * and when the connection returns after a failure, and the old value stays meanwhile.
  */
 export function useRequest(request) {
-  const online = useOnline();
+  const reconnections = useReconnections();
   const [{ value, error }, setResult] = useState({ value: null, error: null });
 
   const reload = () =>
@@ -16,9 +16,9 @@ export function useRequest(request) {
     );
 
   const loadIfNeeded = useEffectEvent(() => {
-    if (error ? online : value === null) reload();
+    if (error || value === null) reload();
   });
-  useEffect(() => void loadIfNeeded(), [online]);
+  useEffect(() => void loadIfNeeded(), [reconnections]);
 
   return { value, error, reload };
 }

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Image, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
+import { claimTouches } from "../../device/claimTouches";
 import { usePhotoUri } from "../../hooks/usePhotoUri";
 import { colors, TOUCH } from "../../theme";
 import { toPhoto } from "../../utils/viewport";
@@ -27,7 +28,7 @@ export const BoardCanvas = memo(function BoardCanvas({ measurement, state, comma
   const tapAt = (point) => commands.tapPhoto(toPhoto(view.get(), point), TOUCH / 2 / view.get().scale);
 
   return (
-    <View style={styles.canvas}>
+    <View ref={claimTouches} style={styles.canvas}>
       <GestureDetector gesture={canvasGesture({ state, commands, view, trail }, gesture, tapAt)}>
         <View style={styles.canvas} collapsable={false}>
           <Animated.View style={[styles.stage, size, style]} testID="photo">

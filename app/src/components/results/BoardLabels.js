@@ -19,7 +19,7 @@ function sizeText(board, { room, format, defaultLengthMm }) {
 }
 
 function platePath({ x, y, number, size }, fontSize) {
-  const length = (number.length + (size ? size.length : -0.5)) * CHARACTER_WIDTH * fontSize;
+  const length = (number.length + (size ? size.length + 1.5 : -0.5)) * CHARACTER_WIDTH * fontSize;
   const radius = 0.6 * fontSize;
   const cap = (rise) => `a${radius} ${radius} 0 0 1 0 ${rise}`;
   return `M${x - length / 2} ${y - radius}h${length}${cap(2 * radius)}h${-length}${cap(-2 * radius)}Z`;

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { distance } from "../../../../core/geometry.js";
 import { moveOutlineEnd, outlineEnds } from "../../../../core/outlines.js";
 import { splitParts } from "../../editing/commands";
@@ -25,9 +25,13 @@ function Handle({ at, icon, label, view, tally, outlinesAt, onDrop, onTap }) {
     return { transform: [{ translateX: x - TOUCH / 2 }, { translateY: y + CROSSHAIR_LIFT - TOUCH / 2 }] };
   }, [at]);
 
-  function crosshairOf({ translationX, translationY }) {
+  // The event's own translation leaves out the first points of the drag.
+  const grip = useSharedValue([0, 0]);
+
+  function crosshairOf({ absoluteX, absoluteY }) {
     const [x, y] = toScreen(view.get(), at);
-    return [x + translationX, y + translationY];
+    const [gripX, gripY] = grip.get();
+    return [x + absoluteX - gripX, y + absoluteY - gripY];
   }
 
   function follow(event) {
@@ -38,6 +42,7 @@ function Handle({ at, icon, label, view, tally, outlinesAt, onDrop, onTap }) {
   const drag = Gesture.Pan()
     .runOnJS(true)
     .minDistance(DRAG_START)
+    .onBegin((event) => grip.set([event.absoluteX, event.absoluteY]))
     .onUpdate(follow)
     .onEnd((event, finished) => finished && onDrop(toPhoto(view.get(), crosshairOf(event))))
     .onFinalize(clearSketch);

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { colors, radius, space, TOUCH } from "../../theme";
+import { colors, radius, smallPrint, space, TOUCH } from "../../theme";
 import { Icon } from "../Icon";
 import { Text } from "../Text";
 import { Touchable } from "../Touchable";
@@ -20,9 +20,9 @@ export function LengthLegend() {
   const rows = used.map(({ lengthMm, color, boardCount }) => (
     <View key={lengthMm} style={styles.row}>
       <Swatch color={color} />
-      <Text variant="label" color={colors.onDark} numberOfLines={1}>
+      <Text variant="label" color={colors.onDark} numberOfLines={1} style={smallPrint}>
         {format.length(lengthMm)}
-        <Text variant="caption" color={colors.onDarkMuted}>{` × ${boardCount}`}</Text>
+        <Text variant="caption" color={colors.onDarkMuted} style={smallPrint}>{` × ${boardCount}`}</Text>
       </Text>
     </View>
   ));

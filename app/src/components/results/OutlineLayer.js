@@ -1,5 +1,5 @@
-import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { memo, useDeferredValue } from "react";
+import { Platform, StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { clamp } from "../../../../core/statistics.js";
 import { doubtfulBoards, mergeCandidates, splitParts } from "../../editing/commands";
@@ -13,7 +13,15 @@ const DIM_OPACITY = 0.28;
 // A line is at most this share of a board's height, so that thin boards are not painted over.
 const LINE_SHARE = 1 / 9;
 
-const boardsPath = (boards) => outlinesPath(boards.map((board) => board.polygon));
+// An edit replaces few outlines, so the path of each is written once.
+const paths = new WeakMap();
+
+function pathOf({ polygon }) {
+  if (!paths.has(polygon)) paths.set(polygon, outlinesPath([polygon]));
+  return paths.get(polygon);
+}
+
+const boardsPath = (boards) => boards.map(pathOf).join("");
 
 /** One path for each length, since 500 separate shapes would be slow to build. */
 const LengthOutlines = memo(function LengthOutlines({ boards, lengths, lineWidth }) {
@@ -59,7 +67,9 @@ function Highlights({ state, lineWidth, area }) {
 export function OutlineLayer({ state, lengths, area, scale, labelArea, format }) {
   const { tally, mode } = state;
   // A label would hide the joint or crack that the chosen board is being checked for. The panel names it instead.
-  const bareId = mode.name === "board" ? mode.ids[0] : null;
+  const bareId = useDeferredValue(mode.name === "board" ? mode.ids[0] : null);
+  // An edit can renumber hundreds of labels, which must not hold up the outlines and totals.
+  const labelledTally = useDeferredValue(tally);
   const [width, height] = [area.right - area.left, area.bottom - area.top];
   const boardHeight = tally.calibration.scalePxPerMm * tally.form.thicknessMm;
   const lineWidth = clamp(boardHeight * LINE_SHARE, 1 / scale, outline.width / scale);
@@ -71,7 +81,7 @@ export function OutlineLayer({ state, lengths, area, scale, labelArea, format })
         <LengthOutlines boards={tally.live} lengths={lengths} lineWidth={lineWidth} />
         <Highlights state={state} lineWidth={lineWidth} area={area} />
         {labelArea && mode.name !== "split" && (
-          <BoardLabels tally={tally} bareId={bareId} area={labelArea} scale={scale} format={format} />
+          <BoardLabels tally={labelledTally} bareId={bareId} area={labelArea} scale={scale} format={format} />
         )}
       </Svg>
     </View>
@@ -79,5 +89,13 @@ export function OutlineLayer({ state, lengths, area, scale, labelArea, format })
 }
 
 const styles = StyleSheet.create({
-  layer: { position: "absolute", left: 0, top: 0, transformOrigin: "0px 0px", pointerEvents: "none" },
+  layer: {
+    position: "absolute",
+    left: 0,
+    top: 0,
+    transformOrigin: "0px 0px",
+    pointerEvents: "none",
+    // A browser then moves the finished drawing, as the phones do, and does not paint it anew for each frame.
+    ...Platform.select({ web: { willChange: "transform" } }),
+  },
 });

@@ -44,6 +44,7 @@ export function ResultsEditor({ measurement, reload }) {
   const lengths = useMemo(() => lengthsOf(editor.tally), [editor.tally]);
   const [frame, setFrame] = useState(null);
   const [sheet, setSheet] = useState(null);
+  const [showsTally, setShowsTally] = useState(false);
   const [wantsLongList, setWantsLongList] = useState(false);
 
   const isExpanded = wantsLongList && state.mode.name === "browse";
@@ -61,8 +62,7 @@ export function ResultsEditor({ measurement, reload }) {
     notice,
     lengths,
     format,
-    isExpanded,
-    toggleExpanded: () => setWantsLongList(!wantsLongList),
+    list: { showsTally, setShowsTally, isExpanded, toggleExpanded: () => setWantsLongList(!wantsLongList) },
     openSheet: setSheet,
     retake: isOffered("retake", user, measurement) ? retake : null,
   };

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { radius, space, tones, TOUCH } from "../../theme";
+import { radius, smallPrint, space, tones, TOUCH } from "../../theme";
 import { Icon } from "../Icon";
 import { Text } from "../Text";
 import { Touchable } from "../Touchable";
@@ -31,10 +31,10 @@ export function ScaleBadge() {
     >
       <Icon name={isTrusted ? "checkmark-circle" : "warning"} size={18} color={ink} />
       <View style={styles.words}>
-        <Text variant="label" color={ink}>
+        <Text variant="label" color={ink} style={smallPrint}>
           {headline}
         </Text>
-        <Text variant="caption" color={ink}>
+        <Text variant="caption" color={ink} style={smallPrint}>
           {t("results.scale.entered", { thickness: format.thickness(form.thicknessMm) })}
         </Text>
       </View>
@@ -49,7 +49,8 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: space.xs,
-    paddingHorizontal: space.sm,
+    paddingLeft: space.sm,
+    paddingRight: 10,
     paddingVertical: space.xs,
     borderRadius: radius.control,
   },

@@ -3,27 +3,33 @@ import { doubtfulBoards } from "../../../editing/commands";
 import { Button } from "../../Button";
 import { IconButton } from "../../IconButton";
 import { useResults } from "../ResultsContext";
-import { BoardGrid } from "./BoardGrid";
 import { LengthChoices } from "./LengthChoices";
 import { PanelHeader } from "./PanelHeader";
 import { Tool, ToolRow } from "../../Tool";
 
-/** One board: its length, the tools that mend its outline, and the way to the next. Also the "check these" round. */
-export function BoardPanel() {
+export function BoardHeader() {
+  const { t } = useTranslation();
+  const { selection, commands } = useResults();
+  return (
+    <PanelHeader title={t("results.board", { number: selection[0].index })}>
+      <IconButton icon="chevron-back" kind="fill" label={t("results.previous")} onPress={() => commands.step(-1)} />
+      <IconButton icon="chevron-forward" kind="fill" label={t("results.next")} onPress={() => commands.step(1)} />
+    </PanelHeader>
+  );
+}
+
+/** One board's length, or its verdict in the "check these" round, and the tools that mend its outline. */
+export function BoardControls() {
   const { t } = useTranslation();
   const { tally, mode, selection, isEditable, commands, openSheet } = useResults();
   const [board] = selection;
-  const isChecking = mode.isChecking && isEditable;
+  const { isChecking } = mode;
   const stillToCheck = doubtfulBoards(tally).filter((other) => other !== board).length;
 
+  if (!isEditable) return null;
   return (
     <>
-      <PanelHeader title={t("results.board", { number: board.index })}>
-        <IconButton icon="chevron-back" kind="fill" label={t("results.previous")} onPress={() => commands.step(-1)} />
-        <IconButton icon="chevron-forward" kind="fill" label={t("results.next")} onPress={() => commands.step(1)} />
-      </PanelHeader>
-      <BoardGrid boards={tally.live} />
-      {isChecking && (
+      {isChecking ? (
         <Button
           kind="success"
           icon="checkmark"
@@ -32,16 +38,15 @@ export function BoardPanel() {
           }
           onPress={commands.confirm}
         />
+      ) : (
+        <LengthChoices />
       )}
-      {isEditable && !isChecking && <LengthChoices />}
-      {isEditable && (
-        <ToolRow>
-          <Tool icon="swap-horizontal" label={t("trade.terms.width")} onPress={() => openSheet("width")} />
-          <Tool icon="cut-outline" label={t("results.tools.split")} onPress={commands.startSplit} />
-          <Tool icon="link-outline" label={t("results.tools.merge")} onPress={commands.startMerge} />
-          <Tool icon="trash-outline" kind="danger" label={t("common.delete")} onPress={commands.remove} />
-        </ToolRow>
-      )}
+      <ToolRow>
+        <Tool icon="swap-horizontal" label={t("trade.terms.width")} onPress={() => openSheet("width")} />
+        <Tool icon="cut-outline" label={t("results.tools.split")} onPress={commands.startSplit} />
+        <Tool icon="link-outline" label={t("results.tools.merge")} onPress={commands.startMerge} />
+        <Tool icon="trash-outline" kind="danger" label={t("common.delete")} onPress={commands.remove} />
+      </ToolRow>
     </>
   );
 }

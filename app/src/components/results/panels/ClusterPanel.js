@@ -1,19 +1,22 @@
 import { useTranslation } from "react-i18next";
 import { useResults } from "../ResultsContext";
-import { BoardGrid } from "./BoardGrid";
 import { LengthChoices } from "./LengthChoices";
 import { PanelHeader } from "./PanelHeader";
 import { Tool, ToolRow } from "../../Tool";
 
-/** The circled boards, which take one length, or are merged or deleted. */
-export function ClusterPanel() {
+export function ClusterHeader() {
   const { t } = useTranslation();
-  const { tally, selection, commands } = useResults();
+  const count = useResults().selection.length;
+  return <PanelHeader title={count > 0 ? t("results.cluster.circled", { count }) : t("results.cluster.title")} />;
+}
+
+/** The circled boards take one length, or are merged or deleted. */
+export function ClusterControls() {
+  const { t } = useTranslation();
+  const { selection, commands } = useResults();
   const count = selection.length;
   return (
     <>
-      <PanelHeader title={count > 0 ? t("results.cluster.circled", { count }) : t("results.cluster.title")} />
-      <BoardGrid boards={tally.live} />
       <LengthChoices />
       <ToolRow>
         <Tool

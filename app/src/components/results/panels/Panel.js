@@ -2,22 +2,28 @@ import { StyleSheet } from "react-native";
 import { space } from "../../../theme";
 import { Glass } from "../../Glass";
 import { useResults } from "../ResultsContext";
-import { BoardPanel } from "./BoardPanel";
-import { ClusterPanel } from "./ClusterPanel";
+import { BoardGrid } from "./BoardGrid";
+import { BoardControls, BoardHeader } from "./BoardPanel";
+import { ClusterControls, ClusterHeader } from "./ClusterPanel";
 import { ConflictPanel, NoBoardsPanel, ReapplyPanel } from "./MessagePanels";
 import { AddPanel, MergePanel, SplitPanel } from "./OutlinePanels";
-import { TallyPanel } from "./TallyPanel";
+import { TallyControls, TallyHeader } from "./TallyPanel";
+import { WidthGrid } from "./WidthGrid";
 
-const PANELS = {
-  browse: { Content: TallyPanel, hasList: true },
-  board: { Content: BoardPanel, hasList: true },
-  cluster: { Content: ClusterPanel, hasList: true },
-  merge: { Content: MergePanel },
-  add: { Content: AddPanel },
-  split: { Content: SplitPanel },
-  conflict: { Content: ConflictPanel },
-  reapply: { Content: ReapplyPanel },
-  noBoards: { Content: NoBoardsPanel },
+// These share one list between their header and their controls, so that it keeps its place from mode to mode.
+const LIST_PANELS = {
+  browse: { Header: TallyHeader, Controls: TallyControls },
+  board: { Header: BoardHeader, Controls: BoardControls },
+  cluster: { Header: ClusterHeader, Controls: ClusterControls },
+};
+
+const PLAIN_PANELS = {
+  add: AddPanel,
+  split: SplitPanel,
+  merge: MergePanel,
+  conflict: ConflictPanel,
+  reapply: ReapplyPanel,
+  noBoards: NoBoardsPanel,
 };
 
 /** Whatever must be settled first, or else the present mode. */
@@ -29,10 +35,23 @@ function panelName({ editor, saving, tally, mode }) {
 
 /** The glass panel at the bottom. One with a list gives it all the room there is. */
 export function Panel() {
-  const { Content, hasList } = PANELS[panelName(useResults())];
+  const results = useResults();
+  const name = panelName(results);
+  if (name in PLAIN_PANELS) {
+    const Content = PLAIN_PANELS[name];
+    return (
+      <Glass style={styles.panel}>
+        <Content />
+      </Glass>
+    );
+  }
+
+  const { Header, Controls } = LIST_PANELS[name];
   return (
-    <Glass style={[styles.panel, hasList && styles.growing]}>
-      <Content />
+    <Glass style={[styles.panel, styles.growing]}>
+      <Header />
+      {name === "browse" && results.list.showsTally ? <WidthGrid /> : <BoardGrid boards={results.tally.live} />}
+      <Controls />
     </Glass>
   );
 }

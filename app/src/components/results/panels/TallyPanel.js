@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { colors, space, TOUCH } from "../../../theme";
@@ -8,10 +7,8 @@ import { IconButton } from "../../IconButton";
 import { Text } from "../../Text";
 import { Touchable } from "../../Touchable";
 import { useResults } from "../ResultsContext";
-import { BoardGrid } from "./BoardGrid";
 import { StateBanner } from "./StateBanner";
 import { Tool, ToolRow } from "../../Tool";
-import { WidthGrid } from "./WidthGrid";
 
 /** A total that is also the tab of the list behind it. */
 function TotalTab({ figure, caption, selected, onPress, testID }) {
@@ -59,11 +56,21 @@ function Actions() {
   );
 }
 
-/** The panel at rest: the totals, each board's width or the tally by width, and the way on. */
-export function TallyPanel() {
+/** What to know before submitting, and the ways on. */
+export function TallyControls() {
+  return (
+    <>
+      <StateBanner />
+      <Actions />
+    </>
+  );
+}
+
+/** The totals at the top of the panel at rest, which choose between each board's width and the tally by width. */
+export function TallyHeader() {
   const { t } = useTranslation();
-  const { tally, format, commands, isExpanded, toggleExpanded } = useResults();
-  const [showsTally, setShowsTally] = useState(false);
+  const { tally, format, commands, list } = useResults();
+  const { showsTally, setShowsTally, isExpanded, toggleExpanded } = list;
 
   function showBoards() {
     setShowsTally(false);
@@ -71,34 +78,29 @@ export function TallyPanel() {
   }
 
   return (
-    <>
-      <View style={styles.header}>
-        <View role="tablist" style={styles.tabs}>
-          <TotalTab
-            figure={t("common.pieces", { count: tally.boardCount })}
-            caption={t("results.widths")}
-            selected={!showsTally}
-            onPress={showBoards}
-            testID="board-count"
-          />
-          <TotalTab
-            figure={format.amount(tally)}
-            caption={t("results.byWidth")}
-            selected={showsTally}
-            onPress={() => setShowsTally(true)}
-            testID="volume"
-          />
-        </View>
-        <IconButton
-          icon={isExpanded ? "chevron-down" : "chevron-up"}
-          label={t(isExpanded ? "results.shorterList" : "results.longerList")}
-          onPress={toggleExpanded}
+    <View style={styles.header}>
+      <View role="tablist" style={styles.tabs}>
+        <TotalTab
+          figure={t("common.pieces", { count: tally.boardCount })}
+          caption={t("results.widths")}
+          selected={!showsTally}
+          onPress={showBoards}
+          testID="board-count"
+        />
+        <TotalTab
+          figure={format.amount(tally)}
+          caption={t("results.byWidth")}
+          selected={showsTally}
+          onPress={() => setShowsTally(true)}
+          testID="volume"
         />
       </View>
-      {showsTally ? <WidthGrid /> : <BoardGrid boards={tally.live} />}
-      <StateBanner />
-      <Actions />
-    </>
+      <IconButton
+        icon={isExpanded ? "chevron-down" : "chevron-up"}
+        label={t(isExpanded ? "results.shorterList" : "results.longerList")}
+        onPress={toggleExpanded}
+      />
+    </View>
   );
 }
 
