@@ -1,6 +1,6 @@
 import { registerRootComponent } from "expo";
 import { App } from "./App";
-import { keepPageOffline } from "./src/device/offlinePage";
+import { setUpWebPage } from "./src/device/webPage";
 
 registerRootComponent(App);
-keepPageOffline();
+setUpWebPage();

@@ -1,5 +1,6 @@
-import { beginSession, currentUser, endSession, refreshSession } from "../state/sessionStore";
+import { beginSession, currentUser, endSession, refreshSession, useSessionStore } from "../state/sessionStore";
 import { changeSettings, useSettingsStore } from "../state/settingsStore";
+import { currentWork } from "../state/workStore";
 import { api, unreachable } from "./client";
 
 async function authenticate(path, fields) {
@@ -32,7 +33,13 @@ export async function fetchProfile() {
   return refreshSession("user", user);
 }
 
-export const fetchAccount = async () => refreshSession("account", await api.get("/account"));
+export async function fetchAccount() {
+  const account = await api.get("/account");
+  // Someone new to this phone starts in the company's units, and from their first bundle on keeps their own.
+  const isNewcomer = useSessionStore.getState().account === null && currentWork().lastForm === null;
+  if (isNewcomer) changeSettings({ units: account.defaultUnits });
+  return refreshSession("account", account);
+}
 
 export const updateProfile = async (changes) => refreshSession("user", await api.put("/me", changes));
 

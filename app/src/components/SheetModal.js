@@ -1,9 +1,25 @@
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Animated, KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, column, sheet, space } from "../theme";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
+
+const RISE = { distance: 48, duration: 140 };
+
+// The Modal's own slide would move the dark backdrop too, and on iOS delays whatever is presented next.
+function Rising({ style, children }) {
+  const [translateY] = useState(() => new Animated.Value(RISE.distance));
+  useEffect(() => {
+    Animated.timing(translateY, {
+      toValue: 0,
+      duration: RISE.duration,
+      useNativeDriver: Platform.OS !== "web",
+    }).start();
+  }, [translateY]);
+  return <Animated.View style={[style, { transform: [{ translateY }] }]}>{children}</Animated.View>;
+}
 
 /** A sheet that rises from the bottom and stays above the keyboard. `footer` stays in view while the rest scrolls. */
 export function SheetModal({ visible, title, onClose, footer, scroll = true, children }) {
@@ -20,7 +36,7 @@ export function SheetModal({ visible, title, onClose, footer, scroll = true, chi
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top + space.xl }]}>
         <Pressable style={StyleSheet.absoluteFill} onPress={onClose} aria-hidden tabIndex={-1} />
-        <View style={[styles.sheet, { paddingBottom: insets.bottom + space.lg }]}>
+        <Rising style={[styles.sheet, { paddingBottom: insets.bottom + space.lg }]}>
           <View style={styles.header}>
             <Text variant="title" role="heading" style={styles.title}>
               {title}
@@ -35,7 +51,7 @@ export function SheetModal({ visible, title, onClose, footer, scroll = true, chi
             <View style={[styles.content, styles.shrinking]}>{children}</View>
           )}
           {footer && <View style={styles.footer}>{footer}</View>}
-        </View>
+        </Rising>
       </KeyboardAvoidingView>
     </Modal>
   );

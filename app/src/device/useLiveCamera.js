@@ -4,6 +4,7 @@ import {
   Camera,
   CommonResolutions,
   useCameraDevice,
+  useCameraDevices,
   useCameraPermission,
   usePhotoOutput,
 } from "react-native-vision-camera";
@@ -30,6 +31,8 @@ function useIsInForeground() {
 export function useLiveCamera({ active, torch }) {
   const { hasPermission, canRequestPermission, requestPermission } = useCameraPermission();
   const device = useCameraDevice("back");
+  // `device` is undefined for a moment on every start; the list is known from the app's launch.
+  const hasBackCamera = useCameraDevices().some(({ position }) => position === "back");
   const photoOutput = usePhotoOutput(PHOTO_OPTIONS);
   const isActive = useIsInForeground() && active;
   const [sessionState, setSessionState] = useState("starting");
@@ -41,7 +44,7 @@ export function useLiveCamera({ active, torch }) {
 
   function currentState() {
     if (!hasPermission) return canRequestPermission && !wasAsked ? "starting" : "denied";
-    return device ? sessionState : "unavailable";
+    return hasBackCamera ? sessionState : "unavailable";
   }
 
   const hasTorch = Boolean(device?.hasTorch);

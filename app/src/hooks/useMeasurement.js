@@ -6,6 +6,8 @@ import { withUpload } from "../utils/queuedBundle";
 import { useOwnQueue } from "./useOwnQueue";
 
 const POLL_INTERVAL_MS = 3000;
+// Most analyses end before the first regular poll, and a second saved counts 200 times a day.
+const EARLY_POLLS_MS = [1000, 2000];
 
 /**
  * One bundle as {measurement, error, reload}: the phone's copy at once, then the server's, and polled while it is
@@ -44,8 +46,12 @@ export function useMeasurement(id) {
 
   useEffect(() => {
     if (!isAnalysing) return undefined;
-    const timer = setInterval(reload, POLL_INTERVAL_MS);
-    return () => clearInterval(timer);
+    const earlyPolls = EARLY_POLLS_MS.map((delay) => setTimeout(reload, delay));
+    const regularPolls = setInterval(reload, POLL_INTERVAL_MS);
+    return () => {
+      earlyPolls.forEach(clearTimeout);
+      clearInterval(regularPolls);
+    };
   }, [isAnalysing, reload]);
 
   return { measurement, error, reload };

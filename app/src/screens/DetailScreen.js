@@ -1,7 +1,7 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { BackButton } from "../components/BackButton";
 import { Banner } from "../components/Banner";
 import { Card } from "../components/Card";
 import { ActionBar } from "../components/detail/ActionBar";
@@ -11,6 +11,7 @@ import { Notices } from "../components/detail/Notices";
 import { PhotoHeader } from "../components/detail/PhotoHeader";
 import { Summary } from "../components/detail/Summary";
 import { TallyTable } from "../components/detail/TallyTable";
+import { TopBar } from "../components/detail/TopBar";
 import { ErrorBanner } from "../components/ErrorBanner";
 import { FocusedStatusBar } from "../components/FocusedStatusBar";
 import { AwaitingResults } from "../components/progress/AwaitingResults";
@@ -21,6 +22,11 @@ import { useHasUnsentEdits } from "../state/editsStore";
 import { useUser } from "../state/sessionStore";
 import { colors, column, sheet, space } from "../theme";
 
+// A bundle can have a hundred widths, which would bury the history.
+const WIDTHS_SHOWN = 8;
+// Points of scrolling, after which the sheet is about to reach the Back button.
+const SOLID_BAR_FROM = 140;
+
 function Tally({ measurement, error, reload }) {
   const { t } = useTranslation();
   if (!measurement.boards) {
@@ -29,14 +35,16 @@ function Tally({ measurement, error, reload }) {
   if (measurement.boardCount === 0) return null;
   return (
     <Card title={t("trade.terms.tallyByWidth")}>
-      <TallyTable measurement={measurement} />
+      <TallyTable measurement={measurement} foldAfter={WIDTHS_SHOWN} />
       <Text variant="caption">{t(`trade.widthRules.${measurement.lumberType}`)}</Text>
     </Card>
   );
 }
 
 export function DetailScreen({ route }) {
+  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
   const loaded = useMeasurement(route.params.id);
   const hasUnsentEdits = useHasUnsentEdits(useUser().id, route.params.id);
   const { measurement, reload } = loaded;
@@ -45,7 +53,12 @@ export function DetailScreen({ route }) {
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <FocusedStatusBar onDark />
-      <ScrollView contentContainerStyle={styles.page} bounces={false}>
+      <ScrollView
+        contentContainerStyle={styles.page}
+        bounces={false}
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > SOLID_BAR_FROM)}
+      >
         <PhotoHeader measurement={measurement} />
         <View style={[styles.sheet, { paddingBottom: insets.bottom + space.lg }]}>
           <Summary measurement={measurement} />
@@ -56,7 +69,7 @@ export function DetailScreen({ route }) {
           {measurement.statusEvents && <History measurement={measurement} />}
         </View>
       </ScrollView>
-      <BackButton kind="onDark" style={[styles.back, { top: insets.top + space.sm }]} />
+      <TopBar title={t("detail.title", { code: measurement.bundleCode })} solid={isScrolled} />
       <ActionBar measurement={measurement} hasUnsentEdits={hasUnsentEdits} reload={reload} />
     </View>
   );
@@ -66,5 +79,4 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.black },
   page: { ...column, flexGrow: 1 },
   sheet: { ...sheet, flexGrow: 1, gap: space.md, padding: space.lg },
-  back: { position: "absolute", left: space.lg },
 });

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "../components/Button";
 import { EmptyState } from "../components/EmptyState";
 import { FocusedStatusBar } from "../components/FocusedStatusBar";
+import { Glass } from "../components/Glass";
 import { BundleList } from "../components/home/BundleList";
 import { FilterBar } from "../components/home/FilterBar";
 import { HomeHeader } from "../components/home/HomeHeader";
@@ -18,10 +19,10 @@ import { openBundle } from "../navigation/shortcuts";
 import { useMeasurementsStore } from "../state/measurementsStore";
 import { useUser } from "../state/sessionStore";
 import { syncNow } from "../sync/sync";
-import { colors, column, radius, shadow, sheet, space } from "../theme";
+import { colors, column, radius, sheet, space } from "../theme";
 import { filterBundles, isFiltered, listBundles, NO_FILTER, totalsOfBundles } from "../utils/bundleList";
 
-// The room that the last row needs to scroll clear of the floating button.
+// The room that the last row needs to scroll clear of the main button.
 const BUTTON_CLEARANCE = 96;
 
 export function HomeScreen({ navigation }) {
@@ -75,7 +76,7 @@ export function HomeScreen({ navigation }) {
           onOpen={open}
         />
       </View>
-      <View style={[styles.floating, { bottom: insets.bottom }]}>
+      <Glass style={[styles.dock, { paddingBottom: insets.bottom + space.md }]}>
         <Button
           size="large"
           icon="camera"
@@ -83,7 +84,7 @@ export function HomeScreen({ navigation }) {
           onPress={() => navigation.navigate("Camera")}
           style={styles.newButton}
         />
-      </View>
+      </Glass>
       <MenuModal visible={menuOpen} onClose={() => setMenuOpen(false)} />
     </View>
   );
@@ -92,6 +93,6 @@ export function HomeScreen({ navigation }) {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.black },
   sheet: { ...sheet, flex: 1, overflow: "hidden" },
-  floating: { ...column, position: "absolute", padding: space.md, pointerEvents: "box-none" },
-  newButton: { ...shadow, minHeight: 64, borderRadius: radius.panel },
+  dock: { position: "absolute", left: 0, right: 0, bottom: 0, padding: space.md, borderRadius: 0, borderWidth: 0 },
+  newButton: { ...column, minHeight: 64, borderRadius: radius.panel },
 });

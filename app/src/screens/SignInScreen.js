@@ -25,7 +25,8 @@ export function SignInScreen() {
   const address = useServerAddress();
   const endedBy = useSessionStore((session) => session.endedBy);
   const [changingServer, setChangingServer] = useState(address === "");
-  const [pictureWidth] = useState(height >= TALL_SCREEN ? 320 : 190);
+  // Fixed at the start, since the keyboard changes the height.
+  const [pictureWidth] = useState(height >= TALL_SCREEN ? 320 : 240);
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
       <FocusedStatusBar onDark />

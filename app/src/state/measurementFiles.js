@@ -15,8 +15,9 @@ const listFiles = (userId) => userFiles(userId, `list-${FORMAT_VERSION}`);
 /** The stored {summaries, cursor}. When a part is missing or damaged the cursor is null, so that all is fetched again. */
 export async function readList(userId) {
   const files = listFiles(userId);
-  const index = (await files.read(INDEX)) ?? { cursor: null, shards: [] };
-  const shards = await Promise.all(index.shards.map(files.read));
+  const read = (name) => files.read(name).catch(() => null);
+  const index = (await read(INDEX)) ?? { cursor: null, shards: [] };
+  const shards = await Promise.all(index.shards.map(read));
   if (shards.includes(null)) return { summaries: [], cursor: null };
   return { summaries: shards.flat(), cursor: index.cursor };
 }

@@ -20,7 +20,8 @@ async function pullPage() {
   return page.hasMore;
 }
 
-async function pullAllPages() {
+/** Brings the phone's copy of the bundles up to date. */
+export async function pullChanges() {
   const cursorBefore = getState().cursor;
   try {
     for (let pages = 1; await pullPage(); pages++) {
@@ -29,18 +30,5 @@ async function pullAllPages() {
   } finally {
     setState({ catchingUp: false });
     if (getState().cursor !== cursorBefore) await saveList();
-  }
-}
-
-/** Brings the phone's copy of the bundles up to date. */
-export async function pullChanges() {
-  try {
-    await pullAllPages();
-  } catch (error) {
-    if (error.code !== "invalid_cursor") throw error;
-    // The server does not know where we left off, as after a restore from a backup.
-    await expectChanges()({ deletedIds: [...getState().summaries.keys()] });
-    setState({ cursor: null });
-    await pullAllPages();
   }
 }

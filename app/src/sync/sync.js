@@ -10,8 +10,9 @@ import { pullChanges } from "./pullChanges";
 import { tidyStorage } from "./tidyStorage";
 import { flushQueue } from "./uploader";
 
-const ONLINE_INTERVAL_MS = 15_000;
-const OFFLINE_INTERVAL_MS = 5_000;
+const TICK_MS = 3000;
+// While nothing is awaited, only every fifth tick syncs.
+const IDLE_TICKS = 5;
 const TIDY_INTERVAL_MS = 3_600_000;
 
 const warn = (error) => console.warn("Background work failed", error);
@@ -33,25 +34,28 @@ export const syncNow = singleFlight(async () => {
   if (userId === currentUser()?.id) useMeasurementsStore.setState({ syncError });
 });
 
+function isAwaitingNews() {
+  const bundles = [...useMeasurementsStore.getState().summaries.values()];
+  return !isOnline() || bundles.some(({ status }) => status === "analysing");
+}
+
 /** Syncs now, at intervals, and whenever the network or the app comes back, until the returned function is called. */
 export function keepInSync() {
-  let timer;
+  let ticks = 0;
   const tick = () => {
-    clearTimeout(timer);
-    timer = setTimeout(tick, isOnline() ? ONLINE_INTERVAL_MS : OFFLINE_INTERVAL_MS);
-    if (AppState.currentState !== "background") syncNow();
+    const isDue = ++ticks % IDLE_TICKS === 0 || isAwaitingNews();
+    if (isDue && AppState.currentState !== "background") syncNow();
   };
   const tidy = () => tidyStorage().catch(warn);
-  const tidyTimer = setInterval(tidy, TIDY_INTERVAL_MS);
+  const timers = [setInterval(tick, TICK_MS), setInterval(tidy, TIDY_INTERVAL_MS)];
   const subscriptions = [
-    addNetworkStateListener(({ isConnected }) => (isConnected ? tick() : setOnline(false))),
-    AppState.addEventListener("change", (state) => state === "active" && tick()),
+    addNetworkStateListener(({ isConnected }) => (isConnected ? syncNow() : setOnline(false))),
+    AppState.addEventListener("change", (state) => state === "active" && syncNow()),
   ];
-  tick();
+  syncNow();
   tidy();
   return () => {
-    clearTimeout(timer);
-    clearInterval(tidyTimer);
+    timers.forEach(clearInterval);
     subscriptions.forEach((subscription) => subscription.remove());
   };
 }

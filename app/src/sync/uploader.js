@@ -1,12 +1,17 @@
 import { api, ApiError } from "../api/client";
 import { requestMeasurement } from "../api/measurements";
 import { documents } from "../device/files";
+import { useConnectionStore } from "../state/connectionStore";
 import { changeQueueItem, loadQueue, removeFromQueue } from "../state/queueStore";
 import { currentUser } from "../state/sessionStore";
 import { singleFlight } from "../utils/concurrency";
 
 /** After this many failures an item no longer holds up those behind it. It is still tried for ever. */
 const ATTEMPTS_BEFORE_OTHERS_PASS = 3;
+
+// From then on it rests between attempts, twice as long each time, so that a broken server costs little mobile data.
+const FIRST_REST_MS = 15_000;
+const LONGEST_REST_MS = 600_000;
 
 // These say nothing against the bundle: the same upload can succeed after a sign-in, or a moment later.
 const PASSING_STATUSES = [401, 408, 429];
@@ -15,6 +20,10 @@ const PASSING_STATUSES = [401, 408, 429];
 const DELETED_CODES = { new: "measurement_deleted", retake: "not_found" };
 
 const isRefusal = ({ status }) => status >= 400 && status < 500 && !PASSING_STATUSES.includes(status);
+
+const restingUntil = new Map();
+const isResting = (item) => restingUntil.get(item.localId) > Date.now();
+useConnectionStore.subscribe(({ online }) => online && restingUntil.clear());
 
 async function formDataOf(item, fields) {
   const photo = await documents.formPart(item.photoPath);
@@ -49,13 +58,18 @@ async function recordFailure(item, error) {
   const attempts = item.attempts + 1;
   const refusal = isRefusal(error) ? { code: error.code, message: error.message } : null;
   await changeQueueItem(item.localId, { attempts, lastError: error.code ?? error.message, refusal });
-  return Boolean(refusal) || attempts >= ATTEMPTS_BEFORE_OTHERS_PASS;
+  if (refusal) return true;
+  if (attempts < ATTEMPTS_BEFORE_OTHERS_PASS) return false;
+  const restMs = Math.min(FIRST_REST_MS * 2 ** (attempts - ATTEMPTS_BEFORE_OTHERS_PASS), LONGEST_REST_MS);
+  restingUntil.set(item.localId, Date.now() + restMs);
+  return true;
 }
 
 /** Uploads the signed-in user's queue in order. The phone drops its copy only when the server echoes the bundle's id. */
 export const flushQueue = singleFlight(async () => {
   const tried = new Set();
-  const isDue = (item) => item.senderId === currentUser()?.id && !item.refusal && !tried.has(item.localId);
+  const isDue = (item) =>
+    item.senderId === currentUser()?.id && !item.refusal && !isResting(item) && !tried.has(item.localId);
   for (;;) {
     const item = (await loadQueue()).find(isDue);
     if (!item) return;

@@ -35,7 +35,13 @@ export function SpeciesField({ control, onChoose }) {
           contentContainerStyle={styles.chips}
         >
           {suggestions.map((species) => (
-            <Chip key={species} label={species} selected={species === typed} onPress={() => onChoose(species)} />
+            <Chip
+              key={species}
+              label={species}
+              selected={species === typed}
+              onPress={() => onChoose(species)}
+              style={styles.chip}
+            />
           ))}
         </ScrollView>
       )}
@@ -45,4 +51,5 @@ export function SpeciesField({ control, onChoose }) {
 
 const styles = StyleSheet.create({
   chips: { gap: space.sm },
+  chip: { maxWidth: 160 },
 });

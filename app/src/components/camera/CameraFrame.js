@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { colors, column, space, TOUCH } from "../../theme";
+import { colors, column, space } from "../../theme";
 import { BackButton } from "../BackButton";
 import { FocusedStatusBar } from "../FocusedStatusBar";
 import { Text } from "../Text";
@@ -18,7 +18,7 @@ export function CameraFrame({ title, corner, controls, children }) {
         <Text variant="heading" role="heading" color={colors.onDark} numberOfLines={2} style={styles.title}>
           {title}
         </Text>
-        <View style={styles.corner}>{corner}</View>
+        {corner}
       </View>
       <View style={styles.picture}>{children}</View>
       <View style={styles.controls}>{controls}</View>
@@ -35,8 +35,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
-  title: { flex: 1, textAlign: "center" },
-  corner: { width: TOUCH },
+  title: { flex: 1, marginLeft: space.xs },
   picture: { flex: 1, alignItems: "center", justifyContent: "center", overflow: "hidden" },
   controls: { ...column, gap: space.md, padding: space.lg, paddingTop: space.md },
 });

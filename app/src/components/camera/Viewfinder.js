@@ -1,4 +1,4 @@
-import { useIsFocused } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
@@ -23,12 +23,13 @@ const PHOTO_ASPECT = 3 / 4;
 /** The live camera with its guides. `onPhoto(photo)` gets what the shutter or the gallery gives. */
 export function Viewfinder({ title, onPhoto }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const active = useIsFocused();
   const [torch, setTorch] = useState(false);
   const [pictureWidth, setPictureWidth] = useState(0);
   const camera = useLiveCamera({ active, torch });
-  // Apart, because some browsers never report a cancelled picker, which must not leave the shutter waiting.
   const { run, busy, error } = useAction();
+  // Apart from `run`, because some browsers never report a cancelled picker, which must not leave the shutter waiting.
   const [pickerError, setPickerError] = useState(null);
   const isLive = camera.state === "live";
 
@@ -49,6 +50,13 @@ export function Viewfinder({ title, onPhoto }) {
       label={t("camera.torch")}
       onPress={() => setTorch(!torch)}
     />
+  );
+
+  const corner = (
+    <>
+      {torchButton}
+      <IconButton icon="help" kind="onDark" label={t("help.title")} onPress={() => navigation.navigate("Help")} />
+    </>
   );
 
   const controls = (
@@ -78,7 +86,7 @@ export function Viewfinder({ title, onPhoto }) {
   );
 
   return (
-    <CameraFrame title={title} corner={torchButton} controls={controls}>
+    <CameraFrame title={title} corner={corner} controls={controls}>
       <View style={styles.room} onLayout={({ nativeEvent }) => setPictureWidth(nativeEvent.layout.width)}>
         <View style={[styles.picture, { maxHeight: pictureWidth / PHOTO_ASPECT }]}>
           {camera.preview}

@@ -26,8 +26,8 @@ export function Summary({ measurement }) {
     <>
       <View style={styles.heading}>
         <View style={styles.titleRow}>
-          <Text variant="hero" role="heading" style={styles.code}>
-            {bundleCode}
+          <Text variant="title" role="heading" style={styles.code}>
+            {t("detail.title", { code: bundleCode })}
           </Text>
           <View testID="status">
             <StatusChip status={status} />
@@ -56,7 +56,7 @@ export function Summary({ measurement }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingHorizontal: space.xs },
+  heading: { gap: 2, paddingHorizontal: space.xs, paddingTop: space.xs },
   titleRow: {
     flexDirection: "row",
     flexWrap: "wrap",

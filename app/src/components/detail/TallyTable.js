@@ -1,8 +1,10 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { tallyByWidth, totalsOf } from "../../../../core/tally.js";
 import { useFormat } from "../../hooks/useFormat";
 import { colors, space } from "../../theme";
+import { Button } from "../Button";
 import { Text } from "../Text";
 
 const COLUMN_STYLES = ["first", "count", "amount"];
@@ -24,10 +26,14 @@ function Row({ cells, variant = "body", role = "cell", note }) {
   );
 }
 
-/** The boards grouped by width. A width that holds odd lengths lists them. */
-export function TallyTable({ measurement: { boards, thicknessMm, defaultLengthMm, units } }) {
+/** The boards grouped by width. A width that holds odd lengths lists them. Rows past `foldAfter` wait for a tap. */
+export function TallyTable({ measurement: { boards, thicknessMm, defaultLengthMm, units }, foldAfter = Infinity }) {
   const { t } = useTranslation();
   const format = useFormat(units);
+  const [unfolded, setUnfolded] = useState(false);
+  const groups = tallyByWidth(boards, thicknessMm);
+  // The button takes the room of two rows, so it hides more than that or nothing.
+  const isFolded = !unfolded && groups.length > foldAfter + 2;
   const cellsOf = (label, totals) => [label, format.number(totals.boardCount), format.amount(totals)];
 
   function lengthsNote(lengths) {
@@ -42,13 +48,21 @@ export function TallyTable({ measurement: { boards, thicknessMm, defaultLengthMm
         role="columnheader"
         cells={["width", "pieces", "volume"].map((term) => t(`trade.terms.${term}`))}
       />
-      {tallyByWidth(boards, thicknessMm).map((group) => (
+      {(isFolded ? groups.slice(0, foldAfter) : groups).map((group) => (
         <Row
           key={group.widthMm}
           cells={cellsOf(format.width(group.widthMm), group)}
           note={lengthsNote(group.lengths)}
         />
       ))}
+      {isFolded && (
+        <Button
+          kind="plain"
+          icon="chevron-down"
+          label={t("detail.allWidths", { number: groups.length })}
+          onPress={() => setUnfolded(true)}
+        />
+      )}
       <Row variant="strong" cells={cellsOf(t("trade.terms.total"), totalsOf(boards, thicknessMm))} />
     </View>
   );

@@ -12,9 +12,11 @@ export function Analysing({ measurement }) {
   const [isSlow, setIsSlow] = useState(false);
 
   useEffect(() => {
-    const timer = setTimeout(() => setIsSlow(true), SLOW_AFTER_MS);
+    // The phone's clock may be behind the server's.
+    const waitedMs = Math.max(0, Date.now() - Date.parse(measurement.analysisStartedAt));
+    const timer = setTimeout(() => setIsSlow(true), SLOW_AFTER_MS - waitedMs);
     return () => clearTimeout(timer);
-  }, []);
+  }, [measurement.analysisStartedAt]);
 
   return (
     <>

@@ -1,20 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { errorText } from "../../api/errorText";
 import { useAction } from "../../hooks/useAction";
-import { removeFromQueue } from "../../state/queueStore";
 import { resend } from "../../sync/outbox";
 import { Button } from "../Button";
-import { ConfirmModal } from "../ConfirmModal";
 import { ErrorBanner } from "../ErrorBanner";
+import { DiscardUpload } from "./DiscardUpload";
 import { StageHeading } from "./StageHeading";
 
 /** An upload that the server refused. It offers the one remedy that fits the refusal. */
 export function Parked({ measurement: { id, upload } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [confirming, setConfirming] = useState(false);
   const { run, error } = useAction();
 
   function remedy() {
@@ -29,14 +26,6 @@ export function Parked({ measurement: { id, upload } }) {
     return { icon: "refresh-outline", label: t("common.retry"), onPress: () => run(() => resend(upload)) };
   }
 
-  function discard() {
-    setConfirming(false);
-    run(async () => {
-      await removeFromQueue(upload);
-      navigation.popToTop();
-    });
-  }
-
   return (
     <>
       <StageHeading
@@ -47,16 +36,7 @@ export function Parked({ measurement: { id, upload } }) {
       />
       <ErrorBanner error={error} />
       <Button size="large" {...remedy()} />
-      <Button kind="plain" label={t("progress.discardPhoto")} onPress={() => setConfirming(true)} />
-      <ConfirmModal
-        visible={confirming}
-        title={t("progress.discardTitle")}
-        text={t("progress.discardText")}
-        confirmLabel={t("common.discard")}
-        danger
-        onConfirm={discard}
-        onCancel={() => setConfirming(false)}
-      />
+      <DiscardUpload item={upload} />
     </>
   );
 }

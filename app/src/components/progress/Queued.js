@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { useOnline } from "../../state/connectionStore";
 import { NextBundleButton } from "../NextBundleButton";
+import { DiscardUpload } from "./DiscardUpload";
 import { StageHeading } from "./StageHeading";
 
 export function Queued({ measurement: { upload } }) {
   const { t } = useTranslation();
   const online = useOnline();
-  // Silence is the connection's fault, which the offline wording covers.
-  const setback = upload.lastError && upload.lastError !== "unreachable" ? t("progress.serverTrouble") : null;
+  const setback = upload.lastError && t("progress.serverTrouble");
   return (
     <>
       {online ? (
@@ -21,6 +21,7 @@ export function Queued({ measurement: { upload } }) {
         />
       )}
       <NextBundleButton kind={online ? "secondary" : "primary"} />
+      {(!online || setback) && <DiscardUpload item={upload} />}
     </>
   );
 }

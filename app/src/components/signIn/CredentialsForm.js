@@ -16,7 +16,7 @@ import { Text } from "../Text";
 const newUser = { displayName: nameSchema, email: emailSchema, password: passwordSchema };
 
 const MODES = {
-  signIn: { send: signIn, fields: { email: emailSchema, password: passwordSchema } },
+  signIn: { send: signIn, fields: { email: emailSchema, password: z.string() } },
   create: { send: createAccount, fields: { name: nameSchema, ...newUser } },
   join: { send: joinAccount, fields: { code: inviteCodeSchema, ...newUser } },
 };

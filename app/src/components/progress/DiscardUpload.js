@@ -1,0 +1,37 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useAction } from "../../hooks/useAction";
+import { removeFromQueue } from "../../state/queueStore";
+import { Button } from "../Button";
+import { ConfirmModal } from "../ConfirmModal";
+import { ErrorBanner } from "../ErrorBanner";
+
+/** Takes a queue item off the phone, after asking. */
+export function DiscardUpload({ item }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [confirming, setConfirming] = useState(false);
+  const { run, error } = useAction();
+
+  function discard() {
+    setConfirming(false);
+    run(() => removeFromQueue(item).then(() => navigation.popToTop()));
+  }
+
+  return (
+    <>
+      <ErrorBanner error={error} />
+      <Button kind="plain" label={t("progress.discardPhoto")} onPress={() => setConfirming(true)} />
+      <ConfirmModal
+        visible={confirming}
+        title={t("progress.discardTitle")}
+        text={t("progress.discardText")}
+        confirmLabel={t("common.discard")}
+        danger
+        onConfirm={discard}
+        onCancel={() => setConfirming(false)}
+      />
+    </>
+  );
+}

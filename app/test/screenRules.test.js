@@ -1,0 +1,127 @@
+import { assert, constantFrom, integer, property } from "fast-check";
+import { bundleCodeKey, bundleEntrySchema } from "../../core/validation.js";
+import { entryOf, nextForm, sizesInUnits, suggestSpecies } from "../src/utils/bundleForm";
+import { filterBundles, listBundles, NO_FILTER, speciesAmong, totalsOfBundles } from "../src/utils/bundleList";
+import { singleFlight } from "../src/utils/concurrency";
+import { detailActions } from "../src/utils/detailActions";
+import { isExposed, parseServerAddress } from "../src/utils/serverAddress";
+import { tiltOf } from "../src/utils/tilt";
+import { FORM, measurementOf, MEASURER, SUPERVISOR } from "./support/phone";
+
+describe("the inventory list", () => {
+  const now = new Date(2027, 0, 20, 12);
+  const bundleAt = (bundleCode, day, hour, fields) =>
+    measurementOf({ bundleCode, createdAt: new Date(2027, 0, day, hour).toISOString(), ...fields });
+  const stored = [
+    bundleAt("A-10", 13, 23, { species: "Oak", status: "submitted" }),
+    bundleAt("A-11", 14, 0, { species: "oak", createdBy: SUPERVISOR.id }),
+    bundleAt("B-10", 19, 23, { status: "archived" }),
+    bundleAt("B-11", 20, 0),
+  ];
+  const summaries = new Map(stored.map((bundle) => [bundle.id, bundle]));
+  const bundles = listBundles(summaries, []);
+
+  test.each([
+    ["nothing, which leaves out the archived", {}, ["B-11", "A-11", "A-10"]],
+    ["a code in any case, which finds the archived too", { search: " b-1 " }, ["B-11", "B-10"]],
+    ["status", { status: "archived" }, ["B-10"]],
+    ["species in any case", { species: "Oak" }, ["A-11", "A-10"]],
+    ["mine only", { mineOnly: true }, ["B-11", "A-10"]],
+    ["today", { period: { days: 1 } }, ["B-11"]],
+    ["the last 7 days", { period: { days: 7 } }, ["B-11", "A-11"]],
+    ["a range of whole days", { period: { from: new Date(2027, 0, 13, 15), to: new Date(2027, 0, 13) } }, ["A-10"]],
+  ])("filters by %s", (_, filter, codes) => {
+    const listed = filterBundles(bundles, { ...NO_FILTER, ...filter }, MEASURER.id, now);
+    expect(listed.map(({ bundleCode }) => bundleCode)).toEqual(codes);
+  });
+
+  test("offers each species once", () => expect(speciesAmong(bundles)).toEqual(["Oak", "Spruce"]));
+
+  test("lists a queued bundle once, also when the server has it already, and counts no volume for it", () => {
+    const item = (measurementId) => ({ kind: "new", measurementId, payload: FORM, createdAt: now.toISOString() });
+    const listed = listBundles(summaries, [item("waiting"), item(stored[3].id)]);
+    expect(listed.map(({ status }) => status)).toEqual(["queued", "draft", "archived", "draft", "submitted"]);
+    expect(totalsOfBundles(listed)).toMatchObject({ bundleCount: 5, boardCount: 8 });
+  });
+});
+
+describe("the bundle form", () => {
+  const settings = { units: "metric", referenceType: "marker_pair" };
+
+  test("starts as the last bundle, with the next free number and no notes", () => {
+    const work = { lastForm: { ...FORM, grade: "A", notes: "Wet" }, numbers: [7, 8] };
+    expect(nextForm(work, settings, new Set([bundleCodeKey("7")]))).toEqual({ ...FORM, grade: "A", bundleCode: "8" });
+  });
+
+  test("starts blank for the first bundle, and without a code when the reserve is used up", () => {
+    const entry = entryOf(nextForm({ lastForm: null, numbers: [] }, settings, new Set()), "en");
+    expect(entry).toMatchObject({ bundleCode: "", species: "", thickness: "", defaultLength: "", extraLengths: [] });
+  });
+
+  test("keeps its sizes when the units are switched", () => {
+    const sizes = [integer({ min: 50, max: 3000 }), integer({ min: 300, max: 12000 }), constantFrom("en", "de", "fr")];
+    const keepsSizes = (tenths, defaultLengthMm, language) => {
+      const form = { ...FORM, thicknessMm: tenths / 10, defaultLengthMm };
+      const metric = entryOf(form, language);
+      const imperial = { ...metric, ...sizesInUnits(metric, "imperial", language), units: "imperial" };
+      const parsed = bundleEntrySchema.parse(imperial);
+      expect(parsed).toMatchObject({ defaultLengthMm, extraLengthsMm: FORM.extraLengthsMm });
+      expect(parsed.thicknessMm).toBeCloseTo(form.thicknessMm, 1);
+    };
+    assert(property(...sizes, keepsSizes), { seed: 1 });
+  });
+
+  test("suggests species that hold what is typed, and all of them once one is chosen", () => {
+    const species = ["Oak", "Red oak", "Spruce", "oak"];
+    expect(suggestSpecies(species, "oa")).toEqual(["Oak", "Red oak"]);
+    expect(suggestSpecies(species, "Oak")).toEqual(["Oak", "Red oak", "Spruce"]);
+  });
+});
+
+describe("Detail's actions", () => {
+  const colleague = { ...MEASURER, id: "measurer-2" };
+
+  test.each([
+    ["the creator", "draft", MEASURER, ["edit", "submit"], ["retake"]],
+    ["a colleague", "draft", colleague, [], []],
+    ["the creator", "redo_requested", MEASURER, ["retake", "edit"], []],
+    ["the creator", "locked", MEASURER, [], []],
+    ["the supervisor", "submitted", SUPERVISOR, ["requestRedo", "lock"], ["edit", "archive", "delete"]],
+    ["the supervisor", "locked", SUPERVISOR, ["unlock"], ["archive", "delete"]],
+    ["the supervisor", "analysing", SUPERVISOR, [], ["delete"]],
+  ])("for %s in %s", (_, status, user, main, more) => {
+    expect(detailActions(user, measurementOf({ status }), { hasUnsentEdits: false })).toMatchObject({ main, more });
+  });
+
+  test("leave out Submit while the phone holds corrections that the figures lack", () => {
+    expect(detailActions(MEASURER, measurementOf(), { hasUnsentEdits: true }).main).toEqual(["edit"]);
+  });
+});
+
+test.each([
+  [" Lumber.Example.com/ ", "https://lumber.example.com", false],
+  ["lumber.example.com:8443", "https://lumber.example.com:8443", false],
+  ["http://192.168.1.20:3000/?screen=Detail", "http://192.168.1.20:3000", true],
+  ["http://localhost:3000", "http://localhost:3000", false],
+])("the server address %s is understood", (typed, address, exposed) => {
+  expect([parseServerAddress(typed), isExposed(address)]).toEqual([address, exposed]);
+});
+
+test.each(["", "ftp://example.com", "two words"])("'%s' is no server address", (typed) => {
+  expect(parseServerAddress(typed)).toBeNull();
+});
+
+test.each([
+  ["upright in portrait", { x: 0, y: 9.8, z: 0.5 }, true],
+  ["upright in landscape", { x: -9.8, y: 0.3, z: 0 }, true],
+  ["looking down", { x: 0, y: 9, z: 4 }, false],
+  ["askew", { x: 3, y: 9.3, z: 0 }, false],
+])("a phone held %s", (_, up, isUpright) => expect(tiltOf(up).isUpright).toBe(isUpright));
+
+test("calls during a single flight share one further run, also when the first fails", async () => {
+  const task = jest.fn().mockRejectedValueOnce(new Error("first")).mockResolvedValue("second");
+  const run = singleFlight(task);
+  const outcomes = await Promise.allSettled([run(), run(), run()]);
+  expect(outcomes.map(({ value, reason }) => value ?? reason.message)).toEqual(["first", "second", "second"]);
+  expect(task).toHaveBeenCalledTimes(2);
+});
