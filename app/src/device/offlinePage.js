@@ -1,2 +1,0 @@
-/** An installed app opens offline as it is; only the web twin has work to do. */
-export function keepPageOffline() {}
