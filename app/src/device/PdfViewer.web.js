@@ -1,15 +1,55 @@
-import { useEffect, useRef } from "react";
-import { radius } from "../theme";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Image, Pressable, StyleSheet, View } from "react-native";
+import { Pending } from "../components/Pending";
+import { useRequest } from "../hooks/useRequest";
+import { colors, radius, space } from "../theme";
 
-const FRAME = { flex: 1, width: "100%", border: 0, borderRadius: radius.control };
+// Pixels across a page: enough for its small print when it is enlarged.
+const PAGE_WIDTH = 1600;
 
-/** The browser's twin of PdfViewer.js: the browser's own viewer, in a frame. */
-export function PdfViewer({ file }) {
-  const frame = useRef(null);
-  useEffect(() => {
-    const url = URL.createObjectURL(new Blob([file.content], { type: file.contentType }));
-    frame.current.src = `${url}#view=FitH&navpanes=0`;
-    return () => URL.revokeObjectURL(url);
-  }, [file]);
-  return <iframe ref={frame} title={file.name} style={FRAME} />;
+async function drawPage(page) {
+  const viewport = page.getViewport({ scale: PAGE_WIDTH / page.getViewport({ scale: 1 }).width });
+  const canvas = Object.assign(document.createElement("canvas"), { width: viewport.width, height: viewport.height });
+  await page.render({ canvas, viewport }).promise;
+  return { uri: canvas.toDataURL(), aspectRatio: viewport.width / viewport.height };
 }
+
+async function drawPages(bytes) {
+  const { getDocument } = await import("unpdf/pdfjs");
+  // PDF.js takes over the bytes that it is given, and these are still to be shared.
+  const loading = getDocument({ data: bytes.slice() });
+  const pdf = await loading.promise;
+  const pages = [];
+  for (let number = 1; number <= pdf.numPages; number++) pages.push(await drawPage(await pdf.getPage(number)));
+  await loading.destroy();
+  return pages;
+}
+
+/** The browser's twin of PdfViewer.js. Phones' browsers show no PDF inside a page, so PDF.js draws it. A tap enlarges it. */
+export function PdfViewer({ file }) {
+  const { t } = useTranslation();
+  const pages = useRequest(() => drawPages(file.content));
+  const [isEnlarged, setIsEnlarged] = useState(false);
+  if (!pages.value) return <Pending {...pages} text={t("sharing.preparing")} />;
+  return (
+    <View style={styles.viewer}>
+      <Pressable onPress={() => setIsEnlarged(!isEnlarged)} style={[styles.pages, isEnlarged && styles.enlarged]}>
+        {pages.value.map(({ uri, aspectRatio }, index) => (
+          <Image
+            key={index}
+            source={{ uri }}
+            aria-label={t("sharing.page", { number: index + 1 })}
+            style={{ aspectRatio }}
+          />
+        ))}
+      </Pressable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewer: { flex: 1, overflow: "scroll", borderRadius: radius.chip, backgroundColor: colors.fill },
+  pages: { gap: space.sm, padding: space.xs },
+  enlarged: { width: "220%" },
+});

@@ -4,6 +4,7 @@ import { bounds, centroid } from "../../../../core/geometry.js";
 import { clamp } from "../../../../core/statistics.js";
 import { colors, svgFontFamily } from "../../theme";
 import { encloses } from "../../utils/viewport";
+import { boardHeightOf } from "./sketch";
 
 // Sizes are in points, and widths of text in font sizes.
 const FONT_SIZE = { min: 7, max: 13, perBoardHeight: 0.6 };
@@ -36,8 +37,8 @@ const Label = memo(function Label({ x, y, number, size, fontSize }) {
 
 /** The numbers of the boards inside `area`, but for `bareId`, drawn in photo pixels at a readable size for `scale`. */
 export const BoardLabels = memo(function BoardLabels({ tally, bareId, area, scale, format }) {
-  const { calibration, form, live } = tally;
-  const boardHeight = calibration.scalePxPerMm * form.thicknessMm * scale;
+  const { form, live } = tally;
+  const boardHeight = boardHeightOf(tally) * scale;
   const points = clamp(boardHeight * FONT_SIZE.perBoardHeight, FONT_SIZE.min, FONT_SIZE.max);
   const fontSize = points / scale;
 

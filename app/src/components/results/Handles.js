@@ -8,7 +8,7 @@ import { splitParts } from "../../editing/commands";
 import { colors, radius, shadow, TOUCH } from "../../theme";
 import { toPhoto, toScreen } from "../../utils/viewport";
 import { Icon } from "../Icon";
-import { clearSketch, CROSSHAIR_LIFT, sketchOutlines, useSketchStore } from "./sketch";
+import { boardHeightOf, clearSketch, CROSSHAIR_LIFT, sketchOutlines, useSketchStore } from "./sketch";
 
 const KNOB_SIZE = 32;
 const DRAG_START = 3;
@@ -85,7 +85,7 @@ export function Handles({ state, commands, view, scale, onTap }) {
   const { polygon } = selection[0];
   const ends = outlineEnds(polygon, tally.calibration);
   // On a board that looks this small the knobs would overlap, and catch drags that were meant to pan.
-  const boardHeight = tally.scalePxPerMm * tally.form.thicknessMm * scale;
+  const boardHeight = boardHeightOf(tally) * scale;
   if (distance(...ends) * scale < TOUCH || boardHeight < MIN_BOARD_HEIGHT) return null;
   return ends.map((end, index) => {
     const movedTo = (point) => moveOutlineEnd(polygon, index, point, tally.calibration);

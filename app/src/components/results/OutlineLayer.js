@@ -6,7 +6,7 @@ import { doubtfulBoards, mergeCandidates, splitParts } from "../../editing/comma
 import { colors, outline } from "../../theme";
 import { BoardLabels } from "./BoardLabels";
 import { CasedPath } from "./CasedPath";
-import { outlinesPath } from "./sketch";
+import { boardHeightOf, outlinesPath } from "./sketch";
 
 const ODD_LENGTH_OPACITY = 0.55;
 const DIM_OPACITY = 0.28;
@@ -71,8 +71,7 @@ export function OutlineLayer({ state, lengths, area, scale, labelArea, format })
   // An edit can renumber hundreds of labels, which must not hold up the outlines and totals.
   const labelledTally = useDeferredValue(tally);
   const [width, height] = [area.right - area.left, area.bottom - area.top];
-  const boardHeight = tally.calibration.scalePxPerMm * tally.form.thicknessMm;
-  const lineWidth = clamp(boardHeight * LINE_SHARE, 1 / scale, outline.width / scale);
+  const lineWidth = clamp(boardHeightOf(tally) * LINE_SHARE, 1 / scale, outline.width / scale);
   const size = { width: width * scale, height: height * scale };
   const place = { transform: [{ translateX: area.left }, { translateY: area.top }, { scale: 1 / scale }] };
   return (

@@ -53,6 +53,8 @@ export function ResultsEditor({ measurement, reload }) {
     : clamp(CONTROLS.share * height, CONTROLS.min, CONTROLS.max);
   const retake = () => navigation.navigate("Camera", { retakeId: measurement.id });
 
+  if (!editor.isLoaded) return <View style={styles.screen} />;
+
   const context = {
     ...state,
     measurement,
@@ -71,17 +73,15 @@ export function ResultsEditor({ measurement, reload }) {
     <ResultsContext value={context}>
       <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom + space.sm }]}>
         <FocusedStatusBar onDark />
-        {frame && editor.isLoaded && (
-          <BoardCanvas {...{ measurement, state, commands, lengths, frame, reveal, format }} />
-        )}
+        {frame && <BoardCanvas {...{ measurement, state, commands, lengths, frame, reveal, format }} />}
         <TitleBar />
-        <View style={styles.gap} onLayout={(event) => setFrame(frameIn(event.nativeEvent.layout))}>
+        <View style={styles.gap} onLayout={(event) => setFrame({ ...frameIn(event.nativeEvent.layout), isExpanded })}>
           <LengthLegend />
           <ScaleBadge />
         </View>
         <View style={[styles.controls, { minHeight: controlsHeight }]}>
           <HintRow />
-          {editor.isLoaded && <Panel />}
+          <Panel />
         </View>
         <Sheets name={sheet} onClose={() => setSheet(null)} />
       </View>

@@ -25,6 +25,9 @@ export function sketchOutlines(polygons, crosshair, view, { calibration, form })
   });
 }
 
+/** How high a board of the entered thickness is, in photo pixels. */
+export const boardHeightOf = ({ scalePxPerMm, form }) => scalePxPerMm * form.thicknessMm;
+
 export const linePath = (points) => `M${points.map((point) => point.join(" ")).join("L")}`;
 
 /** SVG path data for several closed outlines. */

@@ -5,9 +5,12 @@ import { useStableCallback } from "../../hooks/useStableCallback";
 import { useZoom } from "../../hooks/useZoom";
 import { TOUCH } from "../../theme";
 import { encloses, padRect, photoRectIn } from "../../utils/viewport";
+import { boardHeightOf } from "./sketch";
 import { drawsWithOneFinger } from "./toolGestures";
 
 const LABELS_FROM_ZOOM = 1.5;
+// On boards lower than this, in points, numbers would be unreadable and cover each other.
+const MIN_LABELLED_HEIGHT = 10;
 const BUNDLE_MARGIN = 0.04;
 // A close-up makes a board this many points high, unless it would then be too wide to show with its neighbours.
 const CLOSE_UP_HEIGHT = 44;
@@ -34,26 +37,29 @@ export function useCanvasView({ measurement, state, frame, reveal }) {
   const [home] = useState(() => bundleRect(tally.live));
   const zoom = useZoom({ photoWidth, photoHeight, frame, home, oneFingerIsTaken: drawsWithOneFinger(mode) });
   const { view, restingView, photo, wholeScale, show } = zoom;
+  const boardHeightPx = boardHeightOf(tally);
 
   const aim = useStableCallback(() => {
     const board = selection.find(({ id }) => id === reveal?.boardId);
     if (!board) return show(home ?? photo);
     const rect = bounds(board.polygon);
-    const closeUpScale = CLOSE_UP_HEIGHT / (tally.scalePxPerMm * tally.form.thicknessMm);
+    const closeUpScale = CLOSE_UP_HEIGHT / boardHeightPx;
     if (reveal.closeUp) return show(withMargin(rect, CLOSE_UP_MARGIN), closeUpScale);
     if (!encloses(photoRectIn(view.get(), frame, photo), rect)) show(rect, view.get().scale);
   });
-  useEffect(() => void aim(), [aim, reveal, frame]);
+  // A banner that comes or goes changes the frame too, but must not move the photo under the user's finger.
+  useEffect(() => void aim(), [aim, reveal, frame.isExpanded, frame.right]);
 
   const areas = useMemo(() => {
     const around = (margin) =>
       photoRectIn(restingView, padRect({ left: 0, top: 0, right: width, bottom: height }, margin, margin), photo);
-    const showsLabels = restingView.scale >= LABELS_FROM_ZOOM * wholeScale;
+    const showsLabels =
+      restingView.scale >= Math.max(LABELS_FROM_ZOOM * wholeScale, MIN_LABELLED_HEIGHT / boardHeightPx);
     return {
       area: around(OVERSCAN * width),
       labelArea: showsLabels ? photoRectIn(restingView, padRect(frame, TOUCH, 2 * TOUCH), photo) : null,
     };
-  }, [restingView, width, height, photo, frame, wholeScale]);
+  }, [restingView, width, height, photo, frame, wholeScale, boardHeightPx]);
 
   return { ...zoom, ...areas };
 }
