@@ -1,5 +1,5 @@
 import { expect, test } from "./support/fixtures.js";
-import { button, emptyHome, fill, tap, text } from "./support/steps.js";
+import { button, emptyHome, field, fill, tap, text } from "./support/steps.js";
 
 async function openHelp(openApp, client) {
   const page = await openApp(client);
@@ -39,4 +39,12 @@ test("a message to support is sent with the user's language", async ({ team, ope
   const [request] = await Promise.all([page.waitForRequest("**/help/messages"), tap(page, "Send")]);
   expect(request.postDataJSON()).toEqual({ message: "The marker got wet.", language: "en" });
   await expect(text(page, "Your message was sent.")).toBeVisible();
+});
+
+test("an unsent message is not lost to Back without a question", async ({ team, openApp }) => {
+  const page = await openHelp(openApp, team.measurer);
+  await fill(page, { "Your message": "Half a thought" });
+  await tap(page, "Back");
+  await tap(page, "Keep editing");
+  await expect(field(page, "Your message")).toHaveValue("Half a thought");
 });

@@ -47,9 +47,12 @@ export function useZoom({ photoWidth, photoHeight, frame, home, oneFingerIsTaken
     function glideTo(wanted) {
       "worklet";
       const target = confine(wanted, photo, frame);
+      // What is drawn for the wider of the two views covers the whole way between them.
+      const zoomsIn = target.scale > view.get().scale;
+      if (!zoomsIn) scheduleOnRN(setRestingView, target);
       view.set(
         withTiming(target, GLIDE, (arrived) => {
-          if (arrived) scheduleOnRN(setRestingView, target);
+          if (arrived && zoomsIn) scheduleOnRN(setRestingView, target);
         }),
       );
     }

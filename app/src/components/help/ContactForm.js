@@ -14,6 +14,7 @@ import { Button } from "../Button";
 import { Card } from "../Card";
 import { ErrorBanner } from "../ErrorBanner";
 import { FormField } from "../FormField";
+import { LeaveGuard } from "../LeaveGuard";
 
 const resolver = zodResolver(z.object({ message: supportMessageSchema }));
 
@@ -46,6 +47,7 @@ export function ContactForm() {
       <ErrorBanner error={error} />
       {wasSent && !formState.isDirty && <Banner tone="success" text={t("help.contact.sent")} />}
       <Button icon="send-outline" label={t("help.contact.send")} busy={busy} disabled={!online} onPress={send} />
+      <LeaveGuard active={formState.isDirty} />
     </Card>
   );
 }

@@ -9,7 +9,6 @@ import { colors, TOUCH } from "../../theme";
 import { toPhoto } from "../../utils/viewport";
 import { Handles } from "./Handles";
 import { OutlineLayer } from "./OutlineLayer";
-import { SketchLayer } from "./SketchLayer";
 import { canvasGesture } from "./toolGestures";
 import { useCanvasView } from "./useCanvasView";
 
@@ -19,7 +18,8 @@ import { useCanvasView } from "./useCanvasView";
  */
 export const BoardCanvas = memo(function BoardCanvas({ measurement, state, commands, lengths, frame, reveal, format }) {
   const { t } = useTranslation();
-  const uri = usePhotoUri(measurement);
+  const thumbnail = usePhotoUri(measurement, "thumbnail");
+  const uri = usePhotoUri(measurement, "preview") ?? thumbnail;
   const { gesture, style, view, restingView, area, labelArea } = useCanvasView({ measurement, state, frame, reveal });
   const trail = useRef([]);
   const size = { width: measurement.photoWidth, height: measurement.photoHeight };
@@ -40,7 +40,6 @@ export const BoardCanvas = memo(function BoardCanvas({ measurement, state, comma
         </View>
       </GestureDetector>
       <Handles {...{ state, commands, view, scale }} onTap={tapAt} />
-      <SketchLayer format={format} />
     </View>
   );
 });

@@ -12,7 +12,7 @@ import { useResults } from "./ResultsContext";
 function Hint({ text }) {
   return (
     <View style={styles.hint} role="status" aria-live="polite">
-      <Text variant="label" color={colors.onDark} numberOfLines={2}>
+      <Text variant="label" color={colors.onDark}>
         {text}
       </Text>
     </View>

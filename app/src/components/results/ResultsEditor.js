@@ -19,7 +19,9 @@ import { Panel } from "./panels/Panel";
 import { ResultsContext } from "./ResultsContext";
 import { ScaleBadge } from "./ScaleBadge";
 import { Sheets } from "./sheets/Sheets";
+import { SketchLayer } from "./SketchLayer";
 import { TitleBar } from "./TitleBar";
+import { useBackClosesMode } from "./useBackClosesMode";
 
 // The controls keep one height in every mode, so that the photo never moves under a finger that has just tapped it.
 const CONTROLS = { share: 0.43, min: 292, max: 430, expandedShare: 0.63 };
@@ -40,6 +42,7 @@ export function ResultsEditor({ measurement, reload }) {
   const editor = useEditor(measurement);
   const saving = useSaving(measurement, editor, reload);
   const { state, commands, notice, reveal } = useCommands(editor);
+  useBackClosesMode(state.mode, commands);
   const format = useFormat(editor.tally.form.units);
   const lengths = useMemo(() => lengthsOf(editor.tally), [editor.tally]);
   const [frame, setFrame] = useState(null);
@@ -75,7 +78,11 @@ export function ResultsEditor({ measurement, reload }) {
         <FocusedStatusBar onDark />
         {frame && <BoardCanvas {...{ measurement, state, commands, lengths, frame, reveal, format }} />}
         <TitleBar />
-        <View style={styles.gap} onLayout={(event) => setFrame({ ...frameIn(event.nativeEvent.layout), isExpanded })}>
+        <View
+          style={styles.gap}
+          testID="photo-gap"
+          onLayout={(event) => setFrame({ ...frameIn(event.nativeEvent.layout), isExpanded })}
+        >
           <LengthLegend />
           <ScaleBadge />
         </View>
@@ -83,6 +90,7 @@ export function ResultsEditor({ measurement, reload }) {
           <HintRow />
           <Panel />
         </View>
+        <SketchLayer format={format} />
         <Sheets name={sheet} onClose={() => setSheet(null)} />
       </View>
     </ResultsContext>

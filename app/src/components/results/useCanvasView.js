@@ -10,13 +10,13 @@ import { drawsWithOneFinger } from "./toolGestures";
 
 const LABELS_FROM_ZOOM = 1.5;
 // On boards lower than this, in points, numbers would be unreadable and cover each other.
-const MIN_LABELLED_HEIGHT = 10;
+const MIN_LABELLED_HEIGHT = 8;
 const BUNDLE_MARGIN = 0.04;
 // A close-up makes a board this many points high, unless it would then be too wide to show with its neighbours.
 const CLOSE_UP_HEIGHT = 44;
 const CLOSE_UP_MARGIN = 0.35;
 // Outlines are drawn this many screen widths beyond each edge, to be there when the photo is dragged.
-const OVERSCAN = 0.6;
+const OVERSCAN = 0.45;
 
 function withMargin(rect, share) {
   const margin = share * Math.max(rect.right - rect.left, rect.bottom - rect.top);

@@ -40,8 +40,9 @@ function MainButton() {
 
 function Actions() {
   const { t } = useTranslation();
-  const { measurement, editor, isEditable, commands } = useResults();
-  if (!editor.mayEdit) {
+  const { measurement, editor, saving, isEditable, commands } = useResults();
+  // Submitting ends the right to edit a moment before the screen is left.
+  if (!editor.mayEdit && !saving.busy) {
     const status = t(`trade.statuses.${measurement.status}`);
     const key = editor.editCount > 0 ? "results.readOnlyWithEdits" : "results.readOnly";
     return <Banner icon="lock-closed-outline" text={t(key, { status })} />;

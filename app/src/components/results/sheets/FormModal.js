@@ -1,6 +1,8 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { BundleForm } from "../../bundle/BundleForm";
 import { Button } from "../../Button";
+import { DiscardModal } from "../../DiscardModal";
 import { SheetModal } from "../../SheetModal";
 import { Text } from "../../Text";
 import { useResults } from "../ResultsContext";
@@ -9,6 +11,7 @@ import { useResults } from "../ResultsContext";
 export function FormModal({ onClose }) {
   const { t } = useTranslation();
   const { measurement, tally, commands, saving } = useResults();
+  const [isAsking, setIsAsking] = useState(false);
 
   function apply(form) {
     commands.changeForm(form);
@@ -20,12 +23,12 @@ export function FormModal({ onClose }) {
     <SheetModal
       visible
       title={t("results.editBundle")}
-      // Closing keeps what was typed, since undo can take it back.
-      onClose={isDirty ? submit : onClose}
+      onClose={isDirty ? () => setIsAsking(true) : onClose}
       footer={<Button size="large" label={t("common.done")} onPress={submit} />}
     >
       <Text variant="caption">{t("results.formNote")}</Text>
       {fields}
+      <DiscardModal visible={isAsking} onConfirm={onClose} onCancel={() => setIsAsking(false)} />
     </SheetModal>
   );
 
