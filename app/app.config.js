@@ -16,6 +16,7 @@ module.exports = {
     bundleIdentifier: APP_ID,
     supportsTablet: false,
     infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
       NSCameraUsageDescription: "The camera photographs the end of a bundle, so that its boards can be measured.",
       NSLocalNetworkUsageDescription: "Bundles are sent to your company's server, which may be on this network.",
     },

@@ -26,6 +26,11 @@ function fileArea(root) {
   return {
     write,
 
+    /** Writes many text files, given as [path, text] pairs. */
+    async writeTexts(entries) {
+      for (const [path, text] of entries) await write(path, text);
+    },
+
     /** The file's text, or null when there is no such file. */
     async readText(path) {
       const file = fileAt(path);

@@ -1,4 +1,4 @@
-import { createStore, del, get, promisifyRequest, set } from "idb-keyval";
+import { createStore, del, get, promisifyRequest, set, setMany } from "idb-keyval";
 
 /** The browser's twin of files.js: each file is a string or a Blob in IndexedDB, under its path. */
 function fileArea(name) {
@@ -17,6 +17,9 @@ function fileArea(name) {
 
   return {
     write,
+
+    // One transaction, since a sync writes thousands and each transaction waits for the disk.
+    writeTexts: (entries) => setMany(entries, store),
 
     readText: async (path) => (await get(path, store)) ?? null,
 

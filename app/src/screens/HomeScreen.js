@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "../components/Button";
 import { EmptyState } from "../components/EmptyState";
 import { FocusedStatusBar } from "../components/FocusedStatusBar";
-import { Glass } from "../components/Glass";
+import { Footer } from "../components/Footer";
 import { BundleList } from "../components/home/BundleList";
 import { FilterBar } from "../components/home/FilterBar";
 import { HomeHeader } from "../components/home/HomeHeader";
@@ -19,11 +19,8 @@ import { openBundle } from "../navigation/shortcuts";
 import { useMeasurementsStore } from "../state/measurementsStore";
 import { useUser } from "../state/sessionStore";
 import { syncNow } from "../sync/sync";
-import { colors, column, radius, sheet, space } from "../theme";
+import { colors, sheet } from "../theme";
 import { filterBundles, isFiltered, listBundles, NO_FILTER, totalsOfBundles } from "../utils/bundleList";
-
-// The room that the last row needs to scroll clear of the main button.
-const BUTTON_CLEARANCE = 96;
 
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
@@ -72,19 +69,17 @@ export function HomeScreen({ navigation }) {
           bundles={listed}
           header={header}
           empty={bundles.length > 0 ? noMatch : <NoBundles />}
-          bottomClearance={insets.bottom + BUTTON_CLEARANCE}
           onOpen={open}
         />
       </View>
-      <Glass style={[styles.dock, { paddingBottom: insets.bottom + space.md }]}>
+      <Footer>
         <Button
           size="large"
           icon="camera"
           label={t("home.newMeasurement")}
           onPress={() => navigation.navigate("Camera")}
-          style={styles.newButton}
         />
-      </Glass>
+      </Footer>
       <MenuModal visible={menuOpen} onClose={() => setMenuOpen(false)} />
     </View>
   );
@@ -93,6 +88,4 @@ export function HomeScreen({ navigation }) {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.black },
   sheet: { ...sheet, flex: 1, overflow: "hidden" },
-  dock: { position: "absolute", left: 0, right: 0, bottom: 0, padding: space.md, borderRadius: 0, borderWidth: 0 },
-  newButton: { ...column, minHeight: 64, borderRadius: radius.panel },
 });

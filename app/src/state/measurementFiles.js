@@ -31,6 +31,6 @@ export async function writeList(userId, { summaries, cursor }, changedShards) {
     shardsInUse.add(shardOf(summary.id));
     shards.get(shardOf(summary.id))?.push(summary);
   }
-  await Promise.all([...shards].map(([name, content]) => files.write(name, content)));
+  await files.writeAll([...shards]);
   await files.write(INDEX, { cursor, shards: [...shardsInUse] });
 }

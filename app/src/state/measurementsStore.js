@@ -64,7 +64,7 @@ async function applyChanges(measurements, deletedIds) {
 
   const files = detailFiles(userId);
   await Promise.all([
-    ...measurements.filter(({ boards }) => boards).map((measurement) => files.write(measurement.id, measurement)),
+    files.writeAll(measurements.filter(({ boards }) => boards).map((measurement) => [measurement.id, measurement])),
     ...deletedIds.map(files.remove),
     ...deletedIds.filter((id) => previous.has(id)).map((id) => forgetPhotos(userId, previous.get(id))),
   ]);

@@ -14,6 +14,8 @@ export function userFiles(userId, kind) {
   return {
     read: async (key) => parseOrNull(await documents.readText(`${folder}/${key}`)),
     write: (key, value) => documents.write(`${folder}/${key}`, JSON.stringify(value)),
+    writeAll: (entries) =>
+      documents.writeTexts(entries.map(([key, value]) => [`${folder}/${key}`, JSON.stringify(value)])),
     remove: (key) => documents.remove(`${folder}/${key}`),
     keys: () => documents.list(folder),
   };

@@ -26,7 +26,8 @@ export const syncNow = singleFlight(async () => {
     await fetchProfile();
     // A day's queue takes many minutes to send, and the list must not wait for it.
     flushQueue().catch(warn);
-    await Promise.all([fetchAccount(), topUpBundleNumbers()]);
+    // A server that cannot write, as with a full disk, can still send the list.
+    await Promise.all([fetchAccount(), topUpBundleNumbers().catch(warn)]);
     await pullChanges();
   } catch (error) {
     syncError = error;

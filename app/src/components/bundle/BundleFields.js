@@ -12,7 +12,7 @@ import { ExtraLengths } from "./ExtraLengths";
 import { SizeField } from "./SizeField";
 import { SpeciesField } from "./SpeciesField";
 
-/** The fields of BundleForm. What changes from one bundle to the next comes first. */
+/** The fields of BundleForm. Those that decide the volume show without scrolling, also on a small phone. */
 export function BundleFields({ form }) {
   const { t, i18n } = useTranslation();
   const { control, getValues, setValue } = form;
@@ -41,6 +41,12 @@ export function BundleFields({ form }) {
           />
           <FormField control={control} name="grade" label={t("trade.terms.grade")} style={styles.half} />
         </View>
+        <Segmented
+          label={t("trade.terms.lumberType")}
+          options={optionsOf(LUMBER_TYPES, "trade.lumberTypes")}
+          value={lumberType}
+          onChange={setter("lumberType")}
+        />
         <SpeciesField control={control} onChoose={setter("species")} />
         <View style={styles.pair}>
           <SizeField
@@ -61,12 +67,6 @@ export function BundleFields({ form }) {
         <ExtraLengths control={control} onChange={setter("extraLengths")} />
       </Card>
       <Card>
-        <Segmented
-          label={t("trade.terms.lumberType")}
-          options={optionsOf(LUMBER_TYPES, "trade.lumberTypes")}
-          value={lumberType}
-          onChange={setter("lumberType")}
-        />
         <Segmented
           label={t("bundle.units")}
           options={optionsOf(UNIT_SYSTEMS, "bundle.unitSystems")}

@@ -5,7 +5,7 @@ import { column, space } from "../../theme";
 import { BundleRow, rowHeightAt } from "./BundleRow";
 
 /** Home's list. Only the rows near the screen exist, so its cost does not grow with the inventory. */
-export function BundleList({ bundles, header, empty, bottomClearance, onOpen }) {
+export function BundleList({ bundles, header, empty, onOpen }) {
   const height = rowHeightAt(useWindowDimensions().fontScale);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [refreshing, setRefreshing] = useState(false);
@@ -34,7 +34,7 @@ export function BundleList({ bundles, header, empty, bottomClearance, onOpen }) 
       onRefresh={refresh}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={[styles.content, { paddingBottom: bottomClearance }]}
+      contentContainerStyle={styles.content}
     />
   );
 }

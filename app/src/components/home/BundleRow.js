@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useFormat } from "../../hooks/useFormat";
 import { usePhotoUri } from "../../hooks/usePhotoUri";
 import { hasResults } from "../../navigation/shortcuts";
+import { useUser } from "../../state/sessionStore";
 import { colors, radius, space, tones } from "../../theme";
 import { Icon } from "../Icon";
 import { Pill } from "../Pill";
@@ -23,6 +24,7 @@ export const BundleRow = memo(function BundleRow({ bundle, height, onOpen }) {
   const format = useFormat();
   const thickness = useFormat(bundle.units).thickness(bundle.thicknessMm);
   const thumbnail = usePhotoUri(bundle, "thumbnail");
+  const isOwn = bundle.createdBy === useUser().id;
   const isMeasured = hasResults(bundle);
   const when = isToday(bundle.createdAt) ? format.time(bundle.createdAt) : format.date(bundle.createdAt);
   const hasWarnings = isMeasured && bundle.warnings.length > 0;
@@ -53,7 +55,9 @@ export const BundleRow = memo(function BundleRow({ bundle, height, onOpen }) {
           ) : (
             <StatusChip status={bundle.status} />
           )}
-          <Text variant="caption">{when}</Text>
+          <Text variant="caption" numberOfLines={1} style={styles.origin}>
+            {isOwn ? when : `${when} · ${bundle.createdByName}`}
+          </Text>
         </View>
       </View>
     </Touchable>
@@ -74,4 +78,5 @@ const styles = StyleSheet.create({
   lines: { flex: 1, gap: 2 },
   line: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", gap: space.xs },
   wide: { flex: 1 },
+  origin: { flex: 1, textAlign: "right" },
 });

@@ -1,6 +1,5 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { NextBundleButton } from "../NextBundleButton";
 import { OfflineBanner } from "../OfflineBanner";
 import { DetailsButton } from "./DetailsButton";
 import { StageHeading } from "./StageHeading";
@@ -22,7 +21,6 @@ export function Analysing({ measurement }) {
     <>
       <StageHeading title={t(isSlow ? "progress.stillWorking" : "progress.analysing")} text={t("progress.mayGoOn")} />
       <OfflineBanner text={t("progress.resultsWhenOnline")} />
-      <NextBundleButton kind="secondary" />
       {isSlow && <DetailsButton id={measurement.id} />}
     </>
   );

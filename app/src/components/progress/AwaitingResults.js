@@ -3,10 +3,12 @@ import { Image, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePhotoUri } from "../../hooks/usePhotoUri";
 import { hasResults } from "../../navigation/shortcuts";
+import { useOnline } from "../../state/connectionStore";
 import { colors, column, radius, space } from "../../theme";
 import { BackButton } from "../BackButton";
 import { FocusedStatusBar } from "../FocusedStatusBar";
 import { Glass } from "../Glass";
+import { NextBundleButton } from "../NextBundleButton";
 import { Text } from "../Text";
 import { Analysing } from "./Analysing";
 import { Failed } from "./Failed";
@@ -30,6 +32,8 @@ export function AwaitingResults({ measurement, error, reload }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const uri = usePhotoUri(measurement, "preview");
+  const isUploading = useOnline() && measurement?.upload?.refusal === null;
+  const isUnderWay = isUploading || measurement?.status === "analysing";
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <FocusedStatusBar onDark />
@@ -43,6 +47,8 @@ export function AwaitingResults({ measurement, error, reload }) {
         {uri && <Image source={{ uri }} resizeMode="contain" resizeMethod="resize" style={StyleSheet.absoluteFill} />}
       </View>
       <View style={styles.dock}>
+        {/* Above the panel, because Submit appears at its foot without warning, and must not catch this tap. */}
+        {isUnderWay && <NextBundleButton kind="onDark" style={styles.next} />}
         <Glass style={styles.panel}>
           <ScrollView contentContainerStyle={styles.content}>
             <Stage measurement={measurement} error={error} reload={reload} />
@@ -57,7 +63,8 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.black },
   bar: { flexDirection: "row", alignItems: "center", gap: space.md, padding: space.lg, paddingVertical: space.sm },
   fill: { flex: 1 },
-  dock: { ...column, flexShrink: 1, padding: space.sm },
+  dock: { ...column, flexShrink: 1, gap: space.sm, padding: space.sm },
+  next: { alignSelf: "center", paddingHorizontal: space.xl, borderRadius: radius.round },
   panel: { flexShrink: 1, borderRadius: radius.sheet },
   content: { gap: space.md, padding: space.lg },
 });

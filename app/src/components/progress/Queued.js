@@ -8,20 +8,24 @@ export function Queued({ measurement: { upload } }) {
   const { t } = useTranslation();
   const online = useOnline();
   const setback = upload.lastError && t("progress.serverTrouble");
+  if (online) {
+    return (
+      <>
+        <StageHeading title={t("progress.uploading")} text={setback ?? t("progress.mayGoOn")} />
+        {setback && <DiscardUpload item={upload} />}
+      </>
+    );
+  }
   return (
     <>
-      {online ? (
-        <StageHeading title={t("progress.uploading")} text={setback ?? t("progress.mayGoOn")} />
-      ) : (
-        <StageHeading
-          icon="cloud-offline-outline"
-          tone="warning"
-          title={t("progress.willAnalyse")}
-          text={t("progress.keptOnPhone")}
-        />
-      )}
-      <NextBundleButton kind={online ? "secondary" : "primary"} />
-      {(!online || setback) && <DiscardUpload item={upload} />}
+      <StageHeading
+        icon="cloud-offline-outline"
+        tone="warning"
+        title={t("progress.willAnalyse")}
+        text={t("progress.keptOnPhone")}
+      />
+      <NextBundleButton />
+      <DiscardUpload item={upload} />
     </>
   );
 }
