@@ -7,6 +7,8 @@ import { centreOf, confine, pin, scaleToFit, toPhoto } from "../utils/viewport";
 // A zoom of 1 shows the whole photo.
 const MAX_ZOOM = 20;
 const DOUBLE_TAP_FACTOR = 3;
+// Beyond this multiple of the opening view, a double tap goes back to it.
+const ZOOMED_IN_FROM = 1.15;
 const FROM_CORNER = { transformOrigin: "0px 0px" };
 const GLIDE = { duration: 220, easing: Easing.out(Easing.cubic) };
 
@@ -84,7 +86,7 @@ export function useZoom({ photoWidth, photoHeight, frame, home, oneFingerIsTaken
       .maxDistance(2 * TAP_SLOP)
       .onEnd((event, tapped) => {
         if (!tapped) return;
-        const isZoomedIn = view.get().scale > homeView.scale * 1.5;
+        const isZoomedIn = view.get().scale > homeView.scale * ZOOMED_IN_FROM;
         glideTo(isZoomedIn ? homeView : zoomedAbout([event.x, event.y], DOUBLE_TAP_FACTOR));
       });
 

@@ -48,11 +48,12 @@ function Guidance() {
 
 function UndoButtons() {
   const { t } = useTranslation();
-  const { editor } = useResults();
+  const { editor, commands } = useResults();
   const { editCount, redoCount, isEditable } = editor;
   if (!isEditable || editCount + redoCount === 0) return null;
   const step = (move) => () => {
     haptics.select();
+    commands.announce(null);
     move();
   };
   return (
