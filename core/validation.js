@@ -185,7 +185,7 @@ const polygon = z
   .max(LIMITS.outlinePoints.max, { error: "outline_invalid", abort: true })
   .refine((points) => area(points) > 0, "outline_invalid");
 
-/** A board as a client sends it. A width or length that was not typed is worked out again, so any number will do. */
+/** A board as a client sends it. A width that is not marked as typed may be a measured one, which has no limits. */
 const boardSchema = z
   .object({
     id: z.guid("value_invalid").toLowerCase(),
@@ -193,7 +193,7 @@ const boardSchema = z
     source: z.enum(BOARD_SOURCES, "value_invalid").optional(),
     doubtful: z.boolean("value_invalid").optional(),
     deleted: z.boolean("value_invalid").default(false),
-    widthMm: z.number("width_range").nullish(),
+    widthMm: z.number("width_range").overwrite(Math.round).nullish(),
     lengthMm: lengthMm.nullish(),
     widthTyped: z.boolean("value_invalid").optional(),
     lengthTyped: z.boolean("value_invalid").optional(),

@@ -44,7 +44,7 @@ describe("boards", () => {
 
   test("an added board is measured by the server, and is never passed off as the model's", async () => {
     const { client, draft } = await newDraft();
-    const added = { id: randomUUID(), polygon: outline(210), widthMm: 999, source: "ai", confidence: 1 };
+    const added = { id: randomUUID(), polygon: outline(210), source: "ai", confidence: 1 };
     const edited = await client.edit(draft, { boards: [...draft.boards, added] });
     const { id, index, widthMm, lengthMm, source, confidence } = edited.boards.at(-1);
     assert.deepEqual([id, index, widthMm, lengthMm, source, confidence], [added.id, 21, 210, 4000, "manual", null]);
@@ -64,11 +64,54 @@ describe("boards", () => {
     assert.deepEqual((await client.edit(edited, { boards: draft.boards })).boards, draft.boards);
   });
 
-  test("totals, untyped widths and other read-only fields from a client are ignored", async () => {
+  test("totals and other read-only fields from a client are ignored", async () => {
     const { client, draft } = await newDraft();
     const forged = { status: "locked", volumeM3: 99, boardCount: 1, plane: null, createdBy: randomUUID() };
-    const edited = await client.edit(draft, { ...draft, ...forged, boards: changeBoard(draft, 0, { widthMm: 900 }) });
+    const edited = await client.edit(draft, { ...draft, ...forged });
     assert.deepEqual(edited, { ...draft, version: edited.version, updatedAt: edited.updatedAt });
+  });
+});
+
+describe("widths", () => {
+  const withoutFlags = (boards) => boards.map((board) => ({ ...board, widthTyped: undefined, lengthTyped: undefined }));
+
+  for (const [flags, prepare] of Object.entries({ "left out": withoutFlags, "sent back": (boards) => boards })) {
+    test(`a changed width is kept as typed, with the flags ${flags}`, async () => {
+      const { client, draft } = await newDraft(testPhoto({ markers: false }));
+      const first = await client.edit(draft, { boards: prepare(changeBoard(draft, 0, { widthMm: 101 })) });
+      assert.deepEqual(firstThree(first, "widthMm"), [101, 120, 150]);
+      assert.equal(first.volumeM3.toFixed(6), "0.425752");
+
+      const boards = prepare(changeBoard(first, 0, { widthMm: 152.4 }));
+      const second = await client.edit(first, { thicknessMm: 19, boards });
+      assert.deepEqual(firstThree(second, "widthMm"), [152, 60, 75]);
+      assert.deepEqual(firstThree(second, "widthTyped"), [true, false, false]);
+    });
+  }
+
+  test("widths that a client worked out for a new thickness or outline are not taken for typed ones", async () => {
+    const { client, draft } = await newDraft(testPhoto({ markers: false }));
+    const halved = { boards: draft.boards.map((board) => ({ ...board, widthMm: board.widthMm / 2 })) };
+    const boards = changeBoard(halved, 0, { polygon: outline(80), widthMm: 41 });
+    const edited = await client.edit(draft, { thicknessMm: 19, boards });
+    assert.deepEqual(firstThree(edited, "widthMm"), [40, 60, 75]);
+    assert.ok(edited.boards.every((board) => !board.widthTyped));
+  });
+
+  test("an added board keeps the width that it is given, until that is handed back to its outline", async () => {
+    const { client, draft } = await newDraft();
+    const typed = await client.edit(draft, { boards: [{ id: randomUUID(), polygon: outline(210), widthMm: 200 }] });
+    const measured = await client.edit(typed, { boards: changeBoard(typed, 0, { widthTyped: false }) });
+    assert.deepEqual([typed.boards[0].widthMm, measured.boards[0].widthMm], [200, 210]);
+  });
+
+  test("an absurd outline cannot come into the tally by way of a deleted board", async () => {
+    const { client, draft } = await newDraft();
+    const edited = await client.edit(draft, {
+      boards: changeBoard(draft, 0, { polygon: outline(900_000), deleted: true }),
+    });
+    const reply = await put(client, edited, { boards: changeBoard(edited, 0, { deleted: false }) });
+    assertRefused(reply, 422, "width_range", "boards.0.polygon");
   });
 });
 
@@ -171,6 +214,7 @@ describe("a refused edit names the field and changes nothing", () => {
       (draft) => ({ boards: changeBoard(draft, 2, { widthMm: -5, widthTyped: true }) }),
       "width_range",
     ],
+    "boards.5.widthMm": [(draft) => ({ boards: changeBoard(draft, 5, { widthMm: 0 }) }), "width_range"],
     "boards.3.polygon": [(draft) => ({ boards: changeBoard(draft, 3, { polygon: outline(0) }) }), "outline_invalid"],
     "boards.4.polygon": [(draft) => ({ boards: changeBoard(draft, 4, { polygon: outline(900_000) }) }), "width_range"],
   };
