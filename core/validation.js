@@ -243,8 +243,9 @@ export const commentSchema = textSchema(cleanText, { min: 1, ...LIMITS.comment }
 /** A message to support. */
 export const supportMessageSchema = textSchema(cleanText, { min: 1, ...LIMITS.supportMessage }, "message_length");
 
-/** An http or https address with no user name or password in it. */
+/** An http or https address with no user name, password or unprintable character in it. */
 export const webhookUrlSchema = z
   .url({ protocol: /^https?$/, error: "webhook_url_invalid" })
   .max(LIMITS.webhookUrl.max, { error: "webhook_url_invalid", abort: true })
-  .regex(/^https?:\/\/[^\s/?#@\\]+([/?#]\S*)?$/i, "webhook_url_invalid");
+  .regex(/^https?:\/\/[^\s/?#@\\]+([/?#]\S*)?$/i, "webhook_url_invalid")
+  .refine((url) => url.search(UNPRINTABLE) < 0, "webhook_url_invalid");

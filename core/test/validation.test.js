@@ -13,6 +13,7 @@ import {
   firstProblem,
   inviteCodeSchema,
   passwordSchema,
+  webhookUrlSchema,
   problemText,
 } from "../validation.js";
 import { forAll, rectangle } from "./support.js";
@@ -95,6 +96,13 @@ test("e-mail addresses and invite codes forgive case and spaces; passwords are k
   assert.equal(inviteCodeSchema.parse(" abcd–ef 23 "), "ABCDEF23");
   assert.equal(passwordSchema.parse(" Long enough "), " Long enough ");
   assert.equal(problemOf(passwordSchema, "short"), ": password_length");
+});
+
+test("a webhook address with an unprintable character is refused", () => {
+  assert.equal(problemOf(webhookUrlSchema, "https://example.com/крюк"), null);
+  for (const character of ["\0", "\u200b", "\ud800"]) {
+    assert.equal(problemOf(webhookUrlSchema, `https://example.com/a${character}b`), ": webhook_url_invalid");
+  }
 });
 
 test("any JSON in any field is accepted or refused, and never throws", () => {
