@@ -96,6 +96,18 @@ describe("Detail's actions", () => {
   test("leave out Submit while the phone holds corrections that the figures lack", () => {
     expect(detailActions(MEASURER, measurementOf(), { hasUnsentEdits: true }).main).toEqual(["edit"]);
   });
+
+  test.each([MEASURER, SUPERVISOR])(
+    "lead back to unsaved corrections of a $role's tally, and not to Lock",
+    ({ id }) => {
+      const submitted = measurementOf({ status: "submitted", createdBy: id });
+      expect(detailActions(SUPERVISOR, submitted, { hasUnsentEdits: true })).toEqual({
+        main: ["edit"],
+        more: ["requestRedo", "archive", "delete"],
+        nextBundle: false,
+      });
+    },
+  );
 });
 
 test.each([

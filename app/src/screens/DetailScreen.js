@@ -63,7 +63,7 @@ export function DetailScreen({ route }) {
         <View style={[styles.sheet, { paddingBottom: insets.bottom + space.lg }]}>
           <Summary measurement={measurement} />
           <Notices measurement={measurement} hasUnsentEdits={hasUnsentEdits} />
-          <ShareActions measurement={measurement} />
+          <ShareActions measurement={measurement} hasUnsentEdits={hasUnsentEdits} />
           <Tally {...loaded} />
           <Facts measurement={measurement} />
           {measurement.statusEvents && <History measurement={measurement} />}

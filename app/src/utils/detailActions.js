@@ -12,6 +12,9 @@ const NEXT_STEPS = {
   failed: ["retake"],
 };
 
+// These would settle figures that lack the corrections which this phone still holds.
+const SETTLING_ACTIONS = ["submit", "lock"];
+
 /** Editing and retaking wait on the phone; every other action is the server's to decide at once. */
 export const worksOffline = (action) => action === "edit" || action === "retake";
 
@@ -22,10 +25,12 @@ export const worksOffline = (action) => action === "edit" || action === "retake"
 export function detailActions(user, measurement, { hasUnsentEdits }) {
   const isAvailable = (action) =>
     isOffered(action, user, measurement) &&
-    !(action === "submit" && hasUnsentEdits) &&
+    !(hasUnsentEdits && SETTLING_ACTIONS.includes(action)) &&
     !(action === "edit" && !measurement.survey);
   const offered = DETAIL_ACTIONS.filter(isAvailable);
-  const nextBundle = measurement.status === "submitted" && measurement.createdBy === user.id;
-  const main = nextBundle ? [] : (NEXT_STEPS[measurement.status] ?? []).filter((action) => offered.includes(action));
+  const isMidEdit = hasUnsentEdits && offered.includes("edit");
+  const nextBundle = !isMidEdit && measurement.status === "submitted" && measurement.createdBy === user.id;
+  const steps = isMidEdit ? ["edit"] : (NEXT_STEPS[measurement.status] ?? []);
+  const main = nextBundle ? [] : steps.filter((action) => offered.includes(action));
   return { main, more: offered.filter((action) => !main.includes(action)), nextBundle };
 }

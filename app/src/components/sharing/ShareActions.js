@@ -16,7 +16,7 @@ import { Tool, ToolRow } from "../Tool";
 const FORMAT_ICONS = { csv: "list-outline", xls: "grid-outline", pdf: "document-text-outline" };
 
 /** Detail's row of Export, Share and Print tag. Share sends the PDF, which any partner can open. */
-export function ShareActions({ measurement }) {
+export function ShareActions({ measurement, hasUnsentEdits }) {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const user = useUser();
@@ -34,7 +34,9 @@ export function ShareActions({ measurement }) {
     else share(format);
   }
 
-  const tool = { kind: "card", disabled: !online || busy };
+  // A file or tag would leave out the corrections that the user has yet to send.
+  const isMidEdit = hasUnsentEdits && can("edit", user, measurement);
+  const tool = { kind: "card", disabled: !online || busy || isMidEdit };
   return (
     <>
       <ToolRow>
