@@ -1,6 +1,7 @@
 // The Results screen as a phone builds it. Its gestures are tested with real touches in e2e/.
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { File } from "expo-file-system";
+import { Modal } from "react-native";
 import { ResultsScreen } from "../src/screens/ResultsScreen";
 import { userFiles } from "../src/state/userFiles";
 import { newId } from "../src/utils/newId";
@@ -100,4 +101,22 @@ test("a save that arrived but whose reply was lost is not offered for applying a
   await expectCount("11 pieces");
   expect(await edits.keys()).toEqual([]);
   expect(button("Submit")).toBeEnabled();
+});
+
+test("the scale sheet, the form and its question share one Modal, since iOS cannot change two at once", async () => {
+  const modals = () => screen.UNSAFE_queryAllByType(Modal);
+  await openResults();
+  await act(async () => fireEvent.press(screen.getByTestId("scale")));
+  const [first] = modals();
+  await act(async () => fireEvent.press(within(first).getByRole("button", { name: "Edit bundle data" })));
+  await act(async () => fireEvent.changeText(screen.getByLabelText("Grade"), "B"));
+
+  await act(async () => first.props.onRequestClose());
+  expect(modals().map((modal) => modal.instance === first.instance)).toEqual([true]);
+  await press("Keep editing");
+  expect(screen.getByLabelText("Grade")).toHaveDisplayValue("B");
+
+  await act(async () => first.props.onRequestClose());
+  await press("Discard");
+  expect(modals()).toHaveLength(0);
 });

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { Modal, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { Dialog } from "../device/Dialog";
 import { colors, radius, shadow, space } from "../theme";
 import { Button } from "./Button";
 import { Text } from "./Text";
@@ -8,14 +9,7 @@ import { Text } from "./Text";
 export function ConfirmModal({ visible, title, text, confirmLabel, cancelLabel, danger, busy, onConfirm, onCancel }) {
   const { t } = useTranslation();
   return (
-    <Modal
-      visible={visible}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onCancel}
-      aria-label={title}
-    >
+    <Dialog visible={visible} label={title} onClose={onCancel}>
       <ScrollView style={styles.backdrop} contentContainerStyle={styles.centred}>
         <View style={styles.dialog}>
           <Text variant="title" role="heading">
@@ -28,7 +22,7 @@ export function ConfirmModal({ visible, title, text, confirmLabel, cancelLabel, 
           </View>
         </View>
       </ScrollView>
-    </Modal>
+    </Dialog>
   );
 }
 

@@ -1,7 +1,8 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Animated, KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Animated, KeyboardAvoidingView, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Dialog } from "../device/Dialog";
 import { colors, column, sheet, space } from "../theme";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
@@ -26,14 +27,7 @@ export function SheetModal({ visible, title, onClose, footer, scroll = true, chi
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      visible={visible}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-      aria-label={title}
-    >
+    <Dialog visible={visible} label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top + space.xl }]}>
         <Pressable style={StyleSheet.absoluteFill} onPress={onClose} aria-hidden tabIndex={-1} />
         <Rising style={[styles.sheet, { paddingBottom: insets.bottom + space.lg }]}>
@@ -53,7 +47,7 @@ export function SheetModal({ visible, title, onClose, footer, scroll = true, chi
           {footer && <View style={styles.footer}>{footer}</View>}
         </Rising>
       </KeyboardAvoidingView>
-    </Modal>
+    </Dialog>
   );
 }
 
