@@ -25,7 +25,7 @@ function CaptionedVideo({ url, cues }) {
   const { currentTime } = useEvent(player, "timeUpdate", { currentTime: 0 });
   const { status } = useEvent(player, "statusChange", { status: player.status });
   const cue = cues.findLast(({ start }) => start <= currentTime) ?? cues[0];
-  useEffect(() => player.play(), [player]);
+  useEffect(() => void player.play(), [player]);
 
   if (status === "error") return <Banner tone="danger" text={t("help.tutorials.failed")} />;
   return (
