@@ -77,8 +77,6 @@ export const svgFontFamily = Platform.select({ web: "-apple-system, Roboto, Helv
 
 export const outline = { width: 3, fillOpacity: 0.15 };
 
-export const spring = { damping: 20, stiffness: 300 };
-
 export const shadow = { boxShadow: "0 6px 20px rgba(0, 0, 0, 0.18)" };
 
 /** The smallest target that a gloved thumb hits, in points. */

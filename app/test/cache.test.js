@@ -42,7 +42,7 @@ test("the list and the boards of the last sync open without a connection", async
   global.fetch = () => Promise.reject(new TypeError("Network request failed"));
 
   const { result } = renderHook(() => useMeasurement(bundles[7].id));
-  await waitFor(() => expect(result.current.error?.code).toBe("unreachable"));
+  await waitFor(() => expect(result.current.error?.code).toBe("unreachable"), { timeout: 30_000 });
   expect(result.current.measurement).toEqual(bundles[7]);
   expect(cached().size).toBe(250);
 });

@@ -26,7 +26,7 @@ export const serverAddress = () => useSessionStore.getState().serverAddress ?? d
 
 export const serverUrl = (path) => serverAddress() + path;
 
-export function authHeaders() {
+function authHeaders() {
   const { token } = useSessionStore.getState();
   return token ? { Authorization: `Bearer ${token}` } : {};
 }

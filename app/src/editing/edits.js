@@ -74,7 +74,7 @@ const APPLIERS = {
 };
 
 /** The sheet after one edit, or null when the edit does not fit it: its boards are gone, or its place is taken. */
-export function applyEdit(sheet, edit) {
+function applyEdit(sheet, edit) {
   return APPLIERS[edit.type](sheet, edit);
 }
 

@@ -1,7 +1,10 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { act, render } from "@testing-library/react-native";
+import { act, configure, render } from "@testing-library/react-native";
 import "../../src/i18n";
+
+// The default second can run out on a slow machine, where a component's first use also compiles it.
+configure({ asyncUtilTimeout: 30_000 });
 
 const Stack = createNativeStackNavigator();
 const Elsewhere = () => null;
