@@ -7,6 +7,7 @@ const [COLUMNS, ROWS] = [CROP_WIDTH / CELL_PX, CROP_HEIGHT / CELL_PX];
 export const TARGET_SIZE = COLUMNS * ROWS * OUTPUT_CHANNELS;
 
 const MIN_THICKNESS_PX = 5.5;
+const NEAR_EDGE_PX = 9;
 const SIDES = [CHANNEL.left, CHANNEL.right, CHANNEL.top, CHANNEL.bottom];
 
 // A board's edges in the crop, each given to the side that it bounds.
@@ -36,29 +37,30 @@ const reach = new Float64Array(OUTPUT_CHANNELS);
 
 function labelBoardCell({ planes, sides, isEnd, marginPx, recessed }, x, y, values, weights, at) {
   reach.fill(MAX_REACH_PX);
-  let [inset, endInset] = [Infinity, Infinity];
+  let [faceInset, endInset] = [Infinity, Infinity];
   for (let edge = 0; edge < sides.length; edge++) {
     const distance = planes[3 * edge + 2] - planes[3 * edge] * x - planes[3 * edge + 1] * y;
     const facing = Math.abs(planes[3 * edge + (sides[edge] <= CHANNEL.right ? 0 : 1)]);
     reach[sides[edge]] = Math.min(reach[sides[edge]], distance / Math.max(0.15, facing));
-    inset = Math.min(inset, distance);
     if (isEnd[edge]) endInset = Math.min(endInset, distance);
+    else faceInset = Math.min(faceInset, distance);
   }
+  const inset = Math.min(faceInset, endInset);
   values[at + CHANNEL.core] = saturate(0.5 + (inset - marginPx) / 1.5);
   values[at + CHANNEL.board] = 1;
   values[at + CHANNEL.recessed] = recessed ? 1 : 0;
   // The count is won or lost at the ends of boards, which are few pixels. Where exactly a core stops matters little.
   const onBorder = Math.abs(inset - marginPx) < 1;
-  weights[at + CHANNEL.core] = onBorder ? 0.4 : endInset < marginPx ? 4 : 1.5;
-  weights[at + CHANNEL.board] = 0.4;
-  weights[at + CHANNEL.recessed] = 0.15;
+  weights[at + CHANNEL.core] = onBorder ? 0.5 : faceInset < marginPx ? 1.5 : endInset < marginPx ? 9 : 4;
+  weights[at + CHANNEL.board] = 0.6;
+  weights[at + CHANNEL.recessed] = recessed ? 1 : 0.3;
   for (const side of SIDES) {
     const across = side <= CHANNEL.right;
     const edgeAt = (across ? x : y) + (side === CHANNEL.left || side === CHANNEL.top ? -1 : 1) * reach[side];
     const inView = edgeAt > 0 && edgeAt < (across ? CROP_WIDTH : CROP_HEIGHT);
     values[at + side] = encodeReach(reach[side]);
     // Widths come from the cells near a board's ends.
-    weights[at + side] = !inView ? 0.02 : across && reach[side] < 12 ? 1.5 : 0.25;
+    weights[at + side] = !inView ? 0.01 : reach[side] > NEAR_EDGE_PX ? 0.08 : across ? 2.2 : 0.45;
   }
 }
 
@@ -72,8 +74,8 @@ export function cropTargets(scene, window) {
       window.locate((column + 0.5) * CELL_PX, (row + 0.5) * CELL_PX, place);
       const number = scene.ends[(place[3] | 0) * scene.width + (place[2] | 0)];
       if (number === 0) {
-        weights[at + CHANNEL.core] = 1;
-        weights[at + CHANNEL.board] = 0.4;
+        weights[at + CHANNEL.core] = 3;
+        weights[at + CHANNEL.board] = 0.6;
         continue;
       }
       if (!boards.has(number)) boards.set(number, describeBoard(labels.get(number), window));

@@ -11,15 +11,15 @@ export const BEARER_MM = 70;
 
 // Crayon lines, spray paint, snow and dirt, which run on from one board to the next.
 function drawMarks(random, { width, height }, thicknessMm) {
-  return Array.from({ length: random.chance(0.5) ? random.whole(1, 6) : 0 }, () => {
+  return Array.from({ length: random.chance(0.65) ? random.whole(2, 12) : 0 }, () => {
     const [x, y, seed] = [random.between(0, width), random.between(0, height), random.between(0, 250)];
-    const reach = thicknessMm * random.scale(1, 9);
-    const colour = random.chance(0.6)
+    const reach = thicknessMm * random.scale(1.5, 10);
+    const colour = random.chance(0.5)
       ? vividColour(random)
-      : random.pick([[0.02, 0.02, 0.02], [0.9, 0.9, 0.92], greyColour(random)]);
+      : random.pick([[0.02, 0.02, 0.02], [0.03, 0.03, 0.03], [0.9, 0.9, 0.92], greyColour(random)]);
     const [isLine, lineShare, opacity, softness] = [
-      random.chance(0.65),
-      (thicknessMm * random.scale(0.05, 0.3)) / reach,
+      random.chance(0.8),
+      (thicknessMm * random.scale(0.025, 0.3)) / reach,
       random.between(0.5, 1),
       random.scale(1.5, 20),
     ];
@@ -27,7 +27,7 @@ function drawMarks(random, { width, height }, thicknessMm) {
       const [u, v] = [(atX - x) / reach, (atY - y) / reach];
       if (u * u + v * v > 1) return;
       const cover = isLine
-        ? 2.5 - (1.5 * Math.abs(noise(u + seed, v * 0.8))) / lineShare
+        ? 2 - (1.3 * Math.abs(noise(1.2 * u + seed, 0.6 * v))) / lineShare
         : (cloudNoise(3 * u + seed, 3 * v) + 0.3 - u * u - v * v) * softness;
       blendColour(out, colour, opacity * saturate(cover));
     };
@@ -82,8 +82,8 @@ function strapsAndTags(random, { width, height, places }, thicknessMm) {
   const cover = (outline, paint) => createPrism({ outline, front, back: front + 1, covers: true, ...coated(paint) });
   const pieces = [];
   const strapPaint = mottled(random, random.pick([[0.02, 0.02, 0.02], vividColour(random), greyColour(random)]));
-  const strapMm = Math.min(random.between(9, 22), 0.7 * thicknessMm);
-  if (random.chance(0.16)) {
+  const strapMm = Math.min(random.scale(3, 25), 0.7 * thicknessMm);
+  if (random.chance(0.24)) {
     for (let count = random.whole(1, 3); count > 0; count--)
       pieces.push(
         cover(placed(rectangle(0, 0, strapMm, height), random.normal(0.03), random.between(0, width), 0), strapPaint),
@@ -135,7 +135,7 @@ export function buildBundle(random, plan) {
   const crossing = {
     width: layout.width,
     lengthMm,
-    setBackMm: random.chance(0.3) ? 0 : random.scale(15, 450),
+    setBackMm: random.chance(0.35) ? 0 : random.scale(15, 450),
     colour: random.chance(0.5) ? look.colour : woodColour(random),
   };
   const prisms = [

@@ -30,19 +30,22 @@ export function drawWoodLook(random, thicknessMm) {
     // Marks grow with the board, so that thick stock is as busy in the picture as thin stock.
     unitMm: (thicknessMm / 28) ** random.between(0.5, 1),
     colour: woodColour(random),
-    colourSpread: random.scale(0.05, 0.38),
-    weatheredShare: sometimes(0.2, 0.03, 0.7),
+    colourSpread: random.scale(0.04, 0.32),
+    weatheredShare: sometimes(0.22, 0.04, 1),
     rings: random.scale(0.04, 0.55),
     pithShare: random.scale(0.03, 0.6),
     heartShare: sometimes(0.65, 0.1, 0.7),
-    sawMarks: sometimes(0.8, 0.04, 0.4),
+    sawMarks: sometimes(0.8, 0.04, 0.6),
     sharedSaw: random.chance(0.25) ? drawSaw(random) : null,
     speckle: random.scale(0.05, 0.55),
     mottle: random.scale(0.05, 0.4),
     stainShare: sometimes(0.65, 0.05, 0.8),
-    cracksPerBoard: sometimes(0.7, 0.1, 3),
+    cracksPerBoard: sometimes(0.85, 0.3, 3),
+    // Old stock splits wide open.
+    splitShare: random.chance(0.25) ? random.between(0.15, 0.5) : 0.05,
     knotShare: sometimes(0.5, 0.04, 0.3),
-    rim: random.chance(0.55) ? random.between(0.1, 0.8) : -sometimes(0.6, 0.1, 0.6),
+    rim: random.chance(0.45) ? random.between(0.1, 0.8) : -sometimes(0.75, 0.15, 0.75),
+    evenRims: random.chance(0.4),
     paint: painted ? (random.chance(0.3) ? varied(random, [0.75, 0.75, 0.75], 0.1, 0.05) : vividColour(random)) : null,
     paintCover: random.between(0.4, 1.6),
     stamp: random.chance(0.17)
@@ -69,18 +72,19 @@ function drawPith(random, look, width, height) {
 }
 
 // Drying cracks run toward the pith, and taper to both tips. The long ones cross the whole board.
-function drawCrack(random, { unitMm }, pith, width, height) {
+function drawCrack(random, { unitMm, splitShare }, pith, width, height) {
   const x = random.between(-0.47, 0.47) * width;
-  const y = random.chance(0.6) ? (random.sign() * height) / 2 : random.normal(height / 4);
-  const angle = Math.atan2(y - pith[1], x - pith[0]) + random.normal(0.15) + (random.chance(0.08) ? Math.PI / 2 : 0);
+  const y = random.chance(0.5) ? (random.sign() * height) / 2 : random.normal(height / 4);
+  const radial = Math.atan2(y - pith[1], x - pith[0]) + (random.chance(0.08) ? Math.PI / 2 : 0);
+  const angle = (random.chance(0.45) ? Math.PI / 2 : radial) + random.normal(0.17);
   return {
     x,
     y,
     cos: Math.cos(angle),
     sin: Math.sin(angle),
-    reach: height * random.scale(0.3, 2),
-    halfWidth: unitMm * (random.chance(0.08) ? random.between(0.6, 1.3) : random.scale(0.1, 0.6)),
-    wobble: unitMm * random.between(0.5, 2.2),
+    reach: height * random.scale(0.35, 1.8),
+    halfWidth: unitMm * (random.chance(splitShare) ? random.between(0.5, 1.5) : random.scale(0.15, 0.9)),
+    wobble: unitMm * random.scale(0.5, 2.8),
   };
 }
 
@@ -152,7 +156,7 @@ export function createEndGrain(
   const sawMarks = look.sawMarks * random.between(0.2, 1.5);
   const sawStep = random.chance(0.1) ? random.normal(0.16) : 0;
   const sawStepAt = random.normal(width / 4);
-  const speckle = look.speckle * random.between(0.6, 1.3) * (weathered ? 1.8 : 1);
+  const speckle = look.speckle * random.between(0.6, 1.3) * (weathered ? random.between(1.3, 3) : 1);
   const speckleMm = unitMm * random.between(1, 2.2);
   const speckleStretch = random.between(1, 2.5);
   const fade = random.normal(0.16) / width;
@@ -177,7 +181,7 @@ export function createEndGrain(
       }
     : null;
   const knotTint = [0.4, 0.26, 0.17];
-  const rims = shape.map(() => look.rim * random.between(-0.2, 1.3));
+  const rims = shape.map(() => look.rim * (look.evenRims ? 1 : random.between(-0.2, 1.3)));
   const rimMm = unitMm * random.between(1, 2.8);
   const barkMm = shape.map((_, edge) => (look.bark && barkEdges.includes(edge) ? unitMm * random.between(0.5, 4) : 0));
   const paint = look.paint && random.chance(0.96) ? varied(random, look.paint, look.colourSpread / 2) : null;
@@ -225,7 +229,10 @@ export function createEndGrain(
     for (let edge = 0; edge < rims.length; edge++) {
       const inset = planes[3 * edge + 2] - planes[3 * edge] * u - planes[3 * edge + 1] * v;
       if (inset < rimMm)
-        relief += rims[edge] * (1 - inset / rimMm) * (1 + 1.3 * noise(u / (2.5 * unitMm) + seed, v / (2.5 * unitMm)));
+        relief +=
+          rims[edge] *
+          (1 - inset / rimMm) *
+          (1 + (look.evenRims ? 0.3 : 1.3) * noise(u / (2.5 * unitMm) + seed, v / (2.5 * unitMm)));
       if (inset < 2 * barkMm[edge]) barkShare = saturate((barkMm[edge] * (1 + blotch) - inset) / mmPerPx);
     }
 

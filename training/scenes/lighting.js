@@ -33,17 +33,13 @@ function drawOutsideShadow(random, { width, height }) {
  * amounts of light at a point; neighbouring pixels pass other `pattern`s (0..15), so that their mean is smooth.
  */
 export function createLighting(random, { subject, near }) {
-  const sun = unit([
-    random.normal(0.7),
-    random.between(0.1, 1.4),
-    random.chance(0.85) ? -random.between(0.3, 1.2) : 0.5,
-  ]);
+  const sun = unit([random.normal(0.7), random.between(0, 1.2), random.chance(0.88) ? -random.between(0.3, 1.2) : 0.5]);
   const sunColour = varied(random, [0.9, 0.86, 0.8], 0, 0.06);
-  const sunStrength = random.chance(0.4) ? random.scale(0.5, 4) : 0;
+  const sunStrength = random.chance(0.48) ? random.scale(0.4, 4) : 0;
   const skyColour = varied(random, [0.85, 0.88, 0.92], 0, 0.08);
   const brightest = Math.max(...subject.colour);
   const bounceColour = subject.colour.map((value) => (value / brightest) ** 0.7);
-  const [bounce, reachMm] = [random.scale(0.08, 0.55), random.scale(12, 200)];
+  const [bounce, reachMm] = [random.scale(0.1, 0.9), random.scale(15, 400)];
   const narrowShare = random.scale(0.1, 0.8);
   const skyPull = [random.normal(0.3), random.between(0, 0.7), -random.between(0, 0.7)];
   const skyDirections = Array.from({ length: SKY_DIRECTIONS }, (_, i) => {

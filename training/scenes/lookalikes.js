@@ -3,7 +3,7 @@ import { anyColour, barkColour, blendColour, greyColour, varied, woodColour } fr
 import { createEndGrain, drawWoodLook } from "./end-grain.js";
 import { edgedProfile } from "./profiles.js";
 import { createPrism, placed, rectangle } from "./solids.js";
-import { bark, coated, longGrain, mottled, printed } from "./surfaces.js";
+import { bark, clutter, coated, longGrain, mottled, printed, stripes } from "./surfaces.js";
 
 function fillRows({ width, height }, stepX, stepY, shiftShare, makePrism) {
   const prisms = [];
@@ -46,8 +46,8 @@ function logs(random, size, unitMm) {
 
 function blocks(random, size, unitMm) {
   const isCarton = random.chance(0.5);
-  const height = unitMm * random.scale(0.9, 4);
-  const width = height * random.between(0.9, isCarton ? 2 : 2.4);
+  const height = unitMm * random.scale(0.8, 3);
+  const width = height * random.between(0.8, 2.3);
   const colour = isCarton
     ? varied(random, [0.4, 0.27, 0.15], 0.3)
     : random.pick([varied(random, [0.36, 0.16, 0.12], 0.4), greyColour(random)]);
@@ -76,7 +76,7 @@ function blocks(random, size, unitMm) {
 function planks(random, size, unitMm) {
   const upright = random.chance(0.35);
   const colour = woodColour(random);
-  const plank = unitMm * (upright ? random.scale(1, 6) : random.scale(0.6, 2.5));
+  const plank = unitMm * (upright ? random.scale(0.8, 5) : random.scale(0.5, 2));
   const pitch = plank * (1 + random.scale(0.01, upright ? 0.12 : 0.9));
   const [spread, depth] = [random.scale(0.05, 0.3), random.scale(0.2, 8)];
   return fillRows(size, upright ? pitch : 2 * size.width, upright ? 2 * size.height : pitch, 0, (left, bottom) => {
@@ -93,6 +93,15 @@ function planks(random, size, unitMm) {
   });
 }
 
-/** (random, {width, height}, unitMm) -> logs, cartons, bricks or planks, in sizes near `unitMm`. */
+function wall(random, { width, height }, unitMm) {
+  const paint = random.chance(0.4) ? stripes(random, anyColour(random), unitMm / 30) : clutter(random, unitMm / 30);
+  return {
+    prisms: [createPrism({ outline: rectangle(0, 0, width, height), front: 0, back: 900, ...coated(paint) })],
+    width,
+    height,
+  };
+}
+
+/** (random, {width, height}, unitMm) -> logs, cartons, bricks, planks or a wall, in sizes near `unitMm`. */
 export const buildLookalike = (random, size, unitMm) =>
-  random.pick([logs, blocks, blocks, planks, planks, planks])(random, size, unitMm);
+  random.pick([logs, blocks, blocks, blocks, planks, planks, planks, planks, wall, wall])(random, size, unitMm);

@@ -9,6 +9,7 @@ export const NEAT_BUNDLE = {
     jointMm: 3,
     tightShare: 0,
     looseShare: 0,
+    voidShare: 0,
     bedMm: 1,
     tilt: 0.003,
     depthMm: 2,

@@ -80,7 +80,7 @@ function drawViewpoint(random, target, distanceMm, spread) {
  */
 export function trainingScene(seed) {
   const random = createRandom(seed);
-  const plan = drawBundlePlan(random, { markers: random.chance(0.25) ? 2 : 0, lookalike: random.chance(0.1) });
+  const plan = drawBundlePlan(random, { markers: random.chance(0.25) ? 2 : 0, lookalike: random.chance(0.13) });
   const yard = buildYard(random, plan);
   const thicknessPx = { close: random.between(22, 33), small: random.scale(8, 22), large: random.scale(33, 70) }[
     random.weighted({ close: 74, small: 18, large: 8 })
@@ -91,11 +91,11 @@ export function trainingScene(seed) {
     width: 576,
     height: 448,
     pxPerMm: thicknessPx / plan.thicknessMm,
-    ...drawViewpoint(random, target, distanceMm, 0.22),
+    ...drawViewpoint(random, target, distanceMm, plan.lookalike ? 0.35 : 0.22),
   };
   return shoot(random, yard, view, {
-    brightness: random.scale(0.1, 0.7),
-    raggedPx: (random.scale(0.08, 0.9) * thicknessPx) / 27,
+    brightness: random.scale(0.1, 0.9),
+    raggedPx: (random.scale(0.04, 0.9) * thicknessPx) / 27,
   });
 }
 

@@ -6,24 +6,25 @@ const SKYLINE_STEP_MM = 4;
 
 function drawHabits(random, kind, thicknessMm) {
   const unitMm = thicknessMm / 28;
-  const aspect = Math.min(random.chance(0.1) ? random.between(1, 2.2) : random.scale(2.2, 8.5), 330 / thicknessMm);
+  const aspect = Math.min(random.chance(0.1) ? random.between(1, 2.2) : random.scale(2.2, 7.5), 330 / thicknessMm);
   return {
     unitMm,
     widthMm: kind === "unedged" ? thicknessMm * random.between(4, 10) : thicknessMm * aspect,
-    widthSpread: kind === "uniform" ? 0.004 : random.between(0.15, 0.4),
+    widthSpread: kind === "uniform" ? 0.004 : random.between(0.15, 0.45),
     // A careful stacker picks the last board of each layer to fit.
     fillsLayers: kind !== "uniform" && random.chance(0.7),
     thicknessSpread: random.scale(0.006, kind === "uniform" ? 0.03 : 0.07),
     jointMm: unitMm * random.scale(0.4, 3.5),
-    tightShare: random.between(0, 0.4),
+    tightShare: random.between(0.05, 0.4),
+    voidShare: kind !== "uniform" && random.chance(0.6) ? random.between(0.03, 0.16) : 0,
     looseShare: random.chance(0.12) ? random.between(0.5, 1) : random.between(0, kind === "uniform" ? 0.05 : 0.2),
-    bedMm: unitMm * random.scale(0.12, 1.2),
+    bedMm: unitMm * random.scale(0.08, 1.3),
     tilt: random.scale(0.001, 0.014),
     depthMm: unitMm * random.scale(0.6, 14),
     recessedShare: random.chance(0.5) ? random.scale(0.01, 0.15) : 0,
     raggedMm: unitMm * random.scale(1, kind === "uniform" ? 10 : 25),
     stickerEvery: Number(random.weighted({ 1: kind === "unedged" ? 5 : 2, 3: 0.5, 6: 1, 9: 1, 1000: 5 })),
-    stickerMm: thicknessMm * random.between(0.25, 1.05),
+    stickerMm: thicknessMm * (random.chance(0.25) ? random.between(0.9, 1.15) : random.between(0.25, 0.9)),
     onEdgeShare: kind !== "unedged" && random.chance(0.07) ? 0.15 : 0,
     unedgedShare: kind === "unedged" ? random.pick([1, 1, 0.6]) : 0,
     edging: {
@@ -53,8 +54,9 @@ function drawLayer(random, habits, thicknessMm, widthMm) {
     if (layer.length && x + 0.7 * profile.width > widthMm) return layer;
     layer.push({ ...profile, x: x + profile.width / 2 });
     let joint = habits.jointMm * random.scale(0.3, 2.5);
-    if (random.chance(habits.tightShare)) joint = habits.unitMm * random.between(0, 0.25);
+    if (random.chance(habits.tightShare)) joint = habits.unitMm * random.between(0.05, 0.4);
     else if (random.chance(habits.looseShare)) joint = thicknessMm * random.scale(0.12, 1.4);
+    if (random.chance(habits.voidShare)) joint = thicknessMm * random.between(0.6, 3);
     x += profile.width + joint;
   }
 }
@@ -83,7 +85,7 @@ function stackLayers(random, habits, { thicknessMm, widthMm, layers }) {
   const skyline = new Map();
   let floor = 0;
   for (let level = 1; level <= layers; level++) {
-    const partial = level === layers && level > 1 && random.chance(0.25 * Math.sign(habits.looseShare));
+    const partial = level === layers && level > 1 && random.chance(0.4 * Math.sign(habits.looseShare));
     const layer = drawLayer(random, habits, thicknessMm, widthMm)
       .filter((_, i) => !partial || i === 0 || random.chance(0.6))
       .map((place) => settle(random, habits, place, skyline, floor));
@@ -101,7 +103,7 @@ function stackLayers(random, habits, { thicknessMm, widthMm, layers }) {
 // Logs sawn through and through, and stacked again in their own order.
 function stackBoules(random, habits, { thicknessMm, widthMm }) {
   const places = [];
-  const gapMm = random.chance(0.5) ? habits.stickerMm * 0.7 : habits.unitMm * random.between(0.4, 2.5);
+  const gapMm = random.chance(0.3) ? habits.stickerMm * 0.7 : habits.unitMm * random.scale(0.4, 3);
   for (let left = 0; left < widthMm;) {
     const [radius, squash, shift] = [
       thicknessMm * random.between(3, 7),

@@ -58,9 +58,14 @@ export function printed(random, lineMm) {
   };
 }
 
-function stripes(random, colour, sizeMm) {
-  const [other, pitchMm, duty] = [anyColour(random), sizeMm * random.scale(10, 150), random.between(0.08, 0.6)];
-  const angle = random.pick([0, Math.PI / 2]) + (random.chance(0.25) ? random.normal(0.5) : 0);
+/** Siding, roofing or plastic wrap. */
+export function stripes(random, colour, sizeMm) {
+  const [other, pitchMm, duty] = [
+    random.chance(0.5) ? anyColour(random) : varied(random, colour, 0.5),
+    sizeMm * random.scale(12, 110),
+    random.between(0.08, 0.6),
+  ];
+  const angle = random.pick([0, Math.PI / 2, Math.PI / 2]) + (random.chance(0.2) ? random.normal(0.5) : 0);
   const [cos, sin, base, spread] = [
     Math.cos(angle),
     Math.sin(angle),
@@ -115,7 +120,11 @@ function patches(random, colour, sizeMm) {
 
 /** (random, sizeMm) -> any wall, ground or wrapping, with features in proportion to `sizeMm`. */
 export const clutter = (random, sizeMm = 1) =>
-  random.pick([mottled, mottled, stripes, masonry, patches, patches])(random, anyColour(random), sizeMm);
+  random.pick([mottled, mottled, stripes, stripes, stripes, masonry, patches, patches])(
+    random,
+    anyColour(random),
+    sizeMm,
+  );
 
 /** (paint, paintSides) -> the two painters of a prism. */
 export const coated = (paint, paintSides = paint) => ({

@@ -1,6 +1,6 @@
 import { markerCells } from "../../vision/markers/pattern.js";
 import { BEARER_MM, buildBundle } from "./bundle.js";
-import { anyColour, setColour } from "./colour.js";
+import { anyColour, setColour, vividColour } from "./colour.js";
 import { buildLookalike } from "./lookalikes.js";
 import { saturate } from "./noise.js";
 import { createGroup, createPrism, placed, rectangle } from "./solids.js";
@@ -15,7 +15,7 @@ export function drawBundlePlan(random, overrides = {}) {
   const thicknessMm = overrides.thicknessMm ?? (random.chance(0.85) ? random.between(19, 54) : random.scale(50, 150));
   const size = Math.sqrt(thicknessMm / 30);
   return {
-    kind: random.weighted({ random: 50, uniform: 29, unedged: 15, boules: 6 }),
+    kind: random.weighted({ random: 48, uniform: 27, unedged: 16, boules: 9 }),
     thicknessMm,
     widthMm: size * random.between(600, 1150),
     layers: Math.round((size * random.between(300, 900)) / thicknessMm),
@@ -130,7 +130,7 @@ function beams(random) {
 // A sign or clipboard that stands on the bundle.
 function sign(random, { width, height }) {
   const size = random.between(120, 380);
-  const [x, frame] = [random.between(0, width - size), random.between(0.04, 0.12) * size];
+  const [x, frame] = [random.between(0, width - size), random.between(0.05, 0.16) * size];
   const sheet = (inset, front, colour) =>
     createPrism({
       outline: rectangle(inset, inset, size - 2 * inset, 0.8 * size - 2 * inset),
@@ -138,7 +138,7 @@ function sign(random, { width, height }) {
       back: 10,
       ...coated(mottled(random, colour, 0.2)),
     });
-  return createGroup([sheet(0, 1, anyColour(random)), sheet(frame, 0, [0.8, 0.8, 0.82])], {
+  return createGroup([sheet(0, 1, vividColour(random)), sheet(frame, 0, [0.8, 0.8, 0.82])], {
     origin: [x, height, random.between(0, 60)],
   });
 }
@@ -154,7 +154,7 @@ function groundAndWall(random, groundY, isTidy) {
     outline: rectangle(-4e4, groundY, 8e4, 4e4),
     front: 8000,
     back: 8010,
-    ...coated(isTidy ? mottled(random, [0.24, 0.27, 0.3], 4) : clutter(random, random.scale(1.5, 8))),
+    ...coated(isTidy ? mottled(random, [0.24, 0.27, 0.3], 4) : clutter(random, random.scale(1.5, 7))),
   });
   return [createGroup([ground]), createGroup([wall])];
 }
@@ -172,7 +172,7 @@ export function buildYard(random, plan) {
       }
     : buildBundle(random, plan);
   const near = [createGroup(subject.prisms), ...markerSheets(random, subject, plan.markers)];
-  if (!plan.markers && !plan.tidy && random.chance(0.25)) near.push(sign(random, subject));
+  if (!plan.markers && !plan.tidy && random.chance(0.4)) near.push(sign(random, subject));
   const far = plan.tidy ? [] : [...neighbours(random, subject, plan), ...(random.chance(0.4) ? [beams(random)] : [])];
   const isNear = (group) => group.origin[2] < 2000;
   return {

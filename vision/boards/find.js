@@ -1,18 +1,24 @@
 // The network sees best when boards are about 24 px thick. A first look at the whole picture finds the bundle and its
 // thickness; a close look at that scale finds the boards.
 import { median, sum } from "../../core/statistics.js";
-import { chooseBundle, extentOf } from "./bundle.js";
+import { chooseBundle } from "./bundle.js";
+import { extentOf } from "./clusters.js";
+import { splitDoubles } from "./doubles.js";
 import { look } from "./look.js";
 import { segmentBoards } from "./segment.js";
 
 const T = globalThis.TUNE ?? {};
 // Long sides to try, in pixels: the usual one, then those for a distant bundle and for a close-up of a few boards.
-const FIRST_LOOK_SIDES = [768, 1408, 320];
+const FIRST_LOOK_SIDES = [896, 1536, 352];
 const IDEAL_THICKNESS_PX = T.px ?? 24;
+const SURE_CONFIDENCE = 0.8;
+const SURE_PRESENCE = T.sp ?? 0.95;
+const MIN_SURE_SHARE = T.ss ?? 0.3;
+// Boards that need more than this are under 6 px thick in the photo, and cannot be measured.
+const MAX_ENLARGEMENT = 4;
 const MAX_LOOK_PIXELS = 2.6e6;
-const MAX_CLOSE_LOOKS = 3;
-// Around the bundle, in thicknesses.
-const MARGIN = 3;
+// Around the bundle, in thicknesses, for each close look in turn. Most photos need only the first.
+const MARGINS = [4, 20, 60];
 
 const thicknessOf = (boards) => median(boards.map((board) => board.thickness));
 const liesOnSide = (boards) => sum(boards.map((board) => (board.height - board.width) * board.thickness)) > 0;
@@ -30,7 +36,12 @@ function framingFor(boards, picture, turned, margin) {
   const thickness = thicknessOf(boards);
   const region = grown(extentOf(boards), margin * thickness, picture);
   const largest = Math.sqrt(MAX_LOOK_PIXELS / ((region.right - region.left) * (region.bottom - region.top)));
-  return { region, scale: Math.min(largest, IDEAL_THICKNESS_PX / thickness), turned: turned !== liesOnSide(boards) };
+  return {
+    region,
+    scale: Math.min(largest, IDEAL_THICKNESS_PX / thickness),
+    turned: turned !== liesOnSide(boards),
+    twice: T.twice ?? true,
+  };
 }
 
 // Whether a look showed the whole bundle, the right way up and at a good scale.
@@ -45,6 +56,16 @@ function wasEnough(framing, boards, picture) {
   return covers && needed.turned === framing.turned && Math.abs(Math.log(needed.scale / framing.scale)) < 0.25;
 }
 
+// Cartons, paving and planks seen from the side each give some outlines, but few of which the network is sure.
+function isConvincing(boards, { scale }) {
+  const sure = boards.filter(
+    (board) =>
+      Math.min(board.presence, board.wholeness, board.separateness) > SURE_CONFIDENCE && board.presence > SURE_PRESENCE,
+  );
+  globalThis.CONV?.(sure.length, boards.length, median(boards.map((b) => b.presence)));
+  return sure.length > MIN_SURE_SHARE * boards.length && scale <= MAX_ENLARGEMENT;
+}
+
 /** (picture, markers) -> Promise<{boards (as from segmentBoards), lookScale}> for the one bundle that the picture is of. */
 export async function findBoards(picture, markers) {
   const boardsIn = async (framing) => {
@@ -57,12 +78,12 @@ export async function findBoards(picture, markers) {
   for (const side of FIRST_LOOK_SIDES) {
     let framing = { region, scale: side / Math.max(picture.width, picture.height), turned: false };
     let boards = await boardsIn(framing);
-    for (let count = 0; count < MAX_CLOSE_LOOKS && boards.length > 0; count++) {
+    for (let count = 0; count < MARGINS.length && boards.length > 0; count++) {
       if (count > 0 && wasEnough(framing, boards, picture)) break;
-      framing = framingFor(boards, picture, framing.turned, MARGIN * 3 ** count);
+      framing = framingFor(boards, picture, framing.turned, MARGINS[count]);
       boards = await boardsIn(framing);
     }
-    if (boards.length > 0) return { boards, lookScale: framing.scale };
+    if (isConvincing(boards, framing)) return { boards: splitDoubles(boards), lookScale: framing.scale };
   }
   return { boards: [], lookScale: 1 };
 }

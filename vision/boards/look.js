@@ -1,14 +1,27 @@
 import sharp from "sharp";
 import { runNetwork } from "../model/network.js";
-import { SIDE_MULTIPLE_PX } from "../model/output.js";
+import { CHANNEL, OUTPUT_CHANNELS, SIDE_MULTIPLE_PX } from "../model/output.js";
 
 const fitted = (px) => SIDE_MULTIPLE_PX * Math.max(2, Math.round(px / SIDE_MULTIPLE_PX));
 
+const MIRRORED_CHANNEL = Object.values({ ...CHANNEL, left: CHANNEL.right, right: CHANNEL.left });
+
+function blendMirrored({ values, columns, rows }, mirrored) {
+  for (let cell = 0; cell < columns * rows; cell++) {
+    const twin = cell + columns - 1 - 2 * (cell % columns);
+    for (let channel = 0; channel < OUTPUT_CHANNELS; channel++) {
+      const at = cell * OUTPUT_CHANNELS + channel;
+      values[at] = (values[at] + mirrored.values[twin * OUTPUT_CHANNELS + MIRRORED_CHANNEL[channel]]) / 2;
+    }
+  }
+}
+
 /**
- * Shows the network one part of the picture. (picture, {region: {left, top, right, bottom}, scale, turned}) ->
+ * Shows the network one part of the picture. (picture, {region: {left, top, right, bottom}, scale, turned, twice}) ->
  * Promise<{maps, toPicture(point), scale}>. `turned` gives it a quarter turn first, for a photo that lies on its side.
+ * `twice` also shows it the mirror image and takes the mean, which evens out its slips.
  */
-export async function look({ data, width, height, channels }, { region, scale, turned }) {
+export async function look({ data, width, height, channels }, { region, scale, turned, twice }) {
   const [left, top] = [Math.max(0, Math.floor(region.left)), Math.max(0, Math.floor(region.top))];
   const part = {
     left,
@@ -28,9 +41,15 @@ export async function look({ data, width, height, channels }, { region, scale, t
       .raw()
       .toBuffer();
 
-  const maps = await (turned
-    ? runNetwork(pixels, size.height, size.width)
-    : runNetwork(pixels, size.width, size.height));
+  const shown = turned ? { width: size.height, height: size.width } : size;
+  const maps = await runNetwork(pixels, shown.width, shown.height);
+  if (twice) {
+    const mirrored = await sharp(pixels, { raw: { ...shown, channels } })
+      .flop()
+      .raw()
+      .toBuffer();
+    blendMirrored(maps, await runNetwork(mirrored, shown.width, shown.height));
+  }
   const unscaled = (x, y) => [left + (x * part.width) / size.width, top + (y * part.height) / size.height];
   return { maps, scale, toPicture: ([x, y]) => (turned ? unscaled(y, size.height - x) : unscaled(x, y)) };
 }

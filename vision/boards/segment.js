@@ -6,7 +6,7 @@ import { mapShape, sizeOf } from "./shape.js";
 
 const T = globalThis.TUNE ?? {};
 // Training weighs a joint more than a core, so the network's odds lean toward joints by about this much.
-const JOINT_LEANING = T.lean0 ?? 1;
+const JOINT_LEANING = T.lean0 ?? 0.2;
 // Log-odds beyond which the network needs no second opinion.
 const SURELY_ONE = T.one ?? 2.5;
 const SURELY_TWO = T.two ?? -4;
@@ -21,13 +21,20 @@ function presenceOf(cells, core) {
   return surest.reduce((sum, level) => sum + level) / surest.length;
 }
 
+// The lit wall or floor of a gap can cling to the board beside it, and shows as cells that are much less board-like.
+function solidCells(cells, { values }) {
+  const likelihood = (cell) => probabilityOf(values[cell * OUTPUT_CHANNELS + CHANNEL.board]);
+  const usual = Float32Array.from(cells, likelihood).sort()[Math.floor(0.6 * cells.length)];
+  return cells.filter((cell) => likelihood(cell) > usual - (T.solid ?? 0.25));
+}
+
 function oddsByNetwork(piece, other) {
   const { wholeness } = piece.borders.get(other);
   return Math.log(wholeness / (1.0001 - wholeness)) + JOINT_LEANING;
 }
 
 function boardOf(piece, core, oddsOfOne, { maps, toPicture }) {
-  const outline = piece.cells.length >= MIN_CELLS && fitOutline(piece.cells, maps);
+  const outline = piece.cells.length >= MIN_CELLS && fitOutline(solidCells(piece.cells, maps), maps);
   if (!outline) return [];
   const shape = mapShape(outline, toPicture);
   const recessed =
