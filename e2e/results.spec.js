@@ -40,7 +40,8 @@ test.describe("looking", () => {
     await expect(labels).toHaveCount(0);
     const whole = await restingBox();
 
-    await fingers.pinch(middle, [60, 240]);
+    // Slowly, since a pinch counts only from the first move that a busy browser gets to see.
+    await fingers.pinch(middle, [60, 240], { steps: 30 });
     await expect(labels).not.toHaveCount(0);
     const zoomed = await restingBox();
     expect(zoomed.width).toBeGreaterThan(2 * whole.width);

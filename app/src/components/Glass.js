@@ -1,15 +1,23 @@
 import { BlurView } from "expo-blur";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { glass, radius } from "../theme";
+
+const Frost = memo(function Frost({ tint }) {
+  return (
+    <>
+      <BlurView intensity={glass.blur} tint={tint} style={styles.layer} />
+      <View style={[styles.layer, { backgroundColor: glass[tint].fill }]} />
+    </>
+  );
+});
 
 /** A frosted, rounded panel that floats over a photo or a list. */
 export function Glass({ dark, style, children, ...props }) {
   const tint = dark ? "dark" : "light";
-  const { fill, border } = glass[tint];
   return (
-    <View style={[styles.panel, { borderColor: border }, style]} {...props}>
-      <BlurView intensity={glass.blur} tint={tint} style={styles.layer} />
-      <View style={[styles.layer, { backgroundColor: fill }]} />
+    <View style={[styles.panel, { borderColor: glass[tint].border }, style]} {...props}>
+      <Frost tint={tint} />
       {children}
     </View>
   );

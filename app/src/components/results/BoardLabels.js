@@ -3,7 +3,8 @@ import { G, Path, Text, TSpan } from "react-native-svg";
 import { bounds, centroid } from "../../../../core/geometry.js";
 import { clamp } from "../../../../core/statistics.js";
 import { colors, svgFontFamily } from "../../theme";
-import { encloses } from "../../utils/viewport";
+import { encloses, padRect } from "../../utils/viewport";
+import { Drawing } from "./Drawing";
 import { boardHeightOf } from "./sketch";
 
 // Sizes are in points, and widths of text in font sizes.
@@ -11,6 +12,27 @@ const FONT_SIZE = { min: 7, max: 13, perBoardHeight: 0.6 };
 const CHARACTER_WIDTH = 0.56;
 // On a board lower than this a label is only its number, so that the wood still shows.
 const DETAILED_BOARD_HEIGHT = 26;
+// How far the longest label reaches from its middle.
+const LABEL_REACH = { x: 120, y: 10 };
+
+// An edit replaces few outlines, so each is measured once.
+const places = new WeakMap();
+
+function placeOf({ polygon }) {
+  if (!places.has(polygon)) {
+    const [x, y] = centroid(polygon).map(Math.round);
+    const { left, right } = bounds(polygon);
+    places.set(polygon, { x, y, width: right - left });
+  }
+  return places.get(polygon);
+}
+
+const overlapOf = (a, b) => ({
+  left: Math.max(a.left, b.left),
+  top: Math.max(a.top, b.top),
+  right: Math.min(a.right, b.right),
+  bottom: Math.min(a.bottom, b.bottom),
+});
 
 /** The most that fits on the board: its number, then its width, then an odd length. */
 function sizeText(board, { room, format, defaultLengthMm }) {
@@ -35,28 +57,30 @@ const Label = memo(function Label({ x, y, number, size, fontSize }) {
   );
 });
 
-/** The numbers of the boards inside `area`, but for `bareId`, drawn in photo pixels at a readable size for `scale`. */
-export const BoardLabels = memo(function BoardLabels({ tally, bareId, area, scale, format }) {
+/** The numbers of the boards inside `labelArea`, but for `bareId`, at a readable size for `scale`. `area` is their layer's. */
+export const BoardLabels = memo(function BoardLabels({ tally, bareId, area, labelArea, scale, format }) {
   const { form, live } = tally;
   const boardHeight = boardHeightOf(tally) * scale;
   const points = clamp(boardHeight * FONT_SIZE.perBoardHeight, FONT_SIZE.min, FONT_SIZE.max);
   const fontSize = points / scale;
 
   const labels = live.flatMap((board) => {
-    const [x, y] = centroid(board.polygon).map(Math.round);
-    if (board.id === bareId || !encloses(area, { left: x, right: x, top: y, bottom: y })) return [];
-    const { left, right } = bounds(board.polygon);
-    const context = { room: (right - left) / fontSize, format, defaultLengthMm: form.defaultLengthMm };
+    const { x, y, width } = placeOf(board);
+    if (board.id === bareId || !encloses(labelArea, { left: x, right: x, top: y, bottom: y })) return [];
+    const context = { room: width / fontSize, format, defaultLengthMm: form.defaultLengthMm };
     const size = boardHeight >= DETAILED_BOARD_HEIGHT ? sizeText(board, context) : "";
     return { id: board.id, x, y, number: String(board.index), size };
   });
 
+  const rect = overlapOf(area, padRect(labelArea, LABEL_REACH.x / scale, LABEL_REACH.y / scale));
   return (
-    <G fill={colors.onDark} fontFamily={svgFontFamily} fontSize={fontSize} fontWeight="700" textAnchor="middle">
-      <Path d={labels.map((label) => platePath(label, fontSize)).join("")} fill={colors.smoke} />
-      {labels.map(({ id, ...label }) => (
-        <Label key={id} {...label} fontSize={fontSize} />
-      ))}
-    </G>
+    <Drawing rect={rect} area={area} scale={scale}>
+      <G fill={colors.onDark} fontFamily={svgFontFamily} fontSize={fontSize} fontWeight="700" textAnchor="middle">
+        <Path d={labels.map((label) => platePath(label, fontSize)).join("")} fill={colors.smoke} />
+        {labels.map(({ id, ...label }) => (
+          <Label key={id} {...label} fontSize={fontSize} />
+        ))}
+      </G>
+    </Drawing>
   );
 });

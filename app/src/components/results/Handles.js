@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
@@ -5,6 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanima
 import { distance } from "../../../../core/geometry.js";
 import { moveOutlineEnd, outlineEnds } from "../../../../core/outlines.js";
 import { splitParts } from "../../editing/commands";
+import { useStableCallback } from "../../hooks/useStableCallback";
 import { colors, radius, shadow, TOUCH } from "../../theme";
 import { toPhoto, toScreen } from "../../utils/viewport";
 import { Icon } from "../Icon";
@@ -14,36 +16,27 @@ const KNOB_SIZE = 32;
 const DRAG_START = 3;
 const MIN_BOARD_HEIGHT = 12;
 
-/**
- * A knob that hangs below a point of the photo, so that the finger on it hides nothing.
- * `outlinesAt(point)` gives what a drop there would make. A tap falls through to `onTap`, with its screen point.
- */
-function Handle({ at, icon, label, view, tally, outlinesAt, onDrop, onTap }) {
+const Knob = memo(function Knob({ photoX, photoY, icon, label, view, onMove, onDrop, onTap }) {
   const isSketching = useSketchStore(({ sketch }) => sketch !== null);
   const place = useAnimatedStyle(() => {
-    const [x, y] = toScreen(view.get(), at);
+    const [x, y] = toScreen(view.get(), [photoX, photoY]);
     return { transform: [{ translateX: x - TOUCH / 2 }, { translateY: y + CROSSHAIR_LIFT - TOUCH / 2 }] };
-  }, [at]);
+  }, [photoX, photoY]);
 
   // The event's own translation leaves out the first points of the drag.
   const grip = useSharedValue([0, 0]);
 
   function crosshairOf({ absoluteX, absoluteY }) {
-    const [x, y] = toScreen(view.get(), at);
+    const [x, y] = toScreen(view.get(), [photoX, photoY]);
     const [gripX, gripY] = grip.get();
     return [x + absoluteX - gripX, y + absoluteY - gripY];
-  }
-
-  function follow(event) {
-    const crosshair = crosshairOf(event);
-    sketchOutlines(outlinesAt(toPhoto(view.get(), crosshair)), crosshair, view.get(), tally);
   }
 
   const drag = Gesture.Pan()
     .runOnJS(true)
     .minDistance(DRAG_START)
     .onBegin((event) => grip.set([event.absoluteX, event.absoluteY]))
-    .onUpdate(follow)
+    .onUpdate((event) => onMove(crosshairOf(event)))
     .onEnd((event, finished) => finished && onDrop(toPhoto(view.get(), crosshairOf(event))))
     .onFinalize(clearSketch);
   const tap = Gesture.Tap()
@@ -60,6 +53,18 @@ function Handle({ at, icon, label, view, tally, outlinesAt, onDrop, onTap }) {
       </Animated.View>
     </GestureDetector>
   );
+});
+
+/**
+ * A knob that hangs below a point of the photo, so that the finger on it hides nothing.
+ * `outlinesAt(point)` gives what a drop there would make. A tap falls through to `onTap`, with its screen point.
+ */
+function Handle({ at: [photoX, photoY], view, tally, outlinesAt, onDrop, ...props }) {
+  const sketch = useStableCallback((crosshair) =>
+    sketchOutlines(outlinesAt(toPhoto(view.get(), crosshair)), crosshair, view.get(), tally),
+  );
+  const drop = useStableCallback(onDrop);
+  return <Knob {...props} {...{ photoX, photoY, view }} onMove={sketch} onDrop={drop} />;
 }
 
 /** The knobs of the chosen board: one at each end, or one on the cut while it is being split. */

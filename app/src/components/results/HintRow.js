@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { doubtfulBoards } from "../../editing/commands";
@@ -9,7 +10,7 @@ import { Text } from "../Text";
 import { Touchable } from "../Touchable";
 import { useResults } from "./ResultsContext";
 
-function Hint({ text }) {
+const Hint = memo(function Hint({ text }) {
   return (
     <View style={styles.hint} role="status" aria-live="polite">
       <Text variant="label" color={colors.onDark}>
@@ -17,7 +18,7 @@ function Hint({ text }) {
       </Text>
     </View>
   );
-}
+});
 
 function CheckThese({ count, onPress }) {
   const { t } = useTranslation();

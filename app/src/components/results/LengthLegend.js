@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { colors, radius, smallPrint, space, TOUCH } from "../../theme";
@@ -9,6 +9,18 @@ import { useResults } from "./ResultsContext";
 
 const Swatch = ({ color }) => <View style={[styles.swatch, { backgroundColor: color }]} />;
 
+const Row = memo(function Row({ color, length, boardCount }) {
+  return (
+    <View style={styles.row}>
+      <Swatch color={color} />
+      <Text variant="label" color={colors.onDark} numberOfLines={1} style={smallPrint}>
+        {length}
+        <Text variant="caption" color={colors.onDarkMuted} style={smallPrint}>{` × ${boardCount}`}</Text>
+      </Text>
+    </View>
+  );
+});
+
 /** Which colour is which length, with the number of boards of each. A tap folds it down to its colours. */
 export function LengthLegend() {
   const { t } = useTranslation();
@@ -18,13 +30,7 @@ export function LengthLegend() {
   if (used.length === 0) return <View />;
 
   const rows = used.map(({ lengthMm, color, boardCount }) => (
-    <View key={lengthMm} style={styles.row}>
-      <Swatch color={color} />
-      <Text variant="label" color={colors.onDark} numberOfLines={1} style={smallPrint}>
-        {format.length(lengthMm)}
-        <Text variant="caption" color={colors.onDarkMuted} style={smallPrint}>{` × ${boardCount}`}</Text>
-      </Text>
-    </View>
+    <Row key={lengthMm} color={color} length={format.length(lengthMm)} boardCount={boardCount} />
   ));
 
   return (

@@ -1,17 +1,22 @@
 import { memo, useDeferredValue } from "react";
 import { Platform, StyleSheet, View } from "react-native";
-import Svg, { Path } from "react-native-svg";
+import { Path } from "react-native-svg";
 import { clamp } from "../../../../core/statistics.js";
+import { liveBoards } from "../../../../core/tally.js";
 import { doubtfulBoards, mergeCandidates, splitParts } from "../../editing/commands";
 import { colors, outline } from "../../theme";
+import { inGroupsOf } from "../../utils/inGroupsOf";
 import { BoardLabels } from "./BoardLabels";
 import { CasedPath } from "./CasedPath";
+import { Drawing, sizeOnScreen } from "./Drawing";
 import { boardHeightOf, outlinesPath } from "./sketch";
 
 const ODD_LENGTH_OPACITY = 0.55;
 const DIM_OPACITY = 0.28;
 // A line is at most this share of a board's height, so that thin boards are not painted over.
 const LINE_SHARE = 1 / 9;
+// A shape for each board is slow to build, and one for all of them is slow to change.
+const BOARDS_PER_PATH = 50;
 
 // An edit replaces few outlines, so the path of each is written once.
 const paths = new WeakMap();
@@ -23,19 +28,28 @@ function pathOf({ polygon }) {
 
 const boardsPath = (boards) => boards.map(pathOf).join("");
 
-/** One path for each length, since 500 separate shapes would be slow to build. */
-const LengthOutlines = memo(function LengthOutlines({ boards, lengths, lineWidth }) {
-  return lengths.map(({ lengthMm, color, isDefault }) => (
+const Outlines = memo(function Outlines({ d, color, isDefault, lineWidth }) {
+  return (
     <Path
-      key={lengthMm}
-      d={boardsPath(boards.filter((board) => board.lengthMm === lengthMm))}
+      d={d}
       fill={color}
       fillOpacity={isDefault ? outline.fillOpacity : ODD_LENGTH_OPACITY}
       stroke={color}
       strokeWidth={lineWidth}
       strokeLinejoin="round"
     />
-  ));
+  );
+});
+
+/** `boards` includes the deleted ones, so that a deletion moves no other board into another batch. */
+const LengthOutlines = memo(function LengthOutlines({ boards, lengths, lineWidth }) {
+  const batches = inGroupsOf(BOARDS_PER_PATH, boards).map(liveBoards);
+  return lengths.flatMap(({ lengthMm, color, isDefault }) =>
+    batches.map((batch, position) => {
+      const d = boardsPath(batch.filter((board) => board.lengthMm === lengthMm));
+      return d ? <Outlines key={`${lengthMm}/${position}`} {...{ d, color, isDefault, lineWidth }} /> : null;
+    }),
+  );
 });
 
 /** Dims all but the chosen boards, which are otherwise hard to spot among hundreds. */
@@ -46,7 +60,7 @@ function Spotlight({ boards, area: { left, top, right, bottom } }) {
 
 function Highlights({ state, lineWidth, area }) {
   const { tally, mode, selection } = state;
-  const dash = [3 * lineWidth, 2 * lineWidth];
+  const dash = `${3 * lineWidth} ${2 * lineWidth}`;
   const doubtful = boardsPath(doubtfulBoards(tally).filter((board) => !selection.includes(board)));
   const parts = mode.name === "split" && splitParts(state);
   const candidates = mode.name === "merge" ? mergeCandidates(tally, selection[0]) : [];
@@ -70,19 +84,17 @@ export function OutlineLayer({ state, lengths, area, scale, labelArea, format })
   const bareId = useDeferredValue(mode.name === "board" ? mode.ids[0] : null);
   // An edit can renumber hundreds of labels, which must not hold up the outlines and totals.
   const labelledTally = useDeferredValue(tally);
-  const [width, height] = [area.right - area.left, area.bottom - area.top];
   const lineWidth = clamp(boardHeightOf(tally) * LINE_SHARE, 1 / scale, outline.width / scale);
-  const size = { width: width * scale, height: height * scale };
   const place = { transform: [{ translateX: area.left }, { translateY: area.top }, { scale: 1 / scale }] };
   return (
-    <View style={[styles.layer, size, place]} aria-hidden>
-      <Svg {...size} viewBox={`${area.left} ${area.top} ${width} ${height}`}>
-        <LengthOutlines boards={tally.live} lengths={lengths} lineWidth={lineWidth} />
+    <View style={[styles.layer, sizeOnScreen(area, scale), place]} aria-hidden>
+      <Drawing rect={area} area={area} scale={scale}>
+        <LengthOutlines boards={tally.boards} lengths={lengths} lineWidth={lineWidth} />
         <Highlights state={state} lineWidth={lineWidth} area={area} />
-        {labelArea && mode.name !== "split" && (
-          <BoardLabels tally={labelledTally} bareId={bareId} area={labelArea} scale={scale} format={format} />
-        )}
-      </Svg>
+      </Drawing>
+      {labelArea && mode.name !== "split" && (
+        <BoardLabels tally={labelledTally} {...{ bareId, area, labelArea, scale, format }} />
+      )}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useMemo, useState } from "react";
+import { memo, useMemo, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { isOffered } from "../../../../core/rights.js";
@@ -32,6 +32,28 @@ function frameIn({ x, y, width, height }) {
   const top = y + TOUCH;
   return { left: x, right: x + width, top, bottom: Math.max(y + height, top + MIN_FRAME_HEIGHT) };
 }
+
+/** Where the controls lie over the photo. Each reads the context itself, and draws again only the part that changed. */
+const Overlay = memo(function Overlay({ isExpanded, controlsHeight, format, onFrame }) {
+  return (
+    <>
+      <TitleBar />
+      <View
+        style={styles.gap}
+        testID="photo-gap"
+        onLayout={(event) => onFrame({ ...frameIn(event.nativeEvent.layout), isExpanded })}
+      >
+        <LengthLegend />
+        <ScaleBadge />
+      </View>
+      <View style={[styles.controls, { minHeight: controlsHeight }]}>
+        <HintRow />
+        <Panel />
+      </View>
+      <SketchLayer format={format} />
+    </>
+  );
+});
 
 /** An analysed bundle: the photo with its outlines, and the panels that float over it. */
 export function ResultsEditor({ measurement, reload }) {
@@ -73,27 +95,15 @@ export function ResultsEditor({ measurement, reload }) {
   };
 
   return (
-    <ResultsContext value={context}>
-      <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom + space.sm }]}>
-        <FocusedStatusBar onDark />
-        {frame && <BoardCanvas {...{ measurement, state, commands, lengths, frame, reveal, format }} />}
-        <TitleBar />
-        <View
-          style={styles.gap}
-          testID="photo-gap"
-          onLayout={(event) => setFrame({ ...frameIn(event.nativeEvent.layout), isExpanded })}
-        >
-          <LengthLegend />
-          <ScaleBadge />
-        </View>
-        <View style={[styles.controls, { minHeight: controlsHeight }]}>
-          <HintRow />
-          <Panel />
-        </View>
-        <SketchLayer format={format} />
+    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom + space.sm }]}>
+      <FocusedStatusBar onDark />
+      {frame && <BoardCanvas {...{ measurement, state, commands, lengths, frame, reveal, format }} />}
+      {/* The canvas stays outside, or React would search its hundreds of labels for readers of the context. */}
+      <ResultsContext value={context}>
+        <Overlay {...{ isExpanded, controlsHeight, format }} onFrame={setFrame} />
         <Sheets name={sheet} onClose={() => setSheet(null)} />
-      </View>
-    </ResultsContext>
+      </ResultsContext>
+    </View>
   );
 }
 

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { radius, smallPrint, space, tones, TOUCH } from "../../theme";
@@ -8,14 +9,8 @@ import { useResults } from "./ResultsContext";
 
 const SCALE_WARNINGS = ["no_reference", "markers_disagree", "thickness_mismatch", "one_marker"];
 
-/** The measured thickness beside the entered one: the quickest check of the scale. Green while nothing speaks against it. */
-export function ScaleBadge() {
+const Badge = memo(function Badge({ isTrusted, measuredThicknessMm, thicknessMm, referenceType, format, openSheet }) {
   const { t } = useTranslation();
-  const { tally, format, openSheet } = useResults();
-  const { measuredThicknessMm, referenceType, warnings, form, boardCount } = tally;
-  if (boardCount === 0) return null;
-
-  const isTrusted = !warnings.some((code) => SCALE_WARNINGS.includes(code));
   const { fill, ink } = isTrusted ? tones.success : tones.warning;
   const headline =
     measuredThicknessMm === null
@@ -35,10 +30,21 @@ export function ScaleBadge() {
           {headline}
         </Text>
         <Text variant="caption" color={ink} style={smallPrint}>
-          {t("results.scale.entered", { thickness: format.thickness(form.thicknessMm) })}
+          {t("results.scale.entered", { thickness: format.thickness(thicknessMm) })}
         </Text>
       </View>
     </Touchable>
+  );
+});
+
+/** The measured thickness beside the entered one: the quickest check of the scale. Green while nothing speaks against it. */
+export function ScaleBadge() {
+  const { tally, format, openSheet } = useResults();
+  const { measuredThicknessMm, referenceType, warnings, form, boardCount } = tally;
+  if (boardCount === 0) return null;
+  const isTrusted = !warnings.some((code) => SCALE_WARNINGS.includes(code));
+  return (
+    <Badge {...{ isTrusted, measuredThicknessMm, referenceType, format, openSheet }} thicknessMm={form.thicknessMm} />
   );
 }
 

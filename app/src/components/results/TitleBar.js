@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -9,20 +10,17 @@ import { Text } from "../Text";
 import { Touchable } from "../Touchable";
 import { useResults } from "./ResultsContext";
 
-/** The bundle's name, which opens its form, between the ways back and to its Detail. */
-export function TitleBar() {
+const Bar = memo(function Bar({ measurementId, name, sizes, isEditable, openSheet }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { measurement, tally, isEditable, format, openSheet } = useResults();
-  const { bundleCode, species, thicknessMm, defaultLengthMm } = tally.form;
 
   const title = (
     <View style={styles.words}>
       <Text variant="strong" color={colors.onDark} numberOfLines={1} role="heading">
-        {`${bundleCode} · ${species}`}
+        {name}
       </Text>
       <Text variant="caption" color={colors.onDarkMuted} numberOfLines={1}>
-        {`${format.thickness(thicknessMm)} × ${format.length(defaultLengthMm)}`}
+        {sizes}
       </Text>
     </View>
   );
@@ -42,9 +40,24 @@ export function TitleBar() {
         icon="document-text-outline"
         kind="onDark"
         label={t("results.openDetail")}
-        onPress={() => navigation.popTo("Detail", { id: measurement.id })}
+        onPress={() => navigation.popTo("Detail", { id: measurementId })}
       />
     </View>
+  );
+});
+
+/** The bundle's name, which opens its form, between the ways back and to its Detail. */
+export function TitleBar() {
+  const { measurement, tally, isEditable, format, openSheet } = useResults();
+  const { bundleCode, species, thicknessMm, defaultLengthMm } = tally.form;
+  return (
+    <Bar
+      measurementId={measurement.id}
+      name={`${bundleCode} · ${species}`}
+      sizes={`${format.thickness(thicknessMm)} × ${format.length(defaultLengthMm)}`}
+      isEditable={isEditable}
+      openSheet={openSheet}
+    />
   );
 }
 

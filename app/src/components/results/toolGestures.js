@@ -14,7 +14,7 @@ const pointOf = ({ x, y }) => [x, y];
 
 /**
  * A drag of one finger. `draw(trail)` follows it and `finish(trail)` ends it; the trail lists its screen points.
- * `trail` is a ref, since the gesture is built anew with each render.
+ * `trail` is a ref, since the gesture can be built anew during a drag.
  */
 function trailingDrag(trail, { draw, finish }) {
   function extend(event) {
@@ -37,22 +37,22 @@ function lassoDrag({ commands, view, trail }) {
 }
 
 /** Draws a missed board. Held on a board that is already outlined, it zooms in on that one instead. */
-function newBoardDrag({ state: { tally, mode }, commands, view, trail }) {
+function newBoardDrag({ drag, currentTally, commands, view, trail }) {
   const crosshairOf = (points) => [points.at(-1)[0], points.at(-1)[1] - CROSSHAIR_LIFT];
-  const heldBoard = (points) => mode.name !== "add" && boardAt(tally.live, toPhoto(view.get(), points[0]));
+  const heldBoard = (points) => drag !== "add" && boardAt(currentTally().live, toPhoto(view.get(), points[0]));
 
   function outlineOf(points) {
     if (distance(points[0], points.at(-1)) < TAP_SLOP) return null;
     const inPhoto = (point) => toPhoto(view.get(), point);
     const [start, finger, crosshair] = [points[0], points.at(-1), crosshairOf(points)].map(inPhoto);
-    return drawnOutline({ start, finger, crosshair }, tally.calibration);
+    return drawnOutline({ start, finger, crosshair }, currentTally().calibration);
   }
 
   function draw(points) {
     if (heldBoard(points)) return;
     if (points.length === 2) haptics.select();
     const polygon = outlineOf(points);
-    sketchOutlines(polygon ? [polygon] : [], crosshairOf(points), view.get(), tally);
+    sketchOutlines(polygon ? [polygon] : [], crosshairOf(points), view.get(), currentTally());
   }
 
   function finish(points) {
@@ -67,12 +67,19 @@ function newBoardDrag({ state: { tally, mode }, commands, view, trail }) {
 /** The modes in which one finger draws, and it takes two to move the photo. */
 export const drawsWithOneFinger = (mode) => mode.name === "cluster" || mode.name === "add";
 
+/** What a drag of one finger edits in this state: "cluster", "add", "holdToAdd" or null. */
+export function dragIn({ mode, isEditable, tally }) {
+  if (drawsWithOneFinger(mode)) return mode.name;
+  const canAdd = isEditable && tally.plane !== null && (mode.name === "browse" || mode.name === "board");
+  return canAdd ? "holdToAdd" : null;
+}
+
 /**
  * Everything that fingers can do on the photo in the present mode.
- * `tools` = {state, commands, view, trail}; `onTap` takes a screen point.
+ * `tools` = {drag (from `dragIn`), currentTally(), commands, view, trail}; `onTap` takes a screen point.
  */
 export function canvasGesture(tools, zoomGesture, onTap) {
-  const { mode, isEditable, tally } = tools.state;
+  const { drag } = tools;
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(TAP_SLOP)
@@ -80,8 +87,12 @@ export function canvasGesture(tools, zoomGesture, onTap) {
   // A tap does not wait to see whether a second follows, so that a board is picked at once.
   const viewing = Gesture.Simultaneous(zoomGesture, tap);
 
-  if (mode.name === "cluster") return Gesture.Race(lassoDrag(tools), viewing);
-  if (mode.name === "add") return Gesture.Race(newBoardDrag(tools).minDistance(TAP_SLOP), viewing);
-  const canAdd = isEditable && tally.plane !== null && (mode.name === "browse" || mode.name === "board");
-  return Gesture.Race(newBoardDrag(tools).activateAfterLongPress(LONG_PRESS_MS).enabled(canAdd), viewing);
+  if (drag === "cluster") return Gesture.Race(lassoDrag(tools), viewing);
+  if (drag === "add") return Gesture.Race(newBoardDrag(tools).minDistance(TAP_SLOP), viewing);
+  return Gesture.Race(
+    newBoardDrag(tools)
+      .activateAfterLongPress(LONG_PRESS_MS)
+      .enabled(drag === "holdToAdd"),
+    viewing,
+  );
 }

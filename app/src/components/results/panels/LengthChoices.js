@@ -1,11 +1,25 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Chip } from "../../Chip";
 import { useResults } from "../ResultsContext";
 
+const OtherLength = memo(function OtherLength({ isSpelledOut, disabled, openSheet }) {
+  const { t } = useTranslation();
+  return (
+    <Chip
+      icon="keypad-outline"
+      label={isSpelledOut ? t("results.otherLength") : ""}
+      aria-label={t("results.otherLength")}
+      disabled={disabled}
+      onPress={() => openSheet("length")}
+      style={!isSpelledOut && styles.iconOnly}
+    />
+  );
+});
+
 /** Gives the chosen boards a length in one tap, from the bundle's lengths, or opens the keypad for another. */
 export function LengthChoices() {
-  const { t } = useTranslation();
   const { selection, lengths, format, commands, openSheet } = useResults();
   const disabled = selection.length === 0;
   return (
@@ -23,14 +37,7 @@ export function LengthChoices() {
           />
         ))}
       </ScrollView>
-      <Chip
-        icon="keypad-outline"
-        label={lengths.length === 1 ? t("results.otherLength") : ""}
-        aria-label={t("results.otherLength")}
-        disabled={disabled}
-        onPress={() => openSheet("length")}
-        style={lengths.length > 1 && styles.iconOnly}
-      />
+      <OtherLength isSpelledOut={lengths.length === 1} disabled={disabled} openSheet={openSheet} />
     </View>
   );
 }

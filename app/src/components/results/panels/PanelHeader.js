@@ -1,9 +1,15 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { colors, space } from "../../../theme";
 import { IconButton } from "../../IconButton";
 import { Text } from "../../Text";
 import { useResults } from "../ResultsContext";
+
+const CloseButton = memo(function CloseButton({ onPress }) {
+  const { t } = useTranslation();
+  return <IconButton icon="close" label={t("common.close")} onPress={onPress} />;
+});
 
 /** A mode's title over the bundle's totals, which stay in view while boards are edited. Children sit before Close. */
 export function PanelHeader({ title, children }) {
@@ -20,7 +26,7 @@ export function PanelHeader({ title, children }) {
         </Text>
       </View>
       {children}
-      <IconButton icon="close" label={t("common.close")} onPress={commands.close} />
+      <CloseButton onPress={commands.close} />
     </View>
   );
 }

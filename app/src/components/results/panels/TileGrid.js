@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useRef, useState } from "react";
 import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
 import { colors, MAX_CONTENT_WIDTH, radius, TOUCH } from "../../../theme";
+import { inGroupsOf } from "../../../utils/inGroupsOf";
 import { Touchable } from "../../Touchable";
 
 const GAP = 4;
@@ -12,11 +13,6 @@ export const TILE_FONT_SCALE = 1.3;
 export function Tile({ selected, style, ...props }) {
   return <Touchable selected={selected} style={[styles.tile, style, selected && styles.selected]} {...props} />;
 }
-
-const inRows = (items, columns) =>
-  Array.from({ length: Math.ceil(items.length / columns) }, (_, row) =>
-    items.slice(row * columns, (row + 1) * columns),
-  );
 
 /** Tiles in rows that scroll in whatever height the panel has left. It keeps the item at `focusIndex` in view. */
 export function TileGrid({ items, renderTile, minTileWidth, focusIndex = -1, label }) {
@@ -31,7 +27,7 @@ export function TileGrid({ items, renderTile, minTileWidth, focusIndex = -1, lab
     1,
     Math.floor((Math.min(width, MAX_CONTENT_WIDTH) - PANEL_MARGINS) / (minTileWidth * growth)),
   );
-  const rows = useMemo(() => inRows(items, columns), [items, columns]);
+  const rows = useMemo(() => inGroupsOf(columns, items), [items, columns]);
   const focusRow = Math.floor(focusIndex / columns);
   const [firstRow] = useState(Math.max(0, focusRow));
 
