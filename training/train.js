@@ -9,10 +9,10 @@ import { decodeWeights, encodeModel } from "./network/onnx.js";
 import { createOptimiser } from "./network/optimiser.js";
 import { randomWeights } from "./network/weights.js";
 
-const BATCHES_PER_STEP = 2;
-const WARM_UP_STEPS = 150;
+const BATCHES_PER_STEP = 3;
+const WARM_UP_STEPS = 40;
 // The checkpoint is a running mean of the weights over about this many steps, which is steadier than the last.
-const AVERAGED_STEPS = 250;
+const AVERAGED_STEPS = 150;
 const CHECKPOINT_MS = 60_000;
 
 const { values: options } = parseArgs({

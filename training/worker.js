@@ -8,7 +8,7 @@ import { backpropagate } from "./network/backprop.js";
 import { judge } from "./network/loss.js";
 import { createRandom } from "./scenes/random.js";
 
-const BATCH = 6;
+const BATCH = 3;
 const INPUT_SIZE = CROP_WIDTH * CROP_HEIGHT * INPUT_CHANNELS;
 
 const [folder, seed] = process.argv.slice(2);

@@ -1,5 +1,6 @@
-export const CROP_WIDTH = 320;
-export const CROP_HEIGHT = 192;
+// Large enough that the middle of a crop is beyond the reach of its borders, as most of a photo is.
+export const CROP_WIDTH = 416;
+export const CROP_HEIGHT = 320;
 
 /**
  * (random, scene) -> a random view into the scene: scaled, rolled, mirrored, sometimes upside down or on its side, and

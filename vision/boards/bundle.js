@@ -7,8 +7,10 @@ import { polygonOf } from "./shape.js";
 const T = globalThis.TUNE ?? {};
 // Anything longer than this many times its thickness is a batten, or siding.
 const MAX_ASPECT = 25;
-const SURE_PRESENCE = T.sure ?? 0.8;
-const MIN_PRESENCE = T.presence ?? 0.55;
+const SURE_PRESENCE = T.sure ?? 0.95;
+const MIN_PRESENCE = { outside: T.presence ?? 0.85, inside: T.enc ?? 0.5 };
+// A board with this many neighbours lies inside the bundle.
+const INSIDE_NEIGHBOURS = 5;
 // A marker belongs to a bundle when its centre is within this many of its own sides from a board.
 const MARKER_REACH = 3.5;
 
@@ -37,20 +39,34 @@ function prominenceOf(cluster, markers, { width, height }) {
   return size * 8 ** markerPull;
 }
 
+// Less certain boards count where they adjoin sure ones. Inside the bundle, an outline of a usual size is more likely a
+// board in bad light than a hole, and whole patches of those are taken in, from their rim inward.
+function withUnsure(sure, unsure) {
+  const width = median(sure.map((board) => board.width));
+  const neighboursOf = (board, others) => others.filter((other) => areNeighbours(other, board)).length;
+  const boards = [
+    ...sure,
+    ...unsure.filter((board) => board.presence >= MIN_PRESENCE.outside && neighboursOf(board, sure) > 0),
+  ];
+  const waiting = new Set(
+    unsure.filter((board) => !boards.includes(board) && board.width > 0.7 * width && board.width < 2.5 * width),
+  );
+  for (let count = 0; count < boards.length;) {
+    count = boards.length;
+    for (const board of waiting)
+      if (neighboursOf(board, boards) >= INSIDE_NEIGHBOURS && waiting.delete(board)) boards.push(board);
+  }
+  return boards;
+}
+
 /** (boards, markers, picture) -> the boards of the bundle that the markers stand by, or else of the largest central one. */
 export function chooseBundle(candidates, markers, picture) {
   const boards = candidates.filter((board) => Math.max(board.width, board.height) < MAX_ASPECT * board.thickness);
   const sure = boards.filter((board) => board.presence >= SURE_PRESENCE);
   const chosen = maxBy(clustersOf(sure), (cluster) => prominenceOf(cluster, markers, picture)) ?? [];
-  // Less certain boards count where they adjoin sure ones, but cannot link two bundles.
-  const unsure = boards.filter(
-    (board) =>
-      board.presence >= MIN_PRESENCE &&
-      board.presence < SURE_PRESENCE &&
-      chosen.some((other) => areNeighbours(other, board)),
-  );
   const thickness = median(chosen.map((board) => board.thickness));
-  return [...chosen, ...unsure].filter(
+  const unsure = boards.filter((board) => board.presence >= MIN_PRESENCE.inside && board.presence < SURE_PRESENCE);
+  return withUnsure(chosen, unsure).filter(
     (board) => board.thickness > 0.45 * thickness && Math.max(board.width, board.height) > 0.7 * thickness,
   );
 }

@@ -1,8 +1,8 @@
 // The network places edges in a shrunken copy. Here each is moved onto the step in brightness nearby, at full size.
-import { between, distance, vector } from "../../core/geometry.js";
+import { between, cross, distance, edgesOf, vector } from "../../core/geometry.js";
 import { maxBy, median } from "../../core/statistics.js";
 import { brightnessSampler } from "../markers/brightness.js";
-import { sizeOf } from "./shape.js";
+import { polygonOf, sizeOf } from "./shape.js";
 
 const T = globalThis.TUNE ?? {};
 // In the network's pixels: how far its edges stray (one deviation), and the spacing and number of samples across one.
@@ -12,6 +12,9 @@ const STEPS_EACH_WAY = 12;
 const SAMPLES_ALONG = 10;
 // A step of this share of the brightness is trusted as much as the network is.
 const EVEN_CONTRAST = T.even ?? 0.05;
+
+// The sine of the least angle that counts as a corner.
+const MIN_CORNER_TURN = 0.4;
 
 // The mean brightness along an edge, from inside the board to outside it. The corners are left out.
 function profileAcross(brightnessAt, from, to, outward, step) {
@@ -45,6 +48,17 @@ function stepIn(profile) {
   };
 }
 
+// Where two shifted edges meet. Edges that are nearly in line would meet far off, so they share their shift instead.
+function movedCorner([x, y], first, second) {
+  const [[ax, ay], [bx, by]] = [first.outward, second.outward];
+  const turn = cross(first.outward, second.outward);
+  const move =
+    Math.abs(turn) > MIN_CORNER_TURN
+      ? [(first.shift * by - second.shift * ay) / turn, (second.shift * ax - first.shift * bx) / turn]
+      : [(first.shift * ax + second.shift * bx) / 2, (first.shift * ay + second.shift * by) / 2];
+  return [x + (move[0] || 0), y + (move[1] || 0)];
+}
+
 /**
  * (picture, boards, the scale of the look that found them) -> {boards, edgeSpread}: the boards with fitted shapes, and
  * the width of a typical edge as a share of the thickness, which tells how blurred the photo is.
@@ -54,25 +68,20 @@ export function fitEdges(picture, boards, lookScale) {
   const step = STEP_PX / lookScale;
   const spreads = [];
 
+  // An edge that runs clockwise, moved onto the photo's own.
+  const fitEdge = (board, from, to) => {
+    const [x, y] = vector(from, to).map((part) => part / distance(from, to));
+    const found = stepIn(profileAcross(brightnessAt, from, to, [y, -x], step));
+    if (found) spreads.push((found.spread * step) / board.thickness);
+    return { outward: [y, -x], shift: step * (found?.steps ?? 0) };
+  };
+
   const fitted = boards.map((board) => {
-    // How far to move an edge that runs clockwise, as a vector.
-    const shiftOf = (from, to) => {
-      const [x, y] = vector(from, to).map((part) => part / distance(from, to));
-      const found = stepIn(profileAcross(brightnessAt, from, to, [y, -x], step));
-      if (found) spreads.push((found.spread * step) / board.thickness);
-      return found ? [y, -x].map((part) => part * step * found.steps) : [0, 0];
-    };
-    const { left, right } = board.shape;
-    const [up, down] = [shiftOf(left[0], right[0]), shiftOf(right.at(-1), left.at(-1))];
-    const fitSide = (side, runsDown) => {
-      const shifts = side.slice(1).map((point, i) => (runsDown ? shiftOf(side[i], point) : shiftOf(point, side[i])));
-      return side.map((point, i) => {
-        const out = between(shifts[i - 1] ?? shifts[i], shifts[i] ?? shifts[i - 1], 0.5);
-        const across = between(up, down, i / (side.length - 1));
-        return point.map((value, k) => value + out[k] + across[k]);
-      });
-    };
-    const shape = { left: fitSide(left, false), right: fitSide(right, true) };
+    const polygon = polygonOf(board.shape);
+    const edges = edgesOf(polygon).map(([from, to]) => fitEdge(board, from, to));
+    const [topLeft, ...rest] = polygon.map((corner, i) => movedCorner(corner, edges.at(i - 1), edges[i]));
+    const right = rest.splice(0, board.shape.right.length);
+    const shape = { left: [topLeft, ...rest.reverse()], right };
     return { ...board, shape, ...sizeOf(shape) };
   });
   return { boards: T.noedge ? boards : fitted, edgeSpread: median(spreads) };

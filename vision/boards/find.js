@@ -21,7 +21,11 @@ const MAX_LOOK_PIXELS = 2.6e6;
 const MARGINS = [4, 20, 60];
 
 const thicknessOf = (boards) => median(boards.map((board) => board.thickness));
-const liesOnSide = (boards) => sum(boards.map((board) => (board.height - board.width) * board.thickness)) > 0;
+// Most boards lie flat, though a bundle may have a few layers on edge.
+const liesOnSide = (boards) => boards.filter((board) => board.height > 1.2 * board.width).length > 0.7 * boards.length;
+
+// Only the markers' printed tops tell on which of its sides a photo lies.
+const quarterTurnFor = (markers) => (sum(markers.map(({ corners }) => corners[1][1] - corners[0][1])) > 0 ? -90 : 90);
 
 function grown(region, margin, { width, height }) {
   return {
@@ -32,28 +36,28 @@ function grown(region, margin, { width, height }) {
   };
 }
 
-function framingFor(boards, picture, turned, margin) {
+function framingFor(boards, picture, turn, margin) {
   const thickness = thicknessOf(boards);
   const region = grown(extentOf(boards), margin * thickness, picture);
   const largest = Math.sqrt(MAX_LOOK_PIXELS / ((region.right - region.left) * (region.bottom - region.top)));
   return {
     region,
     scale: Math.min(largest, IDEAL_THICKNESS_PX / thickness),
-    turned: turned !== liesOnSide(boards),
-    twice: T.twice ?? true,
+    turn,
+    twice: true,
   };
 }
 
-// Whether a look showed the whole bundle, the right way up and at a good scale.
+// Whether a look showed the whole bundle at a good scale.
 function wasEnough(framing, boards, picture) {
-  const needed = framingFor(boards, picture, framing.turned, 0.7);
+  const needed = framingFor(boards, picture, framing.turn, 0.7);
   const { left, top, right, bottom } = framing.region;
   const covers =
     needed.region.left >= left &&
     needed.region.top >= top &&
     needed.region.right <= right &&
     needed.region.bottom <= bottom;
-  return covers && needed.turned === framing.turned && Math.abs(Math.log(needed.scale / framing.scale)) < 0.25;
+  return covers && Math.abs(Math.log(needed.scale / framing.scale)) < 0.25;
 }
 
 // Cartons, paving and planks seen from the side each give some outlines, but few of which the network is sure.
@@ -76,11 +80,13 @@ export async function findBoards(picture, markers) {
   const region = { left: 0, top: 0, right: picture.width, bottom: picture.height };
 
   for (const side of FIRST_LOOK_SIDES) {
-    let framing = { region, scale: side / Math.max(picture.width, picture.height), turned: false };
+    let framing = { region, scale: side / Math.max(picture.width, picture.height), turn: 0 };
     let boards = await boardsIn(framing);
     for (let count = 0; count < MARGINS.length && boards.length > 0; count++) {
-      if (count > 0 && wasEnough(framing, boards, picture)) break;
-      framing = framingFor(boards, picture, framing.turned, MARGINS[count]);
+      const uprightTurn = framing.turn ? 0 : quarterTurnFor(markers);
+      const turn = liesOnSide(boards) ? uprightTurn : framing.turn;
+      if (count > 0 && turn === framing.turn && wasEnough(framing, boards, picture)) break;
+      framing = framingFor(boards, picture, turn, MARGINS[count]);
       boards = await boardsIn(framing);
     }
     if (isConvincing(boards, framing)) return { boards: splitDoubles(boards), lookScale: framing.scale };

@@ -17,11 +17,11 @@ function blendMirrored({ values, columns, rows }, mirrored) {
 }
 
 /**
- * Shows the network one part of the picture. (picture, {region: {left, top, right, bottom}, scale, turned, twice}) ->
- * Promise<{maps, toPicture(point), scale}>. `turned` gives it a quarter turn first, for a photo that lies on its side.
+ * Shows the network one part of the picture. (picture, {region: {left, top, right, bottom}, scale, turn, twice}) ->
+ * Promise<{maps, toPicture(point)}>. `turn` is 0, or 90 or -90 degrees clockwise, for a photo that lies on its side.
  * `twice` also shows it the mirror image and takes the mean, which evens out its slips.
  */
-export async function look({ data, width, height, channels }, { region, scale, turned, twice }) {
+export async function look({ data, width, height, channels }, { region, scale, turn, twice }) {
   const [left, top] = [Math.max(0, Math.floor(region.left)), Math.max(0, Math.floor(region.top))];
   const part = {
     left,
@@ -35,13 +35,13 @@ export async function look({ data, width, height, channels }, { region, scale, t
     .resize({ ...size, fit: "fill" })
     .raw()
     .toBuffer();
-  if (turned)
+  if (turn)
     pixels = await sharp(pixels, { raw: { ...size, channels } })
-      .rotate(90)
+      .rotate(turn)
       .raw()
       .toBuffer();
 
-  const shown = turned ? { width: size.height, height: size.width } : size;
+  const shown = turn ? { width: size.height, height: size.width } : size;
   const maps = await runNetwork(pixels, shown.width, shown.height);
   if (twice) {
     const mirrored = await sharp(pixels, { raw: { ...shown, channels } })
@@ -51,5 +51,8 @@ export async function look({ data, width, height, channels }, { region, scale, t
     blendMirrored(maps, await runNetwork(mirrored, shown.width, shown.height));
   }
   const unscaled = (x, y) => [left + (x * part.width) / size.width, top + (y * part.height) / size.height];
-  return { maps, scale, toPicture: ([x, y]) => (turned ? unscaled(y, size.height - x) : unscaled(x, y)) };
+  const unturned = { 0: (x, y) => [x, y], 90: (x, y) => [y, size.height - x], "-90": (x, y) => [size.width - y, x] }[
+    turn
+  ];
+  return { maps, toPicture: (point) => unscaled(...unturned(...point)) };
 }

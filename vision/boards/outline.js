@@ -3,10 +3,11 @@ import { robustFit } from "../fitting.js";
 import { CELL_PX, CHANNEL, decodeReach, OUTPUT_CHANNELS } from "../model/output.js";
 
 // Cells further from an edge than this are not asked about it, unless none is nearer.
-const VOTING_REACH_PX = 7;
-const VOTE_TOLERANCE_PX = 0.8;
+const T = globalThis.TUNE ?? {};
+const VOTING_REACH_PX = T.vr ?? 7;
+const VOTE_TOLERANCE_PX = T.vt ?? 0.8;
 // A side that bulges by less than this share of the thickness is straight.
-const MIN_BULGE = 0.05;
+const MIN_BULGE = T.bulge ?? 0.05;
 
 // The points at which the cells nearest to an edge place it.
 function votesFor(side, cells, { values, columns }) {
@@ -25,7 +26,7 @@ function votesFor(side, cells, { values, columns }) {
       const reach = decodeReach(values[cell * OUTPUT_CHANNELS + side]);
       const [x, y] = [((cell % columns) + 0.5) * CELL_PX, (Math.floor(cell / columns) + 0.5) * CELL_PX];
       // A cell that sees no edge nearby lies at a cut through a board, or at the frame: the edge is where the piece stops.
-      const seesEdge = reach < VOTING_REACH_PX + 3;
+      const seesEdge = reach < VOTING_REACH_PX + (T.see ?? 3);
       const step = outward * (seesEdge ? reach : (depth + 0.5) * CELL_PX);
       votes.push({
         x: sideways ? x + step : x,

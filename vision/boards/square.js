@@ -4,7 +4,7 @@ import { mapShape, sizeOf } from "./shape.js";
 
 const T = globalThis.TUNE ?? {};
 // An end that strays from square by less than this share of its height is taken to be sawn square.
-const MAX_STRAY = T.sq ?? 0.16;
+const MAX_STRAY = T.sq ?? 0.25;
 
 /**
  * (shape, plane) -> the shape with its square-sawn ends made exactly square on the face. An edged board is as wide as

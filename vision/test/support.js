@@ -48,24 +48,22 @@ export function pairsOf({ boards }, truth) {
 
 /**
  * Renders a neat bundle of given boards. `layers` run from the bottom up, each a list of widths in mm or of
- * {width, jointMm (after it), front, cracks}, or else {onEdge: widths}. -> Promise<{jpeg, truth}>
+ * {width, jointMm (after it), front, cracks}. -> Promise<{jpeg, truth}>
  */
 export function photographLayers(layers, { thicknessMm = 25, ...options } = {}) {
   const random = createRandom(0);
-  let height = 0;
-  const places = layers.flatMap((layer) => {
-    const [bottom, layerMm] = [height, layer.onEdge?.[0] ?? thicknessMm];
+  const pitch = thicknessMm + 1.5;
+  const places = layers.flatMap((layer, level) => {
     let left = 0;
-    height += layerMm + 1;
-    return (layer.onEdge ?? layer).map((board) => {
-      const { width = board, jointMm = 2, ...rest } = board;
-      const profile = edgedProfile(random, layer.onEdge ? thicknessMm : width, layerMm);
-      const x = left + profile.width / 2;
-      left += profile.width + jointMm;
-      return { ...profile, x, y: bottom + layerMm / 2, angle: 0, front: 0, ...rest };
+    return layer.map((board) => {
+      const { width = board, jointMm = 3, ...rest } = board;
+      const x = left + width / 2;
+      left += width + jointMm;
+      return { ...edgedProfile(random, width, thicknessMm), x, y: (level + 0.5) * pitch, angle: 0, front: 0, ...rest };
     });
   });
-  const layout = { places, spacers: [], width: Math.max(...places.map((place) => place.x + place.width / 2)), height };
+  const width = Math.max(...places.map((place) => place.x + place.width / 2));
+  const layout = { places, spacers: [], width, height: layers.length * pitch };
   return renderPhoto(FIRST_HELD_OUT_SEED, {
     width: 1200,
     height: 900,
