@@ -1,15 +1,15 @@
 // Judges what the user should check: single boards, and the photo as a whole.
 import { median } from "../core/statistics.js";
+import { confidenceOf } from "./boards/segment.js";
 import { thicknessOn } from "./survey.js";
 
-const T = globalThis.TUNE ?? {};
-const MIN_CONFIDENCE = T.conf ?? 0.75;
-const MAX_RECESSED = T.rec ?? 0.5;
+const MIN_CONFIDENCE = 0.8;
+const MAX_RECESSED = 0.5;
 // A board is odd when its thickness differs from the typical one by this factor.
-const ODD_THICKNESS = T.odd ?? 1.25;
+const ODD_THICKNESS = 1.25;
 const MIXED_THICKNESS_SHARE = 0.15;
 // Edges that are spread over more than this share of the thickness cannot be placed well.
-const MAX_EDGE_SPREAD = 0.2;
+const MAX_EDGE_SPREAD = 0.12;
 
 /** (boards, plane, edgeSpread) -> {verdicts: [{confidence, doubtful}] in the boards' order, warnings: [code]} */
 export function judgeBoards(boards, plane, edgeSpread) {
@@ -18,7 +18,7 @@ export function judgeBoards(boards, plane, edgeSpread) {
   const isOdd = (i) => !boards[i].isCut && Math.abs(Math.log(thicknesses[i] / typical)) > Math.log(ODD_THICKNESS);
 
   const verdicts = boards.map((board, i) => {
-    const confidence = Math.min(board.presence, board.wholeness, board.separateness);
+    const confidence = confidenceOf(board);
     return {
       confidence,
       doubtful: confidence < MIN_CONFIDENCE || board.recessed > MAX_RECESSED || board.isCut || isOdd(i),
@@ -29,6 +29,5 @@ export function judgeBoards(boards, plane, edgeSpread) {
     blurred: edgeSpread > MAX_EDGE_SPREAD,
     mixed_thickness: boards.filter((_, i) => isOdd(i)).length > Math.max(1, MIXED_THICKNESS_SHARE * boards.length),
   });
-  globalThis.SPREAD = edgeSpread;
   return { verdicts, warnings: warnings.filter(([, applies]) => applies).map(([code]) => code) };
 }

@@ -1,6 +1,6 @@
 import { median } from "../core/statistics.js";
 
-const REWEIGHTINGS = 4;
+const REWEIGHTINGS = 3;
 
 // Solves a small symmetric system in place, by elimination. It runs thousands of times a photo, on 2 or 3 unknowns.
 function solveSmall(rows) {

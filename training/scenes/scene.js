@@ -75,12 +75,16 @@ function drawViewpoint(random, target, distanceMm, spread) {
 }
 
 /**
- * (seed) -> {width, height, pixels (RGB), ends (a board's number for each pixel), boards}: part of a yard, mostly at
+ * (seed, overrides of the bundle's plan) -> {width, height, pixels (RGB), ends (a board's number for each pixel), boards}: part of a yard, mostly at
  * the scale of the network's close look, and sometimes at those of its first look.
  */
-export function trainingScene(seed) {
+export function trainingScene(seed, overrides = {}) {
   const random = createRandom(seed);
-  const plan = drawBundlePlan(random, { markers: random.chance(0.25) ? 2 : 0, lookalike: random.chance(0.13) });
+  const plan = drawBundlePlan(random, {
+    markers: random.chance(0.25) ? 2 : 0,
+    lookalike: random.chance(0.13),
+    ...overrides,
+  });
   const yard = buildYard(random, plan);
   const thicknessPx = { close: random.between(22, 33), small: random.scale(8, 22), large: random.scale(33, 70) }[
     random.weighted({ close: 74, small: 18, large: 8 })

@@ -15,6 +15,7 @@ function drawHabits(random, kind, thicknessMm) {
     fillsLayers: kind !== "uniform" && random.chance(0.7),
     thicknessSpread: random.scale(0.006, kind === "uniform" ? 0.03 : 0.07),
     jointMm: unitMm * random.scale(0.4, 3.5),
+    unevenness: 1,
     tightShare: random.between(0.05, 0.4),
     voidShare: kind !== "uniform" && random.chance(0.6) ? random.between(0.03, 0.16) : 0,
     looseShare: random.chance(0.12) ? random.between(0.5, 1) : random.between(0, kind === "uniform" ? 0.05 : 0.2),
@@ -35,6 +36,24 @@ function drawHabits(random, kind, thicknessMm) {
   };
 }
 
+// Planed stock from a stacking machine lies in a grid as even as brickwork, and must not be taken for it.
+const machineHabits = (random, { unitMm }) => ({
+  widthSpread: 0.001,
+  thicknessSpread: 0.003,
+  tightShare: 0,
+  looseShare: 0,
+  unevenness: random.between(0, 0.3),
+  tilt: 0.0005,
+  jointMm: unitMm * random.scale(0.8, 4),
+  bedMm: unitMm * random.scale(0.6, 2.5),
+  depthMm: unitMm * random.scale(0.05, 2),
+  raggedMm: unitMm * random.scale(0.1, 2),
+  recessedShare: 0,
+  onEdgeShare: 0,
+  stickerEvery: random.pick([7, 1000, 1000]),
+  edging: { easedMm: random.chance(0.3) ? 2 : 0 },
+});
+
 function drawLayer(random, habits, thicknessMm, widthMm) {
   const onEdge = random.chance(habits.onEdgeShare) && habits.widthMm < 4.5 * thicknessMm;
   const layer = [];
@@ -53,7 +72,7 @@ function drawLayer(random, habits, thicknessMm, widthMm) {
     else profile = edgedProfile(random, width, height, habits.edging);
     if (layer.length && x + 0.7 * profile.width > widthMm) return layer;
     layer.push({ ...profile, x: x + profile.width / 2 });
-    let joint = habits.jointMm * random.scale(0.3, 2.5);
+    let joint = habits.jointMm * random.scale(0.3, 2.5) ** habits.unevenness;
     if (random.chance(habits.tightShare)) joint = habits.unitMm * random.between(0.05, 0.4);
     else if (random.chance(habits.looseShare)) joint = thicknessMm * random.scale(0.12, 1.4);
     if (random.chance(habits.voidShare)) joint = thicknessMm * random.between(0.6, 3);
@@ -74,7 +93,8 @@ function settle(random, habits, place, skyline, floor) {
   const support = (side) => Math.max(...steps.filter((x) => side * (x - place.x) >= -SKYLINE_STEP_MM).map(heightAt));
   const angle = Math.max(-0.06, Math.min(0.06, (support(1) - support(-1)) / place.width)) + random.normal(habits.tilt);
   const bottom =
-    Math.max(...steps.map((x) => heightAt(x) - angle * (x - place.x))) + habits.bedMm * random.between(-0.4, 1.6);
+    Math.max(...steps.map((x) => heightAt(x) - angle * (x - place.x))) +
+    habits.bedMm * (1 + habits.unevenness * random.between(-1.4, 0.6));
   for (const x of steps) skyline.set(Math.round(x / SKYLINE_STEP_MM), bottom + place.height + angle * (x - place.x));
   return { ...place, angle, y: bottom + place.height / 2, front: drawFront(random, habits) };
 }
@@ -135,9 +155,10 @@ function stackBoules(random, habits, { thicknessMm, widthMm }) {
   return { places, spacers: [] };
 }
 
-/** (random, {kind: random | uniform | unedged | boules, thicknessMm, widthMm, layers, habits}) -> layout */
+/** (random, {kind: random | uniform | machined | unedged | boules, thicknessMm, widthMm, layers, habits}) -> layout */
 export function stackBoards(random, plan) {
-  const habits = { ...drawHabits(random, plan.kind, plan.thicknessMm), ...plan.habits };
+  const usual = drawHabits(random, plan.kind === "machined" ? "uniform" : plan.kind, plan.thicknessMm);
+  const habits = { ...usual, ...(plan.kind === "machined" && machineHabits(random, usual)), ...plan.habits };
   const { places, spacers } = (plan.kind === "boules" ? stackBoules : stackLayers)(random, habits, plan);
   return {
     places,

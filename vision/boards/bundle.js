@@ -4,11 +4,10 @@ import { maxBy, median, sum } from "../../core/statistics.js";
 import { areNeighbours, clustersOf } from "./clusters.js";
 import { polygonOf } from "./shape.js";
 
-const T = globalThis.TUNE ?? {};
 // Anything longer than this many times its thickness is a batten, or siding.
 const MAX_ASPECT = 25;
-const SURE_PRESENCE = T.sure ?? 0.95;
-const MIN_PRESENCE = { outside: T.presence ?? 0.85, inside: T.enc ?? 0.5 };
+const SURE_PRESENCE = 0.9;
+const MIN_PRESENCE = { outside: 0.85, inside: 0.5, nearby: 0.7 };
 // A board with this many neighbours lies inside the bundle.
 const INSIDE_NEIGHBOURS = 5;
 // A marker belongs to a bundle when its centre is within this many of its own sides from a board.
@@ -69,4 +68,10 @@ export function chooseBundle(candidates, markers, picture) {
   return withUnsure(chosen, unsure).filter(
     (board) => board.thickness > 0.45 * thickness && Math.max(board.width, board.height) > 0.7 * thickness,
   );
+}
+
+/** (a bundle's boards, candidates) -> every likely outline that is linked to it: where a closer look may find more of it. */
+export function surroundingsOf(boards, candidates) {
+  const likely = candidates.filter((board) => board.presence >= MIN_PRESENCE.nearby);
+  return clustersOf(likely).find((cluster) => cluster.includes(boards[0])) ?? [];
 }

@@ -2,11 +2,10 @@
 import { bounds, cross, dot, vector } from "../../core/geometry.js";
 import { polygonOf } from "./shape.js";
 
-const T = globalThis.TUNE ?? {};
 // Boards of one bundle are at most this many thicknesses apart: beside each other, and across a sticker. The bearers
 // between two bundles are thicker than that.
-const MAX_GAP_BESIDE = T.beside ?? 1.2;
-const MAX_GAP_ABOVE = T.above ?? 1.45;
+const MAX_GAP_BESIDE = 1.2;
+const MAX_GAP_ABOVE = 1.45;
 const MAX_THICKNESS_RATIO = 1.7;
 // A boule is one log, sawn through and through: a stack that is one board wide.
 const MIN_BOULE_BOARDS = 3;
@@ -39,7 +38,8 @@ function connectedGroups(items, areLinked) {
   return groups;
 }
 
-function stackOf(boards) {
+/** (boards) -> whether they are one or more boules, in which most boards have a layer to themselves. */
+export function areBoules(boards) {
   const isAloneInLayer = (board) =>
     !boards.some(
       (other) =>
@@ -47,15 +47,15 @@ function stackOf(boards) {
         Math.abs(cross(board.along, vector(board.centre, other.centre))) < board.height / 2 &&
         areNeighbours(board, other),
     );
-  const extent = extentOf(boards);
-  const widest = Math.max(...boards.map((board) => board.width));
-  return {
-    boards,
-    extent,
-    widest,
-    isBoule: boards.length >= MIN_BOULE_BOARDS && boards.filter(isAloneInLayer).length > boards.length / 2,
-  };
+  return boards.length >= MIN_BOULE_BOARDS && boards.filter(isAloneInLayer).length > boards.length / 2;
 }
+
+const stackOf = (boards) => ({
+  boards,
+  extent: extentOf(boards),
+  widest: Math.max(...boards.map((board) => board.width)),
+  isBoule: areBoules(boards),
+});
 
 // Round logs cannot be packed as closely as boards, and each may be sawn to its own thickness.
 function areBoulesOfOneLoad(first, second) {

@@ -5,6 +5,7 @@ import { sizeOf } from "./shape.js";
 
 // Sizes are compared with this many nearest boards, since perspective changes them across the photo.
 const NEIGHBOURS = 10;
+const NEIGHBOUR_REACH = 2;
 // A bundle has one width when this share of its boards is within the tolerance of its neighbours.
 const MIN_ALIKE_SHARE = 0.8;
 const WIDTH_TOLERANCE = 0.08;
@@ -38,7 +39,11 @@ function cutAlong(board, parts) {
 export function splitDoubles(boards) {
   if (boards.length <= 2 * NEIGHBOURS) return boards;
   const multiples = boards.map((board) => {
+    const reach = NEIGHBOUR_REACH * Math.max(board.width, board.height);
     const nearest = boards
+      .filter(
+        ({ centre }) => Math.abs(centre[0] - board.centre[0]) < reach && Math.abs(centre[1] - board.centre[1]) < reach,
+      )
       .map((other) => ({ other, away: distance(board.centre, other.centre) }))
       .sort((a, b) => a.away - b.away)
       .slice(1, NEIGHBOURS + 1);

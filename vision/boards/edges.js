@@ -4,14 +4,13 @@ import { maxBy, median } from "../../core/statistics.js";
 import { brightnessSampler } from "../markers/brightness.js";
 import { polygonOf, sizeOf } from "./shape.js";
 
-const T = globalThis.TUNE ?? {};
 // In the network's pixels: how far its edges stray (one deviation), and the spacing and number of samples across one.
-const STRAY_PX = T.stray ?? 0.7;
+const STRAY_PX = 0.7;
 const STEP_PX = 0.25;
 const STEPS_EACH_WAY = 12;
 const SAMPLES_ALONG = 10;
 // A step of this share of the brightness is trusted as much as the network is.
-const EVEN_CONTRAST = T.even ?? 0.05;
+const EVEN_CONTRAST = 0.05;
 
 // The sine of the least angle that counts as a corner.
 const MIN_CORNER_TURN = 0.4;
@@ -84,5 +83,5 @@ export function fitEdges(picture, boards, lookScale) {
     const shape = { left: [topLeft, ...rest.reverse()], right };
     return { ...board, shape, ...sizeOf(shape) };
   });
-  return { boards: T.noedge ? boards : fitted, edgeSpread: median(spreads) };
+  return { boards: fitted, edgeSpread: median(spreads) };
 }

@@ -1,25 +1,13 @@
 import sharp from "sharp";
 import { runNetwork } from "../model/network.js";
-import { CHANNEL, OUTPUT_CHANNELS, SIDE_MULTIPLE_PX } from "../model/output.js";
+import { SIDE_MULTIPLE_PX } from "../model/output.js";
 
 const fitted = (px) => SIDE_MULTIPLE_PX * Math.max(2, Math.round(px / SIDE_MULTIPLE_PX));
-
-const MIRRORED_CHANNEL = Object.values({ ...CHANNEL, left: CHANNEL.right, right: CHANNEL.left });
-
-function blendMirrored({ values, columns, rows }, mirrored) {
-  for (let cell = 0; cell < columns * rows; cell++) {
-    const twin = cell + columns - 1 - 2 * (cell % columns);
-    for (let channel = 0; channel < OUTPUT_CHANNELS; channel++) {
-      const at = cell * OUTPUT_CHANNELS + channel;
-      values[at] = (values[at] + mirrored.values[twin * OUTPUT_CHANNELS + MIRRORED_CHANNEL[channel]]) / 2;
-    }
-  }
-}
 
 /**
  * Shows the network one part of the picture. (picture, {region: {left, top, right, bottom}, scale, turn, twice}) ->
  * Promise<{maps, toPicture(point)}>. `turn` is 0, or 90 or -90 degrees clockwise, for a photo that lies on its side.
- * `twice` also shows it the mirror image and takes the mean, which evens out its slips.
+ * `twice` is as for `runNetwork`.
  */
 export async function look({ data, width, height, channels }, { region, scale, turn, twice }) {
   const [left, top] = [Math.max(0, Math.floor(region.left)), Math.max(0, Math.floor(region.top))];
@@ -41,15 +29,7 @@ export async function look({ data, width, height, channels }, { region, scale, t
       .raw()
       .toBuffer();
 
-  const shown = turn ? { width: size.height, height: size.width } : size;
-  const maps = await runNetwork(pixels, shown.width, shown.height);
-  if (twice) {
-    const mirrored = await sharp(pixels, { raw: { ...shown, channels } })
-      .flop()
-      .raw()
-      .toBuffer();
-    blendMirrored(maps, await runNetwork(mirrored, shown.width, shown.height));
-  }
+  const maps = await runNetwork(pixels, turn ? { width: size.height, height: size.width } : size, twice);
   const unscaled = (x, y) => [left + (x * part.width) / size.width, top + (y * part.height) / size.height];
   const unturned = { 0: (x, y) => [x, y], 90: (x, y) => [y, size.height - x], "-90": (x, y) => [size.width - y, x] }[
     turn

@@ -3,11 +3,11 @@ import { robustFit } from "../fitting.js";
 import { CELL_PX, CHANNEL, decodeReach, OUTPUT_CHANNELS } from "../model/output.js";
 
 // Cells further from an edge than this are not asked about it, unless none is nearer.
-const T = globalThis.TUNE ?? {};
-const VOTING_REACH_PX = T.vr ?? 7;
-const VOTE_TOLERANCE_PX = T.vt ?? 0.8;
+const VOTING_REACH_PX = 7;
+const MAX_VOTING_LINES = 20;
+const VOTE_TOLERANCE_PX = 0.8;
 // A side that bulges by less than this share of the thickness is straight.
-const MIN_BULGE = T.bulge ?? 0.05;
+const MIN_BULGE = 0.05;
 
 // The points at which the cells nearest to an edge place it.
 function votesFor(side, cells, { values, columns }) {
@@ -19,14 +19,15 @@ function votesFor(side, cells, { values, columns }) {
     if (outward > 0 || !outermost.has(line)) outermost.set(line, cell);
   }
   const votes = [];
-  for (const first of outermost.values()) {
+  const stride = Math.ceil(outermost.size / MAX_VOTING_LINES);
+  for (const first of [...outermost.values()].filter((_, i) => i % stride === 0)) {
     for (let depth = 0; depth * CELL_PX < VOTING_REACH_PX; depth++) {
       const cell = first - outward * depth * (sideways ? 1 : columns);
       if (cell < 0 || cell * OUTPUT_CHANNELS >= values.length) break;
       const reach = decodeReach(values[cell * OUTPUT_CHANNELS + side]);
       const [x, y] = [((cell % columns) + 0.5) * CELL_PX, (Math.floor(cell / columns) + 0.5) * CELL_PX];
       // A cell that sees no edge nearby lies at a cut through a board, or at the frame: the edge is where the piece stops.
-      const seesEdge = reach < VOTING_REACH_PX + (T.see ?? 3);
+      const seesEdge = reach < VOTING_REACH_PX + 3;
       const step = outward * (seesEdge ? reach : (depth + 0.5) * CELL_PX);
       votes.push({
         x: sideways ? x + step : x,
@@ -70,7 +71,7 @@ function fitSide(votes, top, bottom, outward) {
 
 /** (cells of one board, maps) -> {left, right}: each side as 2 or 3 points from top to bottom, in the network's pixels. Null for a shape that is no board. */
 export function fitOutline(cells, maps) {
-  const inOrder = Int32Array.from(cells).sort();
+  const inOrder = new Int32Array(cells).sort();
   const [topVotes, bottomVotes] = [CHANNEL.top, CHANNEL.bottom].map((side) => votesFor(side, inOrder, maps));
   const middleX = topVotes.reduce((sum, { x }) => sum + x, 0) / topVotes.length;
   const [top, bottom] = [fitFace(topVotes, middleX), fitFace(bottomVotes, middleX)];

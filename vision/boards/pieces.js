@@ -23,7 +23,7 @@ function link(first, second, levels) {
 }
 
 /**
- * (maps) -> {core, pieces: Set of {cells, firstColumn, lastColumn, wholeness, borders: Map of piece -> {wholeness}}}: the parts into which the
+ * (maps) -> {core, pieces: Set of {cells, peak, firstColumn, lastColumn, wholeness, borders: Map of piece -> {wholeness}}}: the parts into which the
  * network's joints, sure or not, divide the board ends.
  */
 export function findPieces(maps) {
@@ -33,7 +33,14 @@ export function findPieces(maps) {
     const peak = pieceOf[cell];
     if (peak < 0 || core[peak] < MIN_PEAK) continue;
     if (!byPeak.has(peak))
-      byPeak.set(peak, { cells: [], firstColumn: Infinity, lastColumn: 0, wholeness: 1, borders: new Map() });
+      byPeak.set(peak, {
+        cells: [],
+        peak: core[peak],
+        firstColumn: Infinity,
+        lastColumn: 0,
+        wholeness: 1,
+        borders: new Map(),
+      });
     const piece = byPeak.get(peak);
     piece.cells.push(cell);
     piece.firstColumn = Math.min(piece.firstColumn, cell % maps.columns);
@@ -52,6 +59,7 @@ export function findPieces(maps) {
 function joinPieces(pieces, kept, absorbed, logOdds) {
   kept.wholeness = Math.min(kept.wholeness, absorbed.wholeness, probabilityOf(logOdds));
   kept.cells = kept.cells.concat(absorbed.cells);
+  kept.peak = Math.max(kept.peak, absorbed.peak);
   kept.firstColumn = Math.min(kept.firstColumn, absorbed.firstColumn);
   kept.lastColumn = Math.max(kept.lastColumn, absorbed.lastColumn);
   pieces.delete(absorbed);

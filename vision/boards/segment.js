@@ -1,36 +1,43 @@
-import { CHANNEL, OUTPUT_CHANNELS, probabilityOf } from "../model/output.js";
+import { CHANNEL, logOddsOf, OUTPUT_CHANNELS, probabilityOf } from "../model/output.js";
 import { fitOutline } from "./outline.js";
 import { findPieces, joinWhile } from "./pieces.js";
 import { createSizeJudge } from "./regularity.js";
 import { mapShape, sizeOf } from "./shape.js";
 
-const T = globalThis.TUNE ?? {};
 // Training weighs a joint more than a core, so the network's odds lean toward joints by about this much.
-const JOINT_LEANING = T.lean0 ?? 0.2;
+const JOINT_LEANING = 0.35;
 // Log-odds beyond which the network needs no second opinion.
-const SURELY_ONE = T.one ?? 2.5;
-const SURELY_TWO = T.two ?? -4;
+const SURELY_ONE = 2.5;
+const SURELY_TWO = -4;
 // The network has seen the neighbours too, so their sizes count for less than in full.
-const SIZE_WEIGHT = T.size ?? 0.6;
+const SIZE_WEIGHT = 0.6;
+
 const MIN_CELLS = 12;
+const MAX_BOARD_DROP = 0.25;
+
+function sortedLevels(cells, levelOf) {
+  const levels = new Float32Array(cells.length);
+  for (let i = 0; i < cells.length; i++) levels[i] = levelOf(cells[i]);
+  return levels.sort();
+}
 
 // The mean of the surest cells: the rest lie along the board's edges, where there is no core.
 function presenceOf(cells, core) {
-  const levels = Float32Array.from(cells, (cell) => core[cell]).sort();
-  const surest = levels.subarray(Math.floor(0.6 * levels.length));
+  const surest = sortedLevels(cells, (cell) => core[cell]).subarray(Math.floor(0.6 * cells.length));
   return surest.reduce((sum, level) => sum + level) / surest.length;
 }
 
 // The lit wall or floor of a gap can cling to the board beside it, and shows as cells that are much less board-like.
 function solidCells(cells, { values }) {
-  const likelihood = (cell) => probabilityOf(values[cell * OUTPUT_CHANNELS + CHANNEL.board]);
-  const usual = Float32Array.from(cells, likelihood).sort()[Math.floor(0.6 * cells.length)];
-  return cells.filter((cell) => likelihood(cell) > usual - (T.solid ?? 0.25));
+  const boardOdds = (cell) => values[cell * OUTPUT_CHANNELS + CHANNEL.board];
+  const usual = probabilityOf(sortedLevels(cells, boardOdds)[Math.floor(0.6 * cells.length)]);
+  const least = logOddsOf(Math.max(0, usual - MAX_BOARD_DROP));
+  return cells.filter((cell) => boardOdds(cell) > least);
 }
 
 function oddsByNetwork(piece, other) {
   const { wholeness } = piece.borders.get(other);
-  return Math.log(wholeness / (1.0001 - wholeness)) + JOINT_LEANING;
+  return logOddsOf(Math.min(0.9999, wholeness)) + JOINT_LEANING;
 }
 
 function boardOf(piece, core, oddsOfOne, { maps, toPicture }) {
@@ -57,9 +64,9 @@ function boardOf(piece, core, oddsOfOne, { maps, toPicture }) {
 export function segmentBoards(view) {
   const { core, pieces } = findPieces(view.maps);
   joinWhile(pieces, oddsByNetwork, SURELY_ONE);
-  const oddsBySize = createSizeJudge(
-    [...pieces].filter((piece) => piece.cells.length >= MIN_CELLS && presenceOf(piece.cells, core) > 0.85),
-  );
+  const likelyBoards = [...pieces].filter((piece) => piece.cells.length >= MIN_CELLS && piece.peak > 0.95);
+  const oddsBySize = createSizeJudge(likelyBoards);
+
   const oddsOfOne = (piece, other) => {
     const odds = oddsByNetwork(piece, other);
     return odds < SURELY_TWO ? odds : odds + SIZE_WEIGHT * oddsBySize(piece, other);
@@ -67,3 +74,6 @@ export function segmentBoards(view) {
   joinWhile(pieces, oddsOfOne, 0);
   return [...pieces].flatMap((piece) => boardOf(piece, core, oddsOfOne, view));
 }
+
+/** (a board from `segmentBoards`) -> how likely its outline is to be exactly one board. */
+export const confidenceOf = ({ presence, wholeness, separateness }) => Math.min(presence, wholeness, separateness);

@@ -2,9 +2,8 @@ import { between, cross, distance, dot, vector } from "../../core/geometry.js";
 import { invertPlane, project } from "../../core/plane.js";
 import { mapShape, sizeOf } from "./shape.js";
 
-const T = globalThis.TUNE ?? {};
 // An end that strays from square by less than this share of its height is taken to be sawn square.
-const MAX_STRAY = T.sq ?? 0.25;
+const MAX_STRAY = 0.25;
 
 /**
  * (shape, plane) -> the shape with its square-sawn ends made exactly square on the face. An edged board is as wide as
@@ -17,9 +16,7 @@ export function squareEnds(shape, plane) {
     const positions = side.map((point) => dot(along, point));
     if (Math.max(...positions) - Math.min(...positions) > MAX_STRAY * distance(side[0], side.at(-1))) return side;
     const middle =
-      side.length === 3
-        ? between(side[1], between(side[0], side[2], 0.5), T.mid ?? 0.4)
-        : between(side[0], side[1], 0.5);
+      side.length === 3 ? between(side[1], between(side[0], side[2], 0.5), 0.5) : between(side[0], side[1], 0.5);
     return [side[0], side.at(-1)].map((corner) => {
       const across = cross(along, vector(middle, corner));
       return [middle[0] - along[1] * across, middle[1] + along[0] * across];

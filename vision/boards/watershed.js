@@ -2,7 +2,7 @@ import { CHANNEL, OUTPUT_CHANNELS, probabilityOf } from "../model/output.js";
 
 const LEVELS = 256;
 // Two peaks of the core map are one when the dip between them is shallower than this.
-const MIN_DIP = globalThis.TUNE?.dip ?? 0.07;
+const MIN_DIP = 0.07;
 
 // The cells that lie on boards, from the surest core downward.
 function cellsByCore(values, core) {

@@ -13,7 +13,7 @@ function localLevels(pixels, width, height) {
   for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++) {
       const brightness = brightnessAt(pixels, 3 * (y * width + x));
-      const block = Math.floor(y / BLOCK_PX) * columns + Math.floor(x / BLOCK_PX);
+      const block = ((y / BLOCK_PX) | 0) * columns + ((x / BLOCK_PX) | 0);
       sums[block] += brightness;
       squares[block] += brightness * brightness;
     }
@@ -47,6 +47,9 @@ export function networkInput(pixels, width, height) {
   const { means, deviations, columns, rows } = localLevels(pixels, width, height);
   const input = new Float32Array(width * height * INPUT_CHANNELS);
   const [rowMeans, rowDeviations] = [new Float32Array(columns + 1), new Float32Array(columns + 1)];
+  const columnAt = Float32Array.from({ length: width }, (_, x) =>
+    Math.min(columns - 1, Math.max(0, (x + 0.5) / BLOCK_PX - 0.5)),
+  );
   for (let y = 0; y < height; y++) {
     const row = Math.min(rows - 1, Math.max(0, (y + 0.5) / BLOCK_PX - 0.5));
     const [above, below, down] = [Math.floor(row) * columns, Math.ceil(row) * columns, row % 1];
@@ -55,8 +58,8 @@ export function networkInput(pixels, width, height) {
       rowDeviations[column] = deviations[above + column] * (1 - down) + deviations[below + column] * down;
     }
     for (let x = 0; x < width; x++) {
-      const column = Math.min(columns - 1, Math.max(0, (x + 0.5) / BLOCK_PX - 0.5));
-      const left = Math.floor(column);
+      const column = columnAt[x];
+      const left = column | 0;
       const mean = rowMeans[left] + (rowMeans[left + 1] - rowMeans[left]) * (column - left);
       const deviation = rowDeviations[left] + (rowDeviations[left + 1] - rowDeviations[left]) * (column - left);
       const from = 3 * (y * width + x);

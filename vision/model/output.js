@@ -20,3 +20,4 @@ export const encodeReach = (px) => Math.log((Math.min(MAX_REACH_PX, Math.max(-2,
 export const decodeReach = (value) => 16 * Math.exp(value) - 4;
 
 export const probabilityOf = (logOdds) => 1 / (1 + Math.exp(-logOdds));
+export const logOddsOf = (probability) => Math.log(probability / (1 - probability));

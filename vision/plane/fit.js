@@ -8,20 +8,19 @@ import { mapShape, sizeOf } from "../boards/shape.js";
 import { forgiving, leastSquares } from "./least-squares.js";
 import { planeOf, rotationOf } from "./pose.js";
 
-const T = globalThis.TUNE ?? {};
 // A phone's main camera: 26 mm on a full frame.
 const USUAL_FOCAL_SHARE = 0.6;
 // How far each thing is expected to stray: one standard deviation.
 const EXPECTED = {
   knownFocal: 0.02,
-  guessedFocal: T.focal ?? 0.15,
+  guessedFocal: 0.15,
   tilt: 0.35,
-  faceSlope: T.slope ?? 0.012,
-  endLean: T.lean ?? 0.3,
-  thickness: T.thick ?? 0.05,
-  markerLean: T.mlean ?? 0.025,
-  markerDepthMm: T.mdepth ?? 3,
-  cornerPx: T.corner ?? 0.2,
+  faceSlope: 0.012,
+  endLean: 0.3,
+  thickness: 0.05,
+  markerLean: 0.025,
+  markerDepthMm: 3,
+  cornerPx: 0.2,
 };
 // More boards than this add time, and nothing to the fit.
 const MAX_BOARDS = 160;
@@ -109,7 +108,7 @@ function witnessesAmong(boards) {
 /** (boards, picture) -> the pose that the boards alone suggest. Its distance has no unit. */
 export function fitToBoards(boards, picture) {
   const witnesses = witnessesAmong(boards);
-  const roll = Math.atan2(sum(boards.map(({ along }) => along[1])), sum(boards.map(({ along }) => along[0])));
+  const roll = -Math.atan2(sum(boards.map(({ along }) => along[1])), sum(boards.map(({ along }) => along[0])));
   const best = leastSquares([0, 0, roll, 0], (values) => [
     ...boardResiduals(witnesses, planeOf(poseOf(values, picture), picture)),
     ...cameraResiduals(values, picture),

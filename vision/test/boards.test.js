@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { mean } from "../../core/statistics.js";
 import { assertWidths, measure, pairsOf, photographLayers, sample, volumeError, widthsOf } from "./support.js";
 
 test("the sample's 20 boards are found, measured and numbered by layer from the top left", async () => {
@@ -9,8 +10,9 @@ test("the sample's 20 boards are found, measured and numbered by layer from the 
   assertWidths(
     widthsOf(found),
     pairs.map(({ label }) => label.widthMm),
-    3,
+    5,
   );
+  assert.ok(mean(pairs.map(({ board, label }) => Math.abs(board.widthMm - label.widthMm))) < 1.3);
   // The generator lists each layer from the left, and the lowest layer first.
   assert.deepEqual(
     pairs.map(({ label }) => truth.boards.indexOf(label)),

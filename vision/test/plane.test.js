@@ -55,6 +55,8 @@ test("from any viewpoint, both fits give every board its true width", () => {
       const { boards, markers } = seenFrom(turn);
       const { markerFit, boardFit } = surveyFace(boards, markers, FRAME);
       assert.deepEqual(markerFit.warnings, []);
+      const [lowest, highest] = [boards[0], boards.at(-1)].map(({ centre }) => project(markerFit.plane, centre));
+      assert.ok(highest[0] > lowest[0] && highest[1] < lowest[1], "the face is the right way up");
       for (const board of boards) {
         assert.ok(Math.abs(widthOn(markerFit.plane, board) - 150) < 0.1);
         assert.ok(Math.abs(25 * widthOn(boardFit.plane, board) - 150) < 0.3);
