@@ -16,6 +16,11 @@ function asApiError(error) {
 export function replyWithError(error, request, reply) {
   const { status, body } = asApiError(error);
   if (status >= 500) request.log.error({ err: error }, `${request.method} ${request.url} failed`);
+  if (body.code === "body_too_large") {
+    // Fastify would hang up, and a client that is still sending would then see a broken connection, not the refusal.
+    reply.removeHeader("connection");
+    request.raw.resume();
+  }
   if (body.retryAfterSeconds) reply.header("retry-after", body.retryAfterSeconds);
   return reply.code(status).type("application/json").header("cache-control", "no-store").send(body);
 }
