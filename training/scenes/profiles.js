@@ -16,7 +16,6 @@ function profileOf(leftSide, rightSide, widthMm, hasBark) {
     widthMm,
     faceEdges,
     barkEdges,
-    middle,
   };
 }
 

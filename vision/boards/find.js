@@ -67,8 +67,7 @@ function isConvincing(boards, { scale }) {
 
 async function lookForBundle(picture, markers, framing) {
   const candidates = segmentBoards(await look(picture, framing));
-  const boards = chooseBundle(candidates, markers, picture);
-  return { boards, outlines: boards.length > 0 ? [...boards, ...surroundingsOf(boards, candidates)] : [] };
+  return { boards: chooseBundle(candidates, markers, picture), candidates };
 }
 
 /** (picture, markers) -> Promise<{boards (as from segmentBoards), lookScale}> for the one bundle that the picture is of. */
@@ -81,7 +80,8 @@ export async function findBoards(picture, markers) {
       const otherTurn = framing.turn ? 0 : quarterTurnFor(markers);
       const turn = liesOnSide(seen.boards) ? otherTurn : framing.turn;
       if (count > 0 && turn === framing.turn && wasEnough(framing, seen.boards, picture)) break;
-      framing = framingFor(seen, picture, turn, MARGINS[count]);
+      const outlines = [...seen.boards, ...surroundingsOf(seen.boards, seen.candidates)];
+      framing = framingFor({ boards: seen.boards, outlines }, picture, turn, MARGINS[count]);
       seen = await lookForBundle(picture, markers, framing);
     }
     if (isConvincing(seen.boards, framing)) return { boards: splitDoubles(seen.boards), lookScale: framing.scale };
