@@ -156,6 +156,20 @@ test("the form names what is wrong, takes inches as people write them, and asks 
   });
 });
 
+test("a size that is typed the moment its field takes the focus loses no digit", async ({ openApp, team }) => {
+  const page = await startMeasuring(openApp, team.measurer);
+  await givePhoto(page, BUNDLE_PHOTO);
+  await tap(page, "Use photo");
+  await fill(page, { Thickness: "25", Species: "Oak" });
+  await field(page, "Thickness").evaluate(async (input) => {
+    input.focus();
+    input.ownerDocument.execCommand("insertText", false, "3");
+    await new Promise((resolve) => setTimeout(resolve, 50));
+  });
+  await page.keyboard.type("8");
+  await expect(field(page, "Thickness")).toHaveValue("38");
+});
+
 test("a photo survives a closed app before its form is filled in", async ({ openApp, team }) => {
   const page = await startMeasuring(openApp, team.measurer);
   await tap(page, "Take photo");

@@ -1,6 +1,7 @@
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { unitSymbol } from "../../../../core/units.js";
+import { selectOnFocus } from "../../device/selectOnFocus";
 import { FormField } from "../FormField";
 
 // Inches and feet need a space, a slash and quotes, which the decimal pad lacks.
@@ -16,7 +17,7 @@ export function SizeField({ control, dimension, ...props }) {
       unit={unitSymbol(dimension, units, i18n.language)}
       keyboardType={KEYPADS[units]}
       autoCorrect={false}
-      selectTextOnFocus
+      {...selectOnFocus}
       {...props}
     />
   );

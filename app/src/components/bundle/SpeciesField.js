@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
+import { selectOnFocus } from "../../device/selectOnFocus";
 import { useMeasurementsStore } from "../../state/measurementsStore";
 import { useAccount } from "../../state/sessionStore";
 import { useSettingsStore } from "../../state/settingsStore";
@@ -26,7 +27,7 @@ export function SpeciesField({ control, onChoose }) {
   const suggestions = suggestSpecies([...own, ...shared, ...recent], typed);
   return (
     <>
-      <FormField control={control} name="species" label={t("trade.terms.species")} selectTextOnFocus />
+      <FormField control={control} name="species" label={t("trade.terms.species")} {...selectOnFocus} />
       {suggestions.some((species) => species !== typed) && (
         <ScrollView
           horizontal

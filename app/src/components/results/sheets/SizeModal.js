@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { lengthEntry, unitSymbol, widthEntry } from "../../../../../core/units.js";
 import { firstProblem, lengthEntrySchema, problemText, widthEntrySchema } from "../../../../../core/validation.js";
+import { selectOnFocus } from "../../../device/selectOnFocus";
 import { Button } from "../../Button";
 import { Field } from "../../Field";
 import { SheetModal } from "../../SheetModal";
@@ -50,7 +51,7 @@ export function SizeModal({ size, onClose }) {
         // Inches and feet take fractions and marks, which the number pad lacks.
         keyboardType={units === "metric" ? "decimal-pad" : "numbers-and-punctuation"}
         autoFocus
-        selectTextOnFocus
+        {...selectOnFocus}
       />
     </SheetModal>
   );
