@@ -4,7 +4,7 @@ import { bounds } from "../core/geometry.js";
 import { testPhoto } from "../server/test/support/photos.js";
 import { expect, test as base } from "./support/fixtures.js";
 import { centreOf, lassoAround, resultsOn } from "./support/results.js";
-import { button, dialog, expectStatus, field, tap, text } from "./support/steps.js";
+import { bundleRows, button, dialog, expectStatus, field, tap, text } from "./support/steps.js";
 
 const FORM = { thicknessMm: 38, defaultLengthMm: 4000, extraLengthsMm: "[2400]" };
 
@@ -213,6 +213,19 @@ test.describe("keeping edits", () => {
     await page.context().setOffline(false);
     await tap(page, "Submit");
     await expectStatus(page, "Submitted");
+    expect((await stored()).boardCount).toBe(19);
+  });
+
+  test("a draft's are sent by the next sync, when it was left offline", async ({ openDraft }) => {
+    const results = await openDraft();
+    const { page, stored } = results;
+    await page.context().setOffline(true);
+    await deleteFirstBoard(results);
+    await tap(page, "Back");
+    await expect(button(page, "New measurement")).toBeVisible();
+
+    await page.context().setOffline(false);
+    await expect(bundleRows(page)).toContainText("19 pieces");
     expect((await stored()).boardCount).toBe(19);
   });
 

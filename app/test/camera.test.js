@@ -41,7 +41,7 @@ test("the shutter takes one photo at full resolution, however often it is tapped
     containerFormat: "jpeg",
   });
   expect(photoOutput.capturePhotoToFile).toHaveBeenCalledTimes(1);
-  expect(await documents.readText(currentWork().capture.photoPath)).toBe("full-size photo");
+  expect(await documents.readText(currentWork().captures[0].photoPath)).toBe("full-size photo");
   expect(new File(Paths.cache, "capture.jpg").exists).toBe(false);
 });
 
@@ -79,7 +79,7 @@ test("without permission the screen explains, opens the settings, and still take
     quality: 1,
     allowsEditing: false,
   });
-  expect(await documents.readText(currentWork().capture.photoPath)).toBe("picked");
+  expect(await documents.readText(currentWork().captures[0].photoPath)).toBe("picked");
 });
 
 test("the level coaches without blocking the shutter, and it and the camera stop when the screen is left", async () => {

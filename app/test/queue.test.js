@@ -166,7 +166,7 @@ test("a bundle that storage cannot take is reported, and its photo is kept", asy
   const capture = await keepCapture(cameraPhoto("photo"));
   AsyncStorage.setItem.mockRejectedValueOnce(new Error("database or disk is full"));
   await expect(queueBundle(capture, FORM)).rejects.toThrow("disk is full");
-  expect([queue(), currentWork().capture]).toEqual([[], capture]);
+  expect([queue(), currentWork().captures]).toEqual([[], [capture]]);
   expect(await documents.readText(capture.photoPath)).toBe("photo");
 });
 
@@ -175,8 +175,8 @@ test("a new photo replaces an unused one, but never one that is queued", async (
   const queued = await keepCapture(cameraPhoto("queued"));
   await queueBundle(queued, FORM);
   // As after a crash between queueing a photo and forgetting that it was unused.
-  await changeWork({ capture: queued });
-  await discardCapture();
+  await changeWork({ captures: [queued] });
+  await discardCapture(queued);
   expect(await documents.readText(unused.photoPath)).toBeNull();
   expect(await documents.readText(queued.photoPath)).toBe("queued");
 });
@@ -206,4 +206,30 @@ test("the phone keeps enough bundle numbers for a day offline, and uses each onc
   await changeWork({ numbers: currentWork().numbers.slice(-199) });
   await syncNow();
   expect(new Set(currentWork().numbers).size).toBe(300);
+});
+
+test("an unused photo outlasts the photos of other bundles", async () => {
+  const unused = await keepCapture(cameraPhoto("new bundle"));
+  const unusedRetake = await keepCapture(cameraPhoto("first retake"), "bundle-1");
+  await queueRetake(await keepCapture(cameraPhoto("second retake"), "bundle-2"));
+  expect(currentWork().captures).toEqual([unused, unusedRetake]);
+  expect(await documents.readText(unused.photoPath)).toBe("new bundle");
+  expect(await documents.readText(unusedRetake.photoPath)).toBe("first retake");
+});
+
+test("a stalled upload of a small photo is given up within a minute, and the next attempt gets longer", async () => {
+  await queueBundles("1");
+  jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
+  const stall = ({ signal }) => new Promise((_, reject) => signal.addEventListener("abort", reject));
+  server.interceptors.push(stall, stall);
+  const attemptsAfter = async (ms) => {
+    await jest.advanceTimersByTimeAsync(ms);
+    return queue()[0].attempts;
+  };
+  flushQueue();
+  expect(await attemptsAfter(45_000)).toBe(1);
+  flushQueue();
+  expect(await attemptsAfter(45_000)).toBe(1);
+  expect(await attemptsAfter(45_000)).toBe(2);
+  jest.useRealTimers();
 });

@@ -82,7 +82,8 @@ export const api = {
   post: (path, body) => request("POST", path, { body }),
   put: (path, body) => request("PUT", path, { body }),
   delete: (path) => request("DELETE", path),
-  upload: (path, formData) => request("POST", path, { body: formData, ...TRANSFER }),
+  upload: (path, formData, timeoutMs) =>
+    request("POST", path, { body: formData, ...TRANSFER, timeoutMs: Math.min(timeoutMs, TRANSFER.timeoutMs) }),
   bytes: (path) => request("GET", path, { read: readBytes, ...TRANSFER }),
 };
 

@@ -3,7 +3,7 @@ import { can } from "../../../core/rights.js";
 import { liveBoards } from "../../../core/tally.js";
 import { isAlreadySaved, tallyAfter } from "../editing/edits";
 import { historyFor, NO_HISTORY, record, redo, startHistory, undo } from "../editing/history";
-import { keepHistory, sendEdits, useStoredEdits } from "../state/editsStore";
+import { beginEditing, keepHistory, sendEdits, useStoredEdits } from "../state/editsStore";
 import { useUser } from "../state/sessionStore";
 
 const NO_EDITS = [];
@@ -21,6 +21,8 @@ export function useEditor(measurement) {
   const stored = entry?.history ?? NO_HISTORY;
   const isSending = Boolean(entry?.sending);
   const keep = (history) => keepHistory(user.id, id, history);
+
+  useEffect(() => beginEditing(id), [id]);
 
   const history = useMemo(() => {
     const kept = historyFor(measurement, stored);

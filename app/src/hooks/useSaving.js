@@ -23,7 +23,7 @@ export function useSaving(measurement, editor, reloadMeasurement) {
   const isRefused = submits && refusalOf("submit", user, { ...measurement, boardCount: editor.tally.boardCount });
 
   // A draft is saved on the way out, so that Home and colleagues see its totals. If that fails, the edits stay on the
-  // phone and Detail says so. A submitted tally changes only by the Save button.
+  // phone for the next sync. A submitted tally changes only by the Save button.
   const saveDraft = useEffectEvent(() => {
     if (submits && online && editor.isEditable) editor.send().catch(() => {});
   });

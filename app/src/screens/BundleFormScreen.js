@@ -14,7 +14,7 @@ import { continueAt } from "../navigation/shortcuts";
 import { useQueueStore } from "../state/queueStore";
 import { useSettingsStore } from "../state/settingsStore";
 import { takenCodes } from "../state/takenCodes";
-import { currentWork } from "../state/workStore";
+import { captureFor, currentWork } from "../state/workStore";
 import { queueBundle, resend } from "../sync/outbox";
 import { TOUCH } from "../theme";
 import { nextForm } from "../utils/bundleForm";
@@ -28,9 +28,10 @@ function findSubject(parkedId) {
     return { id: parkedId, photoPath: item.photoPath, initial: item.payload, send: (form) => resend(item, form) };
   }
   const work = currentWork();
-  if (!work.capture) return null;
+  const capture = captureFor(work, null);
+  if (!capture) return null;
   const initial = nextForm(work, useSettingsStore.getState(), takenCodes());
-  return { ...work.capture, initial, send: (form) => queueBundle(work.capture, form) };
+  return { ...capture, initial, send: (form) => queueBundle(capture, form) };
 }
 
 export function BundleFormScreen({ navigation, route }) {

@@ -20,11 +20,26 @@ function update(userId, measurementId, changes) {
   useEditsStore.setState((entries) => ({ [key]: { ...entries[key], ...changes } }));
 }
 
-async function loadHistory(userId, measurementId) {
+/** Resolves to a measurement's history as it now stands. */
+export async function loadHistory(userId, measurementId) {
   const stored = await filesOf(userId).read(measurementId);
-  if (entryOf(userId, measurementId)) return;
-  update(userId, measurementId, { history: stored?.history ?? NO_HISTORY });
+  if (!entryOf(userId, measurementId)) update(userId, measurementId, { history: stored?.history ?? NO_HISTORY });
+  return entryOf(userId, measurementId).history;
 }
+
+/** Resolves to the ids of the measurements that have corrections on this phone. */
+export const editedIds = (userId) => filesOf(userId).keys();
+
+const openEditors = new Set();
+
+/** Marks a measurement as being edited until the returned function is called. A save would end its undo history. */
+export function beginEditing(measurementId) {
+  const editor = { measurementId };
+  openEditors.add(editor);
+  return () => openEditors.delete(editor);
+}
+
+export const isBeingEdited = (id) => [...openEditors].some(({ measurementId }) => measurementId === id);
 
 /** A measurement's entry, or undefined while it is read from the phone. */
 export function useStoredEdits(userId, measurementId) {

@@ -3,11 +3,11 @@ import { currentUser, useUser } from "./sessionStore";
 
 /**
  * Where each user of this phone left off: the form of their last bundle, the bundle numbers reserved for them, and
- * `capture`, a photo that was taken but not yet queued.
+ * `captures`, the photos that were taken but not yet queued: at most one for a new bundle, and one for each retake.
  */
 export const useWorkStore = persistedStore("work", { byUser: {} });
 
-const NO_WORK = { lastForm: null, numbers: [], capture: null };
+const NO_WORK = { lastForm: null, numbers: [], captures: [] };
 
 export function useWork() {
   const user = useUser();
@@ -15,6 +15,9 @@ export function useWork() {
 }
 
 export const currentWork = () => useWorkStore.getState().byUser[currentUser().id] ?? NO_WORK;
+
+/** (work, the id of the bundle that is retaken or null for a new one) -> its capture, if there is one. */
+export const captureFor = ({ captures }, retakeId) => captures.find((capture) => capture.retakeId === retakeId);
 
 export function changeWork(changes) {
   const work = { ...currentWork(), ...changes };

@@ -3,7 +3,7 @@ import { isOnline } from "../state/connectionStore";
 import { addToQueue, changeQueueItem, loadQueue, removeFromQueue } from "../state/queueStore";
 import { currentUser } from "../state/sessionStore";
 import { changeSettings } from "../state/settingsStore";
-import { changeWork, currentWork } from "../state/workStore";
+import { captureFor, changeWork, currentWork } from "../state/workStore";
 import { newId } from "../utils/newId";
 import { flushQueue } from "./uploader";
 
@@ -13,20 +13,21 @@ function sendSoon() {
   if (isOnline()) flushQueue().catch((error) => console.warn("The queue was not read", error));
 }
 
-/** Moves a photo from the camera or the picker into lasting storage, as the user's capture. */
+const capturesBut = ({ id }) => currentWork().captures.filter((capture) => capture.id !== id);
+
+/** Moves a photo from the camera or the picker into lasting storage, in place of an unused one of the same bundle. */
 export async function keepCapture(photo, retakeId = null) {
   const id = newId();
   const capture = { id, photoPath: `photos/${id}.jpg`, takenAt: new Date().toISOString(), retakeId };
   await documents.adopt(photo, capture.photoPath);
-  await discardCapture();
-  await changeWork({ capture });
+  const replaced = captureFor(currentWork(), retakeId);
+  if (replaced) await discardCapture(replaced);
+  await changeWork({ captures: [...currentWork().captures, capture] });
   return capture;
 }
 
-export async function discardCapture() {
-  const { capture } = currentWork();
-  if (!capture) return;
-  await changeWork({ capture: null });
+export async function discardCapture(capture) {
+  await changeWork({ captures: capturesBut(capture) });
   // The app may have stopped just after queueing it, and then the photo belongs to the queue.
   const isQueued = (await loadQueue()).some((item) => item.photoPath === capture.photoPath);
   if (!isQueued) await documents.remove(capture.photoPath);
@@ -49,7 +50,7 @@ function itemOf(capture) {
 export async function queueBundle(capture, form) {
   await addToQueue({ ...itemOf(capture), kind: "new", measurementId: capture.id, payload: form });
   const numbers = currentWork().numbers.filter((number) => String(number) !== form.bundleCode);
-  await changeWork({ capture: null, lastForm: form, numbers });
+  await changeWork({ captures: capturesBut(capture), lastForm: form, numbers });
   changeSettings({ units: form.units, referenceType: form.referenceType });
   sendSoon();
 }
@@ -66,7 +67,7 @@ export async function queueRetake(capture) {
     await addToQueue({ ...itemOf(capture), kind: "retake", measurementId, payload: {} });
     if (waiting?.kind === "retake" && waiting.localId !== capture.id) await removeFromQueue(waiting);
   }
-  await changeWork({ capture: null });
+  await changeWork({ captures: capturesBut(capture) });
   sendSoon();
 }
 

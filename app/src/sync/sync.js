@@ -7,6 +7,7 @@ import { currentUser } from "../state/sessionStore";
 import { singleFlight } from "../utils/concurrency";
 import { topUpBundleNumbers } from "./bundleNumbers";
 import { pullChanges } from "./pullChanges";
+import { pushEdits } from "./pushEdits";
 import { tidyStorage } from "./tidyStorage";
 import { flushQueue } from "./uploader";
 
@@ -17,7 +18,7 @@ const TIDY_INTERVAL_MS = 3_600_000;
 
 const warn = (error) => console.warn("Background work failed", error);
 
-/** Refreshes the user's rights and the list, and starts the uploads. It never throws: a failure is `syncError`. */
+/** Refreshes the user's rights and the list, and sends what waits. It never throws: a failure is `syncError`. */
 export const syncNow = singleFlight(async () => {
   const { userId } = useMeasurementsStore.getState();
   if (!userId || userId !== currentUser()?.id) return;
@@ -29,6 +30,7 @@ export const syncNow = singleFlight(async () => {
     // A server that cannot write, as with a full disk, can still send the list.
     await Promise.all([fetchAccount(), topUpBundleNumbers().catch(warn)]);
     await pullChanges();
+    await pushEdits();
   } catch (error) {
     syncError = error;
   }

@@ -13,6 +13,10 @@ const ATTEMPTS_BEFORE_OTHERS_PASS = 3;
 const FIRST_REST_MS = 15_000;
 const LONGEST_REST_MS = 600_000;
 
+// A stalled upload is given up once a slow connection would have carried it. Each further attempt gets longer.
+const UPLOAD_GRACE_MS = 30_000;
+const SLOW_BYTES_PER_MS = 90;
+
 // These say nothing against the bundle: the same upload can succeed after a sign-in, or a moment later.
 const PASSING_STATUSES = [401, 408, 429];
 
@@ -25,7 +29,7 @@ const restingUntil = new Map();
 const isResting = (item) => restingUntil.get(item.localId) > Date.now();
 useConnectionStore.subscribe(({ online }) => online && restingUntil.clear());
 
-async function formDataOf(item, fields) {
+async function postPhoto(item, path, fields) {
   const photo = await documents.formPart(item.photoPath);
   if (!photo) throw new ApiError(422, { code: "photo_missing" });
   const formData = new FormData();
@@ -33,14 +37,14 @@ async function formDataOf(item, fields) {
     if (value !== null) formData.append(name, Array.isArray(value) ? JSON.stringify(value) : String(value));
   }
   formData.append("photo", photo);
-  return formData;
+  return api.upload(path, formData, (UPLOAD_GRACE_MS + photo.size / SLOW_BYTES_PER_MS) * (1 + item.attempts));
 }
 
 // Both requests carry an id made on the phone, so sending one again after a lost reply changes nothing.
-async function upload(item) {
+function upload(item) {
   const { kind, localId, measurementId: id, payload, createdAt, createdBy } = item;
-  if (kind === "retake") return api.upload(`/measurements/${id}/retake`, await formDataOf(item, { photoId: localId }));
-  return api.upload("/measurements", await formDataOf(item, { ...payload, id, createdAt, createdBy }));
+  if (kind === "retake") return postPhoto(item, `/measurements/${id}/retake`, { photoId: localId });
+  return postPhoto(item, "/measurements", { ...payload, id, createdAt, createdBy });
 }
 
 /** Sends one item, and resolves to whether the next may follow. */

@@ -74,9 +74,9 @@ export function standInServer(user) {
     return measurement ? json(measurement) : refusal(404, "not_found");
   }
 
-  global.fetch = async (address, { method, body, headers }) => {
+  global.fetch = async (address, { method, body, headers, signal }) => {
     const url = new URL(address);
-    const request = { method, path: url.pathname, query: url.searchParams, body, headers };
+    const request = { method, path: url.pathname, query: url.searchParams, body, headers, signal };
     const intercept = server.interceptors.shift();
     return intercept ? intercept(request, () => answer(request)) : answer(request);
   };

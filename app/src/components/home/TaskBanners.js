@@ -10,7 +10,7 @@ export function TaskBanners({ bundles, onOpen, onShowStatus }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useUser();
-  const { capture } = useWork();
+  const { captures } = useWork();
 
   const tasks = [
     { key: "refused", tone: "danger", bundles: bundles.filter((bundle) => bundle.upload?.refusal) },
@@ -41,14 +41,15 @@ export function TaskBanners({ bundles, onOpen, onShowStatus }) {
             onAction={() => show(due)}
           />
         ))}
-      {capture && (
+      {captures.map((capture) => (
         <Banner
+          key={capture.id}
           icon="camera-outline"
           text={t("home.unusedPhoto")}
           actionLabel={t("home.continue")}
           onAction={() => navigation.navigate("Camera", { retakeId: capture.retakeId })}
         />
-      )}
+      ))}
     </>
   );
 }
