@@ -2,7 +2,9 @@
 // each install compiles SQLite. The git install takes the last commit.
 import assert from "node:assert/strict";
 import { execFile } from "node:child_process";
+import { once } from "node:events";
 import { mkdir, mkdtemp, readdir, readFile, rm, writeFile } from "node:fs/promises";
+import { get } from "node:https";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { after, test } from "node:test";
@@ -44,6 +46,17 @@ async function assertServesTheApp(client) {
   assert.ok(accepted(await client.get(script)).length > 100_000, "the app's bundle is served");
 }
 
+async function assertServesHttps(folder, lumber) {
+  const [key, cert] = ["key.pem", "cert.pem"].map((name) => join(folder, name));
+  const request = "req -x509 -newkey rsa:2048 -nodes -days 1 -subj /CN=test -addext subjectAltName=IP:127.0.0.1";
+  await run(folder, "openssl", ...request.split(" "), "-keyout", key, "-out", cert);
+  const flags = ["serve", "--port", "0", "--tls-cert", cert, "--tls-key", key];
+  const server = await startLumber({ dataDir: join(folder, "https-data") }, flags, [lumber]);
+  const asking = get(`${server.url}/health`, { ca: await readFile(cert), agent: false });
+  const [response] = await once(asking, "response").finally(server.stop);
+  assert.equal(response.statusCode, 200);
+}
+
 const SOURCES = {
   "npm pack": packTarball,
   "a git URL": async () => `git+${pathToFileURL(CHECKOUT)}`,
@@ -67,5 +80,6 @@ for (const [name, prepareSource] of Object.entries(SOURCES)) {
     assert.equal(draft.boardCount, boardCount);
     const { url } = accepted(await client.post(`/measurements/${draft.id}/exports`, { format: "pdf" }));
     assert.match(accepted(await client.get(url)).toString("latin1"), /^%PDF/);
+    await assertServesHttps(folder, lumber);
   });
 }
