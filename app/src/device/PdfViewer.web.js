@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Image, Pressable, StyleSheet, View } from "react-native";
 import { Pending } from "../components/Pending";
@@ -15,27 +15,33 @@ async function drawPage(page) {
   return { uri: canvas.toDataURL(), aspectRatio: viewport.width / viewport.height };
 }
 
-async function drawPages(bytes) {
+// Hands over the pages so far after each one, until `signal` says that they are no longer wanted.
+async function drawPages(bytes, onPages, signal) {
   const { getDocument } = await import("unpdf/pdfjs");
   // PDF.js takes over the bytes that it is given, and these are still to be shared.
   const loading = getDocument({ data: bytes.slice() });
   const pdf = await loading.promise;
   const pages = [];
-  for (let number = 1; number <= pdf.numPages; number++) pages.push(await drawPage(await pdf.getPage(number)));
+  for (let number = 1; number <= pdf.numPages && !signal.aborted; number++) {
+    pages.push(await drawPage(await pdf.getPage(number)));
+    onPages([...pages]);
+  }
   await loading.destroy();
-  return pages;
 }
 
 /** The browser's twin of PdfViewer.js. Phones' browsers show no PDF inside a page, so PDF.js draws it. A tap enlarges it. */
 export function PdfViewer({ file }) {
   const { t } = useTranslation();
-  const pages = useRequest(() => drawPages(file.content));
+  const [pages, setPages] = useState([]);
+  const [leaving] = useState(() => new AbortController());
+  useEffect(() => () => leaving.abort(), [leaving]);
+  const drawing = useRequest(() => drawPages(file.content, setPages, leaving.signal));
   const [isEnlarged, setIsEnlarged] = useState(false);
-  if (!pages.value) return <Pending {...pages} text={t("sharing.preparing")} />;
+  if (pages.length === 0 || drawing.error) return <Pending {...drawing} text={t("sharing.preparing")} />;
   return (
     <View style={styles.viewer}>
       <Pressable onPress={() => setIsEnlarged(!isEnlarged)} style={[styles.pages, isEnlarged && styles.enlarged]}>
-        {pages.value.map(({ uri, aspectRatio }, index) => (
+        {pages.map(({ uri, aspectRatio }, index) => (
           <Image
             key={index}
             source={{ uri }}

@@ -1,3 +1,4 @@
+import { Activity } from "react";
 import { StyleSheet } from "react-native";
 import { space } from "../../../theme";
 import { Glass } from "../../Glass";
@@ -12,7 +13,7 @@ import { WidthGrid } from "./WidthGrid";
 
 // These share one list between their header and their controls, so that it keeps its place from mode to mode.
 const LIST_PANELS = {
-  browse: { Header: TallyHeader, Controls: TallyControls },
+  browse: {},
   board: { Header: BoardHeader, Controls: BoardControls },
   cluster: { Header: ClusterHeader, Controls: ClusterControls },
 };
@@ -47,11 +48,19 @@ export function Panel() {
   }
 
   const { Header, Controls } = LIST_PANELS[name];
+  // Most edits end in browsing, which is quicker to show again than to build.
+  const browsing = name === "browse" ? "visible" : "hidden";
   return (
     <Glass style={[styles.panel, styles.growing]}>
-      <Header />
+      <Activity mode={browsing}>
+        <TallyHeader />
+      </Activity>
+      {Header && <Header />}
       {name === "browse" && results.list.showsTally ? <WidthGrid /> : <BoardGrid boards={results.tally.live} />}
-      <Controls />
+      <Activity mode={browsing}>
+        <TallyControls />
+      </Activity>
+      {Controls && <Controls />}
     </Glass>
   );
 }
