@@ -15,6 +15,12 @@ export class ApiError extends Error {
   }
 }
 
+// These say nothing against what was sent: the same request can succeed after a sign-in, or a moment later.
+const PASSING_STATUSES = [401, 408, 429];
+
+/** Whether sending the same again would meet the same ApiError. */
+export const isRefusal = ({ status }) => status >= 400 && status < 500 && !PASSING_STATUSES.includes(status);
+
 /** The error for silence, and for a reply that is not our server's, such as a Wi-Fi login page. */
 export function unreachable({ isTransfer = false } = {}) {
   // One large photo can fail on a connection that still carries everything else.

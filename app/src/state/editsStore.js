@@ -1,6 +1,7 @@
 // Corrections that the server does not have yet. Each is written to the phone as it is made.
 import { useEffect } from "react";
 import { create } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 import { saveMeasurement } from "../api/measurements";
 import { tallyAfter } from "../editing/edits";
 import { NO_HISTORY } from "../editing/history";
@@ -52,6 +53,19 @@ export function useStoredEdits(userId, measurementId) {
 /** Whether the phone holds corrections that the server lacks. */
 export function useHasUnsentEdits(userId, measurementId) {
   return (useStoredEdits(userId, measurementId)?.history.done.length ?? 0) > 0;
+}
+
+/** The ids of the measurements whose corrections wait on this phone, as far as they have been read. */
+export function useWaitingEditIds(userId) {
+  const prefix = keyOf(userId, "");
+  const isWaiting = ([key, { history, sending }]) => key.startsWith(prefix) && history.done.length > 0 && !sending;
+  return useEditsStore(
+    useShallow((entries) =>
+      Object.entries(entries)
+        .filter(isWaiting)
+        .map(([key]) => key.slice(prefix.length)),
+    ),
+  );
 }
 
 /** Shows the history at once and stores it. A file exists only while there is something to send. */

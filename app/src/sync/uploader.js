@@ -1,4 +1,4 @@
-import { api, ApiError } from "../api/client";
+import { api, ApiError, isRefusal } from "../api/client";
 import { requestMeasurement } from "../api/measurements";
 import { documents } from "../device/files";
 import { useConnectionStore } from "../state/connectionStore";
@@ -17,13 +17,8 @@ const LONGEST_REST_MS = 600_000;
 const UPLOAD_GRACE_MS = 30_000;
 const SLOW_BYTES_PER_MS = 90;
 
-// These say nothing against the bundle: the same upload can succeed after a sign-in, or a moment later.
-const PASSING_STATUSES = [401, 408, 429];
-
 // How the server says that the supervisor has deleted the bundle, which leaves nothing to send.
 const DELETED_CODES = { new: "measurement_deleted", retake: "not_found" };
-
-const isRefusal = ({ status }) => status >= 400 && status < 500 && !PASSING_STATUSES.includes(status);
 
 const restingUntil = new Map();
 const isResting = (item) => restingUntil.get(item.localId) > Date.now();

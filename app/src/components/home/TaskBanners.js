@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { can } from "../../../../core/rights.js";
+import { useWaitingEditIds } from "../../state/editsStore";
 import { useUser } from "../../state/sessionStore";
 import { useWork } from "../../state/workStore";
 import { Banner } from "../Banner";
@@ -11,6 +12,9 @@ export function TaskBanners({ bundles, onOpen, onShowStatus }) {
   const navigation = useNavigation();
   const user = useUser();
   const { captures } = useWork();
+  const editedIds = useWaitingEditIds(user.id);
+  const unsent = bundles.find((bundle) => editedIds.includes(bundle.id) && can("edit", user, bundle));
+  const retakenBy = ({ retakeId }) => bundles.find(({ id }) => id === retakeId);
 
   const tasks = [
     { key: "refused", tone: "danger", bundles: bundles.filter((bundle) => bundle.upload?.refusal) },
@@ -41,15 +45,27 @@ export function TaskBanners({ bundles, onOpen, onShowStatus }) {
             onAction={() => show(due)}
           />
         ))}
-      {captures.map((capture) => (
+      {unsent && (
         <Banner
-          key={capture.id}
-          icon="camera-outline"
-          text={t("home.unusedPhoto")}
-          actionLabel={t("home.continue")}
-          onAction={() => navigation.navigate("Camera", { retakeId: capture.retakeId })}
+          icon="create-outline"
+          title={unsent.bundleCode}
+          text={t("detail.unsavedEdits")}
+          actionLabel={t("home.show")}
+          onAction={() => navigation.navigate("Results", { id: unsent.id })}
         />
-      ))}
+      )}
+      {captures
+        .filter((capture) => !capture.retakeId || retakenBy(capture))
+        .map((capture) => (
+          <Banner
+            key={capture.id}
+            icon="camera-outline"
+            title={retakenBy(capture)?.bundleCode}
+            text={t("home.unusedPhoto")}
+            actionLabel={t("home.continue")}
+            onAction={() => navigation.navigate("Camera", { retakeId: capture.retakeId })}
+          />
+        ))}
     </>
   );
 }
