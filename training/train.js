@@ -1,13 +1,13 @@
-// Trains the board finder for a given time. Each core has its own process, and none waits for another, which uses a
+// Trains one of the networks for a given time. Each core has its own process, and none waits for another, which uses a
 // CPU far better than one process with many threads. The checkpoint is itself an ONNX model.
 import { fork } from "node:child_process";
 import { readFileSync, renameSync, writeFileSync } from "node:fs";
 import { availableParallelism } from "node:os";
 import { parseArgs } from "node:util";
-import { CHANNEL } from "../vision/model/output.js";
 import { decodeWeights, encodeModel } from "./network/onnx.js";
 import { createOptimiser } from "./network/optimiser.js";
 import { randomWeights } from "./network/weights.js";
+import { networkNamed } from "./networks.js";
 
 const BATCHES_PER_STEP = 3;
 const WARM_UP_STEPS = 40;
@@ -15,10 +15,11 @@ const WARM_UP_STEPS = 40;
 const AVERAGED_STEPS = 150;
 const CHECKPOINT_MS = 60_000;
 
-const { values: options } = parseArgs({
+const { values: options, positionals } = parseArgs({
+  allowPositionals: true,
   options: {
     scenes: { type: "string", default: "work/scenes" },
-    checkpoint: { type: "string", default: "work/checkpoint.onnx" },
+    checkpoint: { type: "string" },
     from: { type: "string" },
     minutes: { type: "string", default: "150" },
     rate: { type: "string", default: "0.005" },
@@ -27,12 +28,16 @@ const { values: options } = parseArgs({
   },
 });
 
-const weights = options.from ? decodeWeights(readFileSync(options.from)) : randomWeights(Number(options.seed));
+const network = networkNamed(positionals[0]);
+options.checkpoint ??= `work/${network.name}.onnx`;
+const weights = options.from
+  ? decodeWeights(network, readFileSync(options.from))
+  : randomWeights(network, Number(options.seed));
 const averaged = weights.slice();
-const optimise = createOptimiser(weights);
+const optimise = createOptimiser(network, weights);
 const startedAt = Date.now();
 const progress = () => (Date.now() - startedAt) / (60_000 * Number(options.minutes));
-let [steps, crops, pending, losses] = [0, 0, [], []];
+let [steps, examples, pending, losses] = [0, 0, [], []];
 
 function takeStep() {
   const [total, ...others] = pending;
@@ -47,23 +52,27 @@ function takeStep() {
 function saveCheckpoint() {
   if (averaged.some(Number.isNaN))
     throw new Error("Training diverged; go on from the last checkpoint with a lower --rate.");
-  writeFileSync(`${options.checkpoint}.part`, encodeModel(averaged));
+  writeFileSync(`${options.checkpoint}.part`, encodeModel(network, averaged));
   renameSync(`${options.checkpoint}.part`, options.checkpoint);
-  const errors = Object.entries(CHANNEL).map(
-    ([name, channel]) =>
+  const errors = network.channels.map(
+    (name, channel) =>
       `${name} ${((1000 * losses.reduce((sum, loss) => sum + loss[channel], 0)) / losses.length).toFixed(2)}`,
   );
-  console.log(`${(100 * progress()).toFixed(1)}%  ${crops} crops  ${errors.join("  ")}`);
+  console.log(`${(100 * progress()).toFixed(1)}%  ${examples} examples  ${errors.join("  ")}`);
   losses = [];
 }
 
 const workers = Array.from({ length: Number(options.workers) }, (_, i) => {
-  const worker = fork(new URL("worker.js", import.meta.url), [options.scenes, 1000 * Number(options.seed) + i], {
-    serialization: "advanced",
-  });
+  const worker = fork(
+    new URL("worker.js", import.meta.url),
+    [network.name, options.scenes, 1000 * Number(options.seed) + i],
+    {
+      serialization: "advanced",
+    },
+  );
   worker.on("message", (message) => {
     if (message.ready) return worker.send(weights);
-    crops += message.crops;
+    examples += message.examples;
     losses.push(message.loss);
     if (pending.push(message.gradient) === BATCHES_PER_STEP) takeStep();
   });

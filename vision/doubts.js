@@ -3,7 +3,8 @@ import { median } from "../core/statistics.js";
 import { confidenceOf } from "./boards/segment.js";
 import { thicknessOn } from "./survey.js";
 
-const MIN_CONFIDENCE = 0.8;
+// High, because two networks that agree are surer than they are right.
+const MIN_CONFIDENCE = 0.97;
 const MAX_RECESSED = 0.5;
 // A board is odd when its thickness differs from the typical one by this factor.
 const ODD_THICKNESS = 1.25;

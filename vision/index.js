@@ -3,7 +3,7 @@ import { orderByLayer } from "../core/numbering.js";
 import { clamp, roundTo } from "../core/statistics.js";
 import { markersBy } from "./boards/bundle.js";
 import { fitEdges } from "./boards/edges.js";
-import { findBoards } from "./boards/find.js";
+import { findBoards, firstLookAt } from "./boards/find.js";
 import { mapShape, polygonOf, sizeOf } from "./boards/shape.js";
 import { squareEnds } from "./boards/square.js";
 import { judgeBoards } from "./doubts.js";
@@ -14,7 +14,7 @@ import { surveyFace } from "./survey.js";
 export { PhotoError } from "./photo.js";
 
 // A board that comes this close to the frame, in thicknesses, probably goes on beyond it.
-const FRAME_MARGIN = 0.08;
+const FRAME_MARGIN = 0.12;
 
 function inPhoto(board, toPhoto, { width, height }) {
   const shape = mapShape(board.shape, toPhoto);
@@ -38,8 +38,8 @@ function inPhoto(board, toPhoto, { width, height }) {
  */
 export async function analysePhoto(bytes) {
   const picture = await decodePicture(bytes);
-  const allMarkers = await findMarkers(picture);
-  const found = await findBoards(picture, allMarkers);
+  const [firstLook, allMarkers] = await Promise.all([firstLookAt(picture), findMarkers(picture)]);
+  const found = await findBoards(picture, allMarkers, firstLook);
   const { boards: fitted, edgeSpread } = fitEdges(picture, found.boards, found.lookScale);
 
   const frame = { ...picture.photo, focalShare: picture.focalShare };

@@ -1,10 +1,9 @@
 import tf from "@tensorflow/tfjs-node";
-import { boardNetwork } from "./architecture.js";
 import { kernelOp } from "./kernels.js";
-import { PARAMETERS, valuesOf, WEIGHT_COUNT } from "./weights.js";
+import { flatArrayFor, valuesOf } from "./weights.js";
 
 const shapeOf = (tensor) => tf.tensor1d(tensor.shape ?? tensor, "int32");
-const sliding = (stride) => ({ strides: [1, stride, stride, 1], padding: "SAME" });
+const sliding = (stride) => ({ strides: [1, ...stride, 1], padding: "SAME" });
 
 // A node is {value, gradient}; `steps` gathers, in order, how each node hands its gradient back.
 function recordingOps(tensors, gradients, steps, source) {
@@ -37,7 +36,7 @@ function recordingOps(tensors, gradients, steps, source) {
       const [batch, rows, columns] = x.value.shape;
       const value = kernelOp(
         "Conv2DBackpropInput",
-        [shapeOf([batch, stride * rows, stride * columns, to]), kernel, x.value],
+        [shapeOf([batch, stride[0] * rows, stride[1] * columns, to]), kernel, x.value],
         sliding(stride),
       );
       return record(value, (gradient) => {
@@ -59,20 +58,20 @@ function recordingOps(tensors, gradients, steps, source) {
 }
 
 /**
- * (weights, input: Float32Array, shape: [batch, rows, columns, channels], judge) -> the gradient of every weight.
+ * (network, weights, input: Float32Array, shape: [batch, rows, columns, channels], judge) -> the gradient of every weight.
  * `judge(output)` returns the loss's gradient for each value of the network's output.
  */
-export function backpropagate(weights, input, shape, judge) {
-  const flat = new Float32Array(WEIGHT_COUNT);
+export function backpropagate(network, weights, input, shape, judge) {
+  const flat = flatArrayFor(network);
   tf.tidy(() => {
     const tensors = Object.fromEntries(
-      PARAMETERS.map((parameter) => [parameter.name, tf.tensor(valuesOf(weights, parameter), parameter.shape)]),
+      network.parameters.map((parameter) => [parameter.name, tf.tensor(valuesOf(weights, parameter), parameter.shape)]),
     );
     const [gradients, steps, source] = [{}, [], { value: tf.tensor(input, shape) }];
-    const output = boardNetwork(recordingOps(tensors, gradients, steps, source), source);
+    const output = network.build(recordingOps(tensors, gradients, steps, source), source);
     output.gradient = tf.tensor(judge(output.value.dataSync()), output.value.shape);
     for (const step of steps.reverse()) step();
-    for (const parameter of PARAMETERS) flat.set(gradients[parameter.name].dataSync(), parameter.offset);
+    for (const parameter of network.parameters) flat.set(gradients[parameter.name].dataSync(), parameter.offset);
   });
   return flat;
 }

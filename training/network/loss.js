@@ -1,30 +1,30 @@
-import { CHANNEL, OUTPUT_CHANNELS, probabilityOf } from "../../vision/model/output.js";
+import { probabilityOf } from "../../vision/model/output.js";
 
+// Both networks give three probabilities, and then distances.
+const PROBABILITIES = 3;
 // Errors in a distance smaller than this (about a quarter pixel near an edge) pull less than in full.
 const SMOOTH_BELOW = 0.03;
 
-// A missed joint or a false one is a few cells, and would be drowned by mistakes over whole areas. So a wrong core counts
-// more on wood that is rightly seen as a board, and less where a whole board has been overlooked.
-function focusOn(error, output, values, cell) {
-  if (values[cell + CHANNEL.board] === 0) return 1;
-  return output[cell + CHANNEL.board] > 1 ? 1 + 2 * Math.abs(error) : 0.5;
-}
-
 /**
- * (output, {values, weights}) -> {gradient, loss: a mean error for each channel, to report}. Cross-entropy for the three
- * probabilities, and a smoothed absolute error for the distances.
+ * (network, output, [{values, weights}] in the output's order) -> {gradient, loss: a mean error for each channel, to
+ * report}. Cross-entropy for the probabilities, and a smoothed absolute error for the distances.
  */
-export function judge(output, { values, weights }) {
+export function judge({ channels, focus }, output, targets) {
+  const [values, weights] = ["values", "weights"].map((part) => {
+    const joined = new Float32Array(output.length);
+    targets.reduce((at, target) => (joined.set(target[part], at), at + target[part].length), 0);
+    return joined;
+  });
   const gradient = new Float32Array(output.length);
-  const loss = Array(OUTPUT_CHANNELS).fill(0);
-  const cellShare = OUTPUT_CHANNELS / output.length;
+  const loss = channels.map(() => 0);
+  const cellShare = channels.length / output.length;
   for (let i = 0; i < output.length; i++) {
     if (weights[i] === 0) continue;
-    const channel = i % OUTPUT_CHANNELS;
+    const channel = i % channels.length;
     const weight = weights[i] * cellShare;
-    if (channel < CHANNEL.left) {
+    if (channel < PROBABILITIES) {
       const error = probabilityOf(output[i]) - values[i];
-      gradient[i] = weight * error * (channel === CHANNEL.core ? focusOn(error, output, values, i - channel) : 1);
+      gradient[i] = weight * error * (focus?.(channel, error, output, values, i - channel) ?? 1);
       loss[channel] += weight * error * error;
     } else {
       const error = output[i] - values[i];

@@ -1,8 +1,6 @@
 import onnxProto from "onnx-proto";
 import { INPUT_CHANNELS } from "../../vision/model/input.js";
-import { OUTPUT_CHANNELS } from "../../vision/model/output.js";
-import { boardNetwork } from "./architecture.js";
-import { PARAMETERS, valuesOf, WEIGHT_COUNT } from "./weights.js";
+import { flatArrayFor, valuesOf } from "./weights.js";
 
 const { ModelProto, TensorProto, AttributeProto } = onnxProto.onnx;
 
@@ -33,8 +31,8 @@ function pictureOf(name, channels) {
   return { name, type: { tensorType: { elemType: TensorProto.DataType.FLOAT, shape: { dim } } } };
 }
 
-/** (weights) -> the bytes of an ONNX model from `photo` to `maps`, both with their channels last. */
-export function encodeModel(weights) {
+/** (network, weights) -> the bytes of an ONNX model from `photo` to `maps`, both with their channels last. */
+export function encodeModel(network, weights) {
   const nodes = [];
   const node = (opType, input, attributes = {}, output = `value${nodes.length}`) => {
     const attribute = Object.entries(attributes).map(([name, ints]) => ({
@@ -48,39 +46,39 @@ export function encodeModel(weights) {
   const ops = {
     convolve({ name, kernel, stride }, x) {
       // TensorFlow's "same" padding: an odd pixel goes after the picture.
-      const pads = [Math.floor, Math.ceil].flatMap((round) => kernel.map((side) => round((side - stride) / 2)));
+      const pads = [Math.floor, Math.ceil].flatMap((round) => kernel.map((side, k) => round((side - stride[k]) / 2)));
       return node("Conv", [x, `${name}.kernel`, `${name}.bias`], {
         kernel_shape: kernel,
-        strides: [stride, stride],
+        strides: stride,
         pads,
       });
     },
     enlarge: ({ name, kernel, stride }, x) =>
-      node("ConvTranspose", [x, `${name}.kernel`], { kernel_shape: kernel, strides: [stride, stride] }),
+      node("ConvTranspose", [x, `${name}.kernel`], { kernel_shape: kernel, strides: stride }),
     add: (a, b) => node("Add", [a, b]),
     relu: (x) => node("Relu", [x]),
   };
   node(
     "Transpose",
-    [boardNetwork(ops, node("Transpose", ["photo"], { perm: [0, 3, 1, 2] }))],
+    [network.build(ops, node("Transpose", ["photo"], { perm: [0, 3, 1, 2] }))],
     { perm: [0, 2, 3, 1] },
     "maps",
   );
   const graph = {
-    name: "boards",
+    name: network.name,
     node: nodes,
-    initializer: PARAMETERS.map((parameter) => initializerOf(weights, parameter)),
+    initializer: network.parameters.map((parameter) => initializerOf(weights, parameter)),
     input: [pictureOf("photo", INPUT_CHANNELS)],
-    output: [pictureOf("maps", OUTPUT_CHANNELS)],
+    output: [pictureOf("maps", network.channels.length)],
   };
   return ModelProto.encode({ irVersion: 8, opsetImport: [{ version: 17 }], graph }).finish();
 }
 
-/** (bytes from `encodeModel`) -> weights, so that training can go on from any exported model. */
-export function decodeWeights(bytes) {
+/** (network, bytes from `encodeModel`) -> weights, so that training can go on from any exported model. */
+export function decodeWeights(network, bytes) {
   const { initializer } = ModelProto.decode(bytes).graph;
-  const weights = new Float32Array(WEIGHT_COUNT);
-  for (const parameter of PARAMETERS) {
+  const weights = flatArrayFor(network);
+  for (const parameter of network.parameters) {
     const stored = initializer.find(({ name }) => name === parameter.name)?.rawData;
     if (stored?.length !== 4 * parameter.size)
       throw new Error(`The model was made for another network: ${parameter.name} differs.`);

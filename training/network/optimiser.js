@@ -2,7 +2,7 @@
 // and the biases, use Adam.
 import tf from "@tensorflow/tfjs-node";
 import { kernelOp } from "./kernels.js";
-import { PARAMETERS, valuesOf, WEIGHT_COUNT } from "./weights.js";
+import { flatArrayFor, valuesOf } from "./weights.js";
 
 const MOMENTUM = 0.93;
 const SQUARE_MOMENTUM = 0.99;
@@ -37,9 +37,9 @@ function orthogonalised(values, columns) {
   return direction;
 }
 
-/** (weights) -> step(gradient, rate), which changes the weights in place. */
-export function createOptimiser(weights) {
-  const [momenta, squares] = [new Float32Array(WEIGHT_COUNT), new Float32Array(WEIGHT_COUNT)];
+/** (network, weights) -> step(gradient, rate), which changes the weights in place. */
+export function createOptimiser(network, weights) {
+  const [momenta, squares] = [flatArrayFor(network), flatArrayFor(network)];
   let [steps, usualNorm] = [0, Infinity];
 
   // One odd batch should not steer the next dozen steps.
@@ -54,8 +54,8 @@ export function createOptimiser(weights) {
   return (gradient, rate) => {
     steps++;
     const gain = clippingGain(gradient);
-    for (let i = 0; i < WEIGHT_COUNT; i++) momenta[i] += (1 - MOMENTUM) * (gain * gradient[i] - momenta[i]);
-    for (const parameter of PARAMETERS) {
+    for (let i = 0; i < weights.length; i++) momenta[i] += (1 - MOMENTUM) * (gain * gradient[i] - momenta[i]);
+    for (const parameter of network.parameters) {
       const [weight, slope, momentum, square] = [weights, gradient, momenta, squares].map((flat) =>
         valuesOf(flat, parameter),
       );

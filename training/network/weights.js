@@ -1,7 +1,7 @@
 import { createRandom } from "../scenes/random.js";
-import { boardNetwork } from "./architecture.js";
 
-function listParameters() {
+/** (build(ops)) -> [{name, shape, size, offset, deviation}]: where each tensor lies in the one flat array of weights. */
+export function listParameters(build) {
   const parameters = [];
   let offset = 0;
   const add = (name, shape, deviation) => {
@@ -10,7 +10,7 @@ function listParameters() {
     offset += size;
   };
   const ignore = () => null;
-  boardNetwork({
+  build({
     convolve({ name, kernel, from, to, gain }) {
       add(`${name}.kernel`, [...kernel, from, to], gain * Math.sqrt(2 / (kernel[0] * kernel[1] * from)));
       add(`${name}.bias`, [to], 0);
@@ -24,18 +24,17 @@ function listParameters() {
   return parameters;
 }
 
-/** [{name, shape, size, offset, deviation}]: where each tensor lies in the one flat array of weights. */
-export const PARAMETERS = listParameters();
-export const WEIGHT_COUNT = PARAMETERS.reduce((sum, { size }) => sum + size, 0);
+/** (network) -> a flat array of zeros, one for each of its weights. */
+export const flatArrayFor = ({ parameters }) => new Float32Array(parameters.at(-1).offset + parameters.at(-1).size);
 
 /** (flat array, parameter) -> a view of that parameter's values. */
 export const valuesOf = (flat, { offset, size }) => flat.subarray(offset, offset + size);
 
-/** (seed) -> Float32Array */
-export function randomWeights(seed) {
+/** (network, seed) -> Float32Array */
+export function randomWeights(network, seed) {
   const random = createRandom(seed);
-  const weights = new Float32Array(WEIGHT_COUNT);
-  for (const parameter of PARAMETERS) {
+  const weights = flatArrayFor(network);
+  for (const parameter of network.parameters) {
     valuesOf(weights, parameter).set(
       Float32Array.from({ length: parameter.size }, () => random.normal(parameter.deviation)),
     );

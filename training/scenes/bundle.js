@@ -1,6 +1,7 @@
 import { blendColour, greyColour, varied, vividColour, woodColour } from "./colour.js";
 import { createEndGrain, drawWoodLook } from "./end-grain.js";
 import { cloudNoise, noise, saturate } from "./noise.js";
+import { underBark } from "./profiles.js";
 import { createRandom } from "./random.js";
 import { createPrism, placed, rectangle } from "./solids.js";
 import { stackBoards } from "./stacking.js";
@@ -36,12 +37,17 @@ function drawMarks(random, { width, height }, thicknessMm) {
 
 function boardPrism(random, look, place, { marks, lengthMm, sideTint, thicknessMm }) {
   // The slabs of one log share their colour and rings.
-  const { colour, paintEnd } = createEndGrain(place.logSeed ? createRandom(place.logSeed) : random, look, place);
+  const { colour, paintEnd, barkMm } = createEndGrain(
+    place.logSeed ? createRandom(place.logSeed) : random,
+    look,
+    place,
+  );
   const sawn = longGrain(
     random,
     colour.map((value, k) => Math.min(0.9, value * sideTint[k] + sideTint[3])),
   );
   const rough = look.bark ? bark(random, look.bark) : sawn;
+  const wood = underBark(place, barkMm);
   return createPrism({
     outline: placed(place.shape, place.angle, place.x, place.y),
     front: place.front,
@@ -52,7 +58,8 @@ function boardPrism(random, look, place, { marks, lengthMm, sideTint, thicknessM
     },
     paintSide: (across, z, edge, out) => (place.barkEdges.includes(edge) ? rough : sawn)(across, z, out),
     board: {
-      widthMm: place.widthMm,
+      outline: placed(wood.shape, place.angle, place.x, place.y),
+      widthMm: wood.widthMm,
       faceEdges: place.faceEdges,
       recessed: place.front > Math.max(30, 0.8 * thicknessMm),
       fibres: look.fibres * random.between(0, 2),
@@ -138,14 +145,16 @@ export function buildBundle(random, plan) {
     setBackMm: random.chance(0.35) ? 0 : random.scale(15, 450),
     colour: random.chance(0.5) ? look.colour : woodColour(random),
   };
+  // Not every bundle shows its bearers, or the lowest layer would be taken for one.
+  const bearers = crossPieces(
+    random,
+    { bottom: -BEARER_MM, height: BEARER_MM },
+    { ...crossing, setBackMm: random.scale(10, 600) },
+  );
   const prisms = [
     ...layout.places.map((place) => boardPrism(random, look, place, { marks, lengthMm, sideTint, thicknessMm })),
     ...layout.spacers.flatMap((spacer) => crossPieces(random, spacer, crossing)),
-    ...crossPieces(
-      random,
-      { bottom: -BEARER_MM, height: BEARER_MM },
-      { ...crossing, setBackMm: random.scale(10, 600) },
-    ),
+    ...(random.chance(plan.bearerShare ?? 0.8) ? bearers : []),
     ...(plan.tidy ? [] : strapsAndTags(random, layout, thicknessMm)),
   ];
   return { prisms, width: layout.width, height: layout.height, lengthMm, colour: look.colour };

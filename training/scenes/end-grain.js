@@ -25,7 +25,7 @@ function drawSaw(random) {
 /** (random, thicknessMm) -> what the boards of one bundle have in common. */
 export function drawWoodLook(random, thicknessMm) {
   const sometimes = (share, low, high) => (random.chance(share) ? random.scale(low, high) : 0);
-  const painted = random.chance(0.16);
+  const painted = random.chance(0.2);
   return {
     // Marks grow with the board, so that thick stock is as busy in the picture as thin stock.
     unitMm: (thicknessMm / 28) ** random.between(0.5, 1),
@@ -58,6 +58,7 @@ export function drawWoodLook(random, thicknessMm) {
         }
       : null,
     bark: random.chance(0.65) ? barkColour(random) : null,
+    barkMm: sometimes(0.65, 0.5, 4),
     fibres: sometimes(0.65, 0.1, 2),
   };
 }
@@ -115,7 +116,7 @@ function paintStamp(stamp, u, v, out) {
 }
 
 /**
- * (random, look, {shape, angle, x, y, width, height, barkEdges, pith, cracks}) -> {colour, paintEnd}. `shape` is the outline
+ * (random, look, {shape, angle, x, y, width, height, barkEdges, pith, cracks}) -> {colour, paintEnd, barkMm}. `shape` is the outline
  * about the board's centre, before it is turned by `angle` and moved to `x`, `y`.
  */
 export function createEndGrain(
@@ -142,7 +143,7 @@ export function createEndGrain(
   const colour = weathered
     ? weatheredColour(random)
     : varied(random, look.colour, look.colourSpread * (random.chance(0.06) ? 2.5 : 1));
-  const ringMm = unitMm * random.scale(1.8, 9);
+  const ringMm = unitMm * random.scale(1.5, 9);
   const rings = look.rings * random.between(0.3, 1.4);
   const bands = random.scale(0.03, 0.28);
   const ringWarp = unitMm * random.scale(0.5, 7);
@@ -154,7 +155,7 @@ export function createEndGrain(
   const heartFadeMm = unitMm * random.scale(0.7, 10);
   const saw = look.sharedSaw ?? drawSaw(random);
   const sawMarks = look.sawMarks * random.between(0.2, 1.5);
-  const sawStep = random.chance(0.1) ? random.normal(0.16) : 0;
+  const sawStep = random.chance(0.16) ? random.normal(0.16) : 0;
   const sawStepAt = random.normal(width / 4);
   const speckle = look.speckle * random.between(0.6, 1.3) * (weathered ? random.between(1.3, 3) : 1);
   const speckleMm = unitMm * random.between(1, 2.2);
@@ -183,7 +184,8 @@ export function createEndGrain(
   const knotTint = [0.4, 0.26, 0.17];
   const rims = shape.map(() => look.rim * (look.evenRims ? 1 : random.between(-0.2, 1.3)));
   const rimMm = unitMm * random.between(1, 2.8);
-  const barkMm = shape.map((_, edge) => (look.bark && barkEdges.includes(edge) ? unitMm * random.between(0.5, 4) : 0));
+  const barkMm = look.bark ? unitMm * look.barkMm * random.between(0.5, 1.2) : 0;
+  const barkOn = shape.map((_, edge) => (barkEdges.includes(edge) ? barkMm : 0));
   const paint = look.paint && random.chance(0.96) ? varied(random, look.paint, look.colourSpread / 2) : null;
   const stamp =
     look.stamp && random.chance(look.stamp.share)
@@ -233,7 +235,8 @@ export function createEndGrain(
           rims[edge] *
           (1 - inset / rimMm) *
           (1 + (look.evenRims ? 0.3 : 1.3) * noise(u / (2.5 * unitMm) + seed, v / (2.5 * unitMm)));
-      if (inset < 2 * barkMm[edge]) barkShare = saturate((barkMm[edge] * (1 + blotch) - inset) / mmPerPx);
+      if (inset < 2 * barkOn[edge])
+        barkShare = Math.max(barkShare, saturate(0.5 + (barkMm * (1 + blotch / 4) - inset) / mmPerPx));
     }
 
     setColour(out, colour);
@@ -258,5 +261,5 @@ export function createEndGrain(
     if (stamp) paintStamp(stamp, u, v, out);
     setColour(out, out, Math.max(0.15, 1 + (paint ? 0.6 : 1) * relief) * crackShade(cracks, u, v, mmPerPx, unitMm));
   }
-  return { colour, paintEnd };
+  return { colour, paintEnd, barkMm };
 }

@@ -39,8 +39,10 @@ export function createLighting(random, { subject, near }) {
   const skyColour = varied(random, [0.85, 0.88, 0.92], 0, 0.08);
   const brightest = Math.max(...subject.colour);
   const bounceColour = subject.colour.map((value) => (value / brightest) ** 0.7);
-  const [bounce, reachMm] = [random.scale(0.1, 0.9), random.scale(15, 400)];
-  const narrowShare = random.scale(0.1, 0.8);
+  // Snow, a pale floor or a lamp by the camera lights the gaps nearly as well as the face.
+  const fillsGaps = random.chance(0.3);
+  const [bounce, reachMm] = [random.scale(fillsGaps ? 0.75 : 0.1, fillsGaps ? 1.25 : 0.9), random.scale(15, 400)];
+  const narrowShare = random.scale(fillsGaps ? 0.6 : 0.1, fillsGaps ? 1 : 0.8);
   const skyPull = [random.normal(0.3), random.between(0, 0.7), -random.between(0, 0.7)];
   const skyDirections = Array.from({ length: SKY_DIRECTIONS }, (_, i) => {
     const y = 1 - (2 * ((i * 13) % SKY_DIRECTIONS) + 1) / SKY_DIRECTIONS;

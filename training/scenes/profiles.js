@@ -1,5 +1,7 @@
 // The cross-sections of boards. Each is {shape, width, height, widthMm, barkEdges, faceEdges}: an anticlockwise outline
 // about its centre, its extent, its width by the tally's rule, and which edges carry bark or are the two sawn faces.
+import { distance, vector } from "../../core/geometry.js";
+import { clamp, mean } from "../../core/statistics.js";
 
 function profileOf(leftSide, rightSide, widthMm, hasBark) {
   const shape = [leftSide[0], ...rightSide, ...leftSide.slice(1).reverse()];
@@ -46,12 +48,12 @@ function slabProfile(spanAt, height) {
   const levels = [0, 1 / 3, 2 / 3, 1];
   const side = (end) => levels.map((level) => [spanAt(level)[end], (level - 0.5) * height]);
   const span = (level) => spanAt(level)[1] - spanAt(level)[0];
-  return profileOf(side(0), side(1), (span(0) + span(1)) / 2, () => true);
+  return { ...profileOf(side(0), side(1), (span(0) + span(1)) / 2, () => true), isSlab: true };
 }
 
 /** (random, widthMm, heightMm) -> an unedged slab, either way up, sometimes with one side sawn straight. */
 export function unedgedProfile(random, width, height) {
-  const slope = random.sign() * random.between(0, 1.3) ** 1.5;
+  const slope = random.sign() * random.between(0, 1.5) ** 1.5;
   const sawnSide = random.chance(0.12) ? random.whole(0, 1) : -1;
   const sides = [0, 1].map((end) => ({
     run: end === sawnSide ? 0 : Math.max(-0.3 * width, Math.min(0.3 * width, height * (slope + random.normal(0.3)))),
@@ -72,4 +74,18 @@ export function bouleProfile(radius, bottom, height, squash) {
     const half = squash * Math.sqrt(radius ** 2 - (bottom + level * height) ** 2);
     return [-half, half];
   }, height);
+}
+
+/** (profile, barkMm) -> {shape, widthMm} of the wood alone: a slab is measured under its bark. */
+export function underBark({ shape, widthMm, barkEdges, faceEdges, isSlab }, barkMm) {
+  if (!isSlab) return { shape, widthMm };
+  const wood = shape.map(([x, y], corner) => {
+    const edges = [corner, (corner + shape.length - 1) % shape.length].filter((edge) => barkEdges.includes(edge));
+    const slants = edges.map((edge) => {
+      const [run, rise] = vector(shape[edge], shape[(edge + 1) % shape.length]);
+      return Math.hypot(run, rise) / rise;
+    });
+    return [x - clamp(barkMm * mean(slants), -widthMm / 10, widthMm / 10), y];
+  });
+  return { shape: wood, widthMm: mean(faceEdges.map((edge) => distance(wood[edge], wood[edge + 1]))) };
 }

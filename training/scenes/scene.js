@@ -12,7 +12,7 @@ function labelBoards(groups, camera, ends) {
   return groups.flatMap((group, groupIndex) =>
     group.prisms
       .filter((prism) => seen.has(prism.number))
-      .map(({ outline, front, back, board, number }) => {
+      .map(({ front, back, board: { outline, ...board }, number }) => {
         const fromBehind =
           toWorld(group, [0, 0, back]).reduce(
             (sum, value, k) => sum + (camera.position[k] - value) * group.axes[6 + k],
@@ -76,24 +76,24 @@ function drawViewpoint(random, target, distanceMm, spread) {
 
 /**
  * (seed, overrides of the bundle's plan) -> {width, height, pixels (RGB), ends (a board's number for each pixel), boards}: part of a yard, mostly at
- * the scale of the network's close look, and sometimes at those of its first look.
+ * the scale of a board's strip, and sometimes far off or close up, as in a first look.
  */
 export function trainingScene(seed, overrides = {}) {
   const random = createRandom(seed);
   const plan = drawBundlePlan(random, {
     markers: random.chance(0.25) ? 2 : 0,
-    lookalike: random.chance(0.13),
+    lookalike: random.chance(0.1),
     ...overrides,
   });
   const yard = buildYard(random, plan);
-  const thicknessPx = { close: random.between(22, 33), small: random.scale(8, 22), large: random.scale(33, 70) }[
-    random.weighted({ close: 74, small: 18, large: 8 })
+  const thicknessPx = { close: random.between(31, 46), small: random.scale(11, 31), large: random.scale(46, 90) }[
+    random.weighted({ close: 80, small: 14, large: 6 })
   ];
-  const target = [random.between(0.12, 0.88) * yard.subject.width, random.between(0.15, 0.9) * yard.subject.height, 0];
+  const target = [random.between(0.15, 0.85) * yard.subject.width, random.between(0.2, 0.85) * yard.subject.height, 0];
   const distanceMm = yard.subject.width * random.scale(0.9, 2.6);
   const view = {
-    width: 576,
-    height: 448,
+    width: 768,
+    height: 592,
     pxPerMm: thicknessPx / plan.thicknessMm,
     ...drawViewpoint(random, target, distanceMm, plan.lookalike ? 0.35 : 0.22),
   };

@@ -9,14 +9,14 @@ function drawHabits(random, kind, thicknessMm) {
   const aspect = Math.min(random.chance(0.1) ? random.between(1, 2.2) : random.scale(2.2, 7.5), 330 / thicknessMm);
   return {
     unitMm,
-    widthMm: kind === "unedged" ? thicknessMm * random.between(4, 10) : thicknessMm * aspect,
+    widthMm: kind === "unedged" ? thicknessMm * random.between(3.2, 9) : thicknessMm * aspect,
     widthSpread: kind === "uniform" ? 0.004 : random.between(0.15, 0.45),
     // A careful stacker picks the last board of each layer to fit.
     fillsLayers: kind !== "uniform" && random.chance(0.7),
     thicknessSpread: random.scale(0.006, kind === "uniform" ? 0.03 : 0.07),
     jointMm: unitMm * random.scale(0.4, 3.5),
     unevenness: 1,
-    tightShare: random.between(0.05, 0.4),
+    tightShare: random.between(0.08, 0.5),
     voidShare: kind !== "uniform" && random.chance(0.6) ? random.between(0.03, 0.16) : 0,
     looseShare: random.chance(0.12) ? random.between(0.5, 1) : random.between(0, kind === "uniform" ? 0.05 : 0.2),
     bedMm: unitMm * random.scale(0.08, 1.3),
@@ -26,7 +26,7 @@ function drawHabits(random, kind, thicknessMm) {
     raggedMm: unitMm * random.scale(1, kind === "uniform" ? 10 : 25),
     stickerEvery: Number(random.weighted({ 1: kind === "unedged" ? 5 : 2, 3: 0.5, 6: 1, 9: 1, 1000: 5 })),
     stickerMm: thicknessMm * (random.chance(0.25) ? random.between(0.9, 1.15) : random.between(0.25, 0.9)),
-    onEdgeShare: kind !== "unedged" && random.chance(0.07) ? 0.15 : 0,
+    onEdgeShare: kind !== "unedged" && random.chance(0.09) ? random.between(0.1, 0.3) : 0,
     unedgedShare: kind === "unedged" ? random.pick([1, 1, 0.6]) : 0,
     edging: {
       waneShare: random.chance(0.45) ? random.scale(0.03, 0.35) : 0,
@@ -73,7 +73,7 @@ function drawLayer(random, habits, thicknessMm, widthMm) {
     if (layer.length && x + 0.7 * profile.width > widthMm) return layer;
     layer.push({ ...profile, x: x + profile.width / 2 });
     let joint = habits.jointMm * random.scale(0.3, 2.5) ** habits.unevenness;
-    if (random.chance(habits.tightShare)) joint = habits.unitMm * random.between(0.05, 0.4);
+    if (random.chance(habits.tightShare)) joint = habits.unitMm * random.between(0.05, 0.6);
     else if (random.chance(habits.looseShare)) joint = thicknessMm * random.scale(0.12, 1.4);
     if (random.chance(habits.voidShare)) joint = thicknessMm * random.between(0.6, 3);
     x += profile.width + joint;

@@ -15,7 +15,7 @@ export function drawBundlePlan(random, overrides = {}) {
   const thicknessMm = overrides.thicknessMm ?? (random.chance(0.85) ? random.between(19, 54) : random.scale(50, 150));
   const size = Math.sqrt(thicknessMm / 30);
   return {
-    kind: random.weighted({ random: 46, uniform: 22, machined: 8, unedged: 15, boules: 9 }),
+    kind: random.weighted({ random: 44, uniform: 20, machined: 7, unedged: 21, boules: 8 }),
     thicknessMm,
     widthMm: size * random.between(600, 1150),
     layers: Math.round((size * random.between(300, 900)) / thicknessMm),

@@ -1,17 +1,20 @@
 // Picks the one bundle that the photo is of, from all the board ends that show in it.
 import { centroid, distance, distanceToOutline } from "../../core/geometry.js";
 import { maxBy, median, sum } from "../../core/statistics.js";
+import { areBoules } from "./boules.js";
 import { areNeighbours, clustersOf } from "./clusters.js";
 import { polygonOf } from "./shape.js";
 
 // Anything longer than this many times its thickness is a batten, or siding.
 const MAX_ASPECT = 25;
 const SURE_PRESENCE = 0.9;
-const MIN_PRESENCE = { outside: 0.85, inside: 0.5, nearby: 0.7 };
+const MIN_PRESENCE = { outside: 0.85, ofUsualSize: 0.6, inside: 0.5, nearby: 0.7 };
 // A board with this many neighbours lies inside the bundle.
 const INSIDE_NEIGHBOURS = 5;
 // A marker belongs to a bundle when its centre is within this many of its own sides from a board.
 const MARKER_REACH = 3.5;
+
+const isAmong = (boards) => (board) => boards.includes(board);
 
 const reachOf = ({ corners }, boards) =>
   Math.min(...boards.map((board) => distanceToOutline(polygonOf(board.shape), centroid(corners)))) /
@@ -43,13 +46,11 @@ function prominenceOf(cluster, markers, { width, height }) {
 function withUnsure(sure, unsure) {
   const width = median(sure.map((board) => board.width));
   const neighboursOf = (board, others) => others.filter((other) => areNeighbours(other, board)).length;
-  const boards = [
-    ...sure,
-    ...unsure.filter((board) => board.presence >= MIN_PRESENCE.outside && neighboursOf(board, sure) > 0),
-  ];
-  const waiting = new Set(
-    unsure.filter((board) => !boards.includes(board) && board.width > 0.7 * width && board.width < 2.5 * width),
-  );
+  const isUsual = (board) => board.width > 0.6 * width && board.width < 2.5 * width;
+  // An extra outline is flagged and deleted with a tap, while nothing points to a missing one.
+  const isLikely = (board) => board.presence >= (isUsual(board) ? MIN_PRESENCE.ofUsualSize : MIN_PRESENCE.outside);
+  const boards = [...sure, ...unsure.filter((board) => isLikely(board) && neighboursOf(board, sure) > 0)];
+  const waiting = new Set(unsure.filter((board) => !boards.includes(board) && isUsual(board)));
   for (let count = 0; count < boards.length;) {
     count = boards.length;
     for (const board of waiting)
@@ -62,7 +63,11 @@ function withUnsure(sure, unsure) {
 export function chooseBundle(candidates, markers, picture) {
   const boards = candidates.filter((board) => Math.max(board.width, board.height) < MAX_ASPECT * board.thickness);
   const sure = boards.filter((board) => board.presence >= SURE_PRESENCE);
-  const chosen = maxBy(clustersOf(sure), (cluster) => prominenceOf(cluster, markers, picture)) ?? [];
+  const foremost = maxBy(clustersOf(sure), (cluster) => prominenceOf(cluster, markers, picture)) ?? [];
+  // One log that shows poorly must not cut off those beyond it.
+  const chosen = areBoules(foremost)
+    ? sure.filter(isAmong([...foremost, ...surroundingsOf(foremost, boards)]))
+    : foremost;
   const thickness = median(chosen.map((board) => board.thickness));
   const unsure = boards.filter((board) => board.presence >= MIN_PRESENCE.inside && board.presence < SURE_PRESENCE);
   return withUnsure(chosen, unsure).filter(

@@ -1,14 +1,14 @@
 // Groups board ends into the stacks that they belong to.
 import { bounds, cross, dot, vector } from "../../core/geometry.js";
-import { polygonOf } from "./shape.js";
+import { maxBy } from "../../core/statistics.js";
+import { areBoules } from "./boules.js";
+import { frameOf, polygonOf } from "./shape.js";
 
 // Boards of one bundle are at most this many thicknesses apart: beside each other, and across a sticker. The bearers
 // between two bundles are thicker than that.
 const MAX_GAP_BESIDE = 1.2;
 const MAX_GAP_ABOVE = 1.45;
 const MAX_THICKNESS_RATIO = 1.7;
-// A boule is one log, sawn through and through: a stack that is one board wide.
-const MIN_BOULE_BOARDS = 3;
 
 /** (boards) -> {left, top, right, bottom} */
 export const extentOf = (boards) => bounds(boards.flatMap((board) => polygonOf(board.shape)));
@@ -38,21 +38,10 @@ function connectedGroups(items, areLinked) {
   return groups;
 }
 
-/** (boards) -> whether they are one or more boules, in which most boards have a layer to themselves. */
-export function areBoules(boards) {
-  const isAloneInLayer = (board) =>
-    !boards.some(
-      (other) =>
-        other !== board &&
-        Math.abs(cross(board.along, vector(board.centre, other.centre))) < board.height / 2 &&
-        areNeighbours(board, other),
-    );
-  return boards.length >= MIN_BOULE_BOARDS && boards.filter(isAloneInLayer).length > boards.length / 2;
-}
-
-const stackOf = (boards) => ({
+// The extent is in one board's frame, since the photo may lie on its side.
+const stackOf = (boards, { toFrame }) => ({
   boards,
-  extent: extentOf(boards),
+  extent: bounds(boards.flatMap((board) => polygonOf(board.shape)).map(toFrame)),
   widest: Math.max(...boards.map((board) => board.width)),
   isBoule: areBoules(boards),
 });
@@ -67,6 +56,8 @@ function areBoulesOfOneLoad(first, second) {
 
 /** (boards) -> [[board]]: one list for each bundle, or load of boules. */
 export function clustersOf(boards) {
-  const stacks = connectedGroups(boards, areNeighbours).map(stackOf);
+  const groups = connectedGroups(boards, areNeighbours);
+  const largest = maxBy(groups, (group) => group.length);
+  const stacks = groups.map((group) => stackOf(group, frameOf(largest[0])));
   return connectedGroups(stacks, areBoulesOfOneLoad).map((load) => load.flatMap((stack) => stack.boards));
 }

@@ -3,8 +3,8 @@ import { robustFit } from "../fitting.js";
 import { CELL_PX, CHANNEL, decodeReach, OUTPUT_CHANNELS } from "../model/output.js";
 
 // Cells further from an edge than this are not asked about it, unless none is nearer.
-const VOTING_REACH_PX = 7;
-const MAX_VOTING_LINES = 20;
+const VOTING_REACH_PX = 6;
+const MAX_VOTING_LINES = 8;
 const VOTE_TOLERANCE_PX = 0.8;
 // A side that bulges by less than this share of the thickness is straight.
 const MIN_BULGE = 0.05;
@@ -27,7 +27,7 @@ function votesFor(side, cells, { values, columns }) {
       const reach = decodeReach(values[cell * OUTPUT_CHANNELS + side]);
       const [x, y] = [((cell % columns) + 0.5) * CELL_PX, (Math.floor(cell / columns) + 0.5) * CELL_PX];
       // A cell that sees no edge nearby lies at a cut through a board, or at the frame: the edge is where the piece stops.
-      const seesEdge = reach < VOTING_REACH_PX + 3;
+      const seesEdge = reach < VOTING_REACH_PX + 4;
       const step = outward * (seesEdge ? reach : (depth + 0.5) * CELL_PX);
       votes.push({
         x: sideways ? x + step : x,

@@ -1,4 +1,5 @@
-// The boards of a bundle are alike: one thickness, and often one width. That settles joints of which the network is unsure.
+// The boards of a bundle are alike: one thickness, and often one width. That settles joints of which the networks are unsure.
+// A size is {width, height, sources}, where `sources` are the things that it was taken from.
 import { median } from "../../core/statistics.js";
 
 // How far, on a log scale, two boards of one size differ in the photo.
@@ -9,33 +10,32 @@ const LEAST_USUAL = 0.03;
 const MIN_EXAMPLES = 8;
 
 // More examples than this add time, and say nothing new.
-const MAX_EXAMPLES = 120;
+const MAX_EXAMPLES = 100;
 
-// The size, in cells and on a log scale, of the board that two pieces would make together.
-function sizeOf(first, second) {
-  const width = Math.max(first.lastColumn, second.lastColumn) - Math.min(first.firstColumn, second.firstColumn) + 1;
-  const area = first.cells.length + (second === first ? 0 : second.cells.length);
-  return { logWidth: Math.log(width), logHeight: Math.log(area / width) };
-}
+/**
+ * (sizes of what are taken to be whole boards) -> (first, second, both together) -> the log-odds, by size alone, that
+ * the two are one board.
+ */
+export function createSizeJudge(sizes) {
+  if (sizes.length < MIN_EXAMPLES) return () => 0;
+  const stride = Math.ceil(sizes.length / MAX_EXAMPLES);
+  const chosen = sizes.filter((_, i) => i % stride === 0);
+  const placeOf = ({ width, height }) => ({
+    wide: Math.log(width) / WIDTH_SPREAD,
+    high: Math.log(height) / HEIGHT_SPREAD,
+  });
+  const examples = chosen.map((size) => ({ ...placeOf(size), source: size.sources[0] }));
 
-/** (pieces that are taken to be whole boards) -> (first, second) -> the log-odds, by size alone, that two pieces are one board. */
-export function createSizeJudge(boards) {
-  if (boards.length < MIN_EXAMPLES) return () => 0;
-  const stride = Math.ceil(boards.length / MAX_EXAMPLES);
-  const examples = boards.filter((_, i) => i % stride === 0).map((piece) => ({ piece, ...sizeOf(piece, piece) }));
-
-  function likenessOf(first, second = first) {
-    const { logWidth, logHeight } = sizeOf(first, second);
+  function likenessOf(size) {
+    const { wide, high } = placeOf(size);
     let likeness = 0;
     for (const example of examples) {
-      if (example.piece === first || example.piece === second) continue;
-      const wider = (example.logWidth - logWidth) / WIDTH_SPREAD;
-      const higher = (example.logHeight - logHeight) / HEIGHT_SPREAD;
-      likeness += Math.exp(-0.5 * (wider * wider + higher * higher));
+      const apart = (example.wide - wide) ** 2 + (example.high - high) ** 2;
+      if (apart < 16 && !size.sources.includes(example.source)) likeness += Math.exp(-0.5 * apart);
     }
     return likeness;
   }
-  const ordinary = Math.max(1, median(examples.map(({ piece }) => likenessOf(piece))));
-  const usualness = (first, second) => Math.log(LEAST_USUAL + likenessOf(first, second) / ordinary);
-  return (first, second) => usualness(first, second) - usualness(first) - usualness(second);
+  const ordinary = Math.max(1, median(chosen.map(likenessOf)));
+  const usualness = (size) => Math.log(LEAST_USUAL + likenessOf(size) / ordinary);
+  return (first, second, together) => usualness(together) - usualness(first) - usualness(second);
 }

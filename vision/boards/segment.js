@@ -1,4 +1,6 @@
-import { CHANNEL, logOddsOf, OUTPUT_CHANNELS, probabilityOf } from "../model/output.js";
+import { between } from "../../core/geometry.js";
+import { clamp, sum } from "../../core/statistics.js";
+import { CELL_PX, CHANNEL, logOddsOf, OUTPUT_CHANNELS, probabilityOf } from "../model/output.js";
 import { fitOutline } from "./outline.js";
 import { findPieces, joinWhile } from "./pieces.js";
 import { createSizeJudge } from "./regularity.js";
@@ -15,22 +17,28 @@ const SIZE_WEIGHT = 0.6;
 const MIN_CELLS = 12;
 const MAX_BOARD_DROP = 0.25;
 
+// This many of a piece's cells tell its levels well enough.
+const SAMPLED_CELLS = 60;
+
 function sortedLevels(cells, levelOf) {
-  const levels = new Float32Array(cells.length);
-  for (let i = 0; i < cells.length; i++) levels[i] = levelOf(cells[i]);
+  const levels = new Float32Array(Math.min(SAMPLED_CELLS, cells.length));
+  // The golden ratio spreads the samples, where a fixed stride could keep to one column.
+  for (let i = 0; i < levels.length; i++) levels[i] = levelOf(cells[Math.floor(((i * 0.618034) % 1) * cells.length)]);
   return levels.sort();
 }
 
+const upperPart = (levels) => levels.subarray(Math.floor(0.6 * levels.length));
+
 // The mean of the surest cells: the rest lie along the board's edges, where there is no core.
 function presenceOf(cells, core) {
-  const surest = sortedLevels(cells, (cell) => core[cell]).subarray(Math.floor(0.6 * cells.length));
+  const surest = upperPart(sortedLevels(cells, (cell) => core[cell]));
   return surest.reduce((sum, level) => sum + level) / surest.length;
 }
 
 // The lit wall or floor of a gap can cling to the board beside it, and shows as cells that are much less board-like.
 function solidCells(cells, { values }) {
   const boardOdds = (cell) => values[cell * OUTPUT_CHANNELS + CHANNEL.board];
-  const usual = probabilityOf(sortedLevels(cells, boardOdds)[Math.floor(0.6 * cells.length)]);
+  const usual = probabilityOf(upperPart(sortedLevels(cells, boardOdds))[0]);
   const least = logOddsOf(Math.max(0, usual - MAX_BOARD_DROP));
   return cells.filter((cell) => boardOdds(cell) > least);
 }
@@ -38,6 +46,13 @@ function solidCells(cells, { values }) {
 function oddsByNetwork(piece, other) {
   const { wholeness } = piece.borders.get(other);
   return logOddsOf(Math.min(0.9999, wholeness)) + JOINT_LEANING;
+}
+
+// In cells, of the board that the pieces would make together.
+function sizeOfPieces(...sources) {
+  const width =
+    Math.max(...sources.map((piece) => piece.lastColumn)) - Math.min(...sources.map((piece) => piece.firstColumn)) + 1;
+  return { width, height: sum(sources.map((piece) => piece.cells.length)) / width, sources };
 }
 
 function boardOf(piece, core, oddsOfOne, { maps, toPicture }) {
@@ -65,11 +80,12 @@ export function segmentBoards(view) {
   const { core, pieces } = findPieces(view.maps);
   joinWhile(pieces, oddsByNetwork, SURELY_ONE);
   const likelyBoards = [...pieces].filter((piece) => piece.cells.length >= MIN_CELLS && piece.peak > 0.95);
-  const oddsBySize = createSizeJudge(likelyBoards);
+  const oddsBySize = createSizeJudge(likelyBoards.map((piece) => sizeOfPieces(piece)));
 
   const oddsOfOne = (piece, other) => {
     const odds = oddsByNetwork(piece, other);
-    return odds < SURELY_TWO ? odds : odds + SIZE_WEIGHT * oddsBySize(piece, other);
+    if (odds < SURELY_TWO) return odds;
+    return odds + SIZE_WEIGHT * oddsBySize(sizeOfPieces(piece), sizeOfPieces(other), sizeOfPieces(piece, other));
   };
   joinWhile(pieces, oddsOfOne, 0);
   return [...pieces].flatMap((piece) => boardOf(piece, core, oddsOfOne, view));
@@ -77,3 +93,21 @@ export function segmentBoards(view) {
 
 /** (a board from `segmentBoards`) -> how likely its outline is to be exactly one board. */
 export const confidenceOf = ({ presence, wholeness, separateness }) => Math.min(presence, wholeness, separateness);
+
+/** (a look, the facing ends of two outlines, each as [top, middle, bottom]) -> the look's log-odds that a joint lies between them. */
+export function jointOddsIn({ maps: { values, columns, rows }, toLook }, first, second) {
+  const lowestCoreAt = (points) => {
+    const [[fromX, y], [toX]] = points.map((point) => toLook(point).map((px) => Math.floor(px / CELL_PX)));
+    let lowest = Infinity;
+    for (let x = Math.min(fromX, toX) - 1; x <= Math.max(fromX, toX) + 1; x++)
+      lowest = Math.min(
+        lowest,
+        values[(clamp(y, 0, rows - 1) * columns + clamp(x, 0, columns - 1)) * OUTPUT_CHANNELS + CHANNEL.core],
+      );
+    return lowest;
+  };
+  const levels = [0, 1, 2].map((corner) =>
+    lowestCoreAt([first, second].map((end) => between(end[1], end[corner], 0.3))),
+  );
+  return -sum(levels) / levels.length;
+}

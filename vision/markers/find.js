@@ -34,12 +34,11 @@ export async function findMarkers(pixels) {
     }
   };
 
-  const copies = shrunkCopies(pixels);
-  for (const copy of copies) search(copy, MIDDLE_CUT);
-  for (const copy of copies.slice(1)) search(copy, LOW_CUT);
-  // Only a tiny marker under a shadow's edge needs this last and costliest search.
-  const hasBothIds = MARKER_IDS.every((id) => markers.some((marker) => marker.id === id));
-  if (!hasBothIds && copies.length > 0) search(copies[0], LOW_CUT);
+  const [largest, ...smaller] = shrunkCopies(pixels);
+  const hasBothIds = () => MARKER_IDS.every((id) => markers.some((marker) => marker.id === id));
+  for (const cut of [MIDDLE_CUT, LOW_CUT]) for (const copy of smaller) search(copy, cut);
+  // Only tiny markers need the costliest searches. Beside a pair of larger ones, they belong to a bundle far behind.
+  for (const cut of [MIDDLE_CUT, LOW_CUT]) if (largest && !hasBothIds()) search(largest, cut);
   return markers.sort((a, b) => a.id - b.id || a.corners[0][0] - b.corners[0][0]);
 }
 
@@ -49,7 +48,7 @@ function shrunkCopies(pixels) {
   let factor = Math.ceil(Math.sqrt((pixels.width * pixels.height) / MAX_SEARCH_PIXELS));
   let grey = shrinkToGrey(pixels, factor);
   while (Math.min(grey.width, grey.height) >= 2 * MIN_SIDE_PX) {
-    copies.push({ grey, factor, range: localRange(grey) });
+    copies.push({ grey, factor });
     grey = shrinkToGrey(grey, 2);
     factor *= 2;
   }
@@ -57,7 +56,9 @@ function shrunkCopies(pixels) {
 }
 
 /** The dark four-cornered shapes in a copy, in full-size pixels. */
-function darkQuads({ grey, factor, range }, cut) {
-  const quads = darkRegions(grey, range, { cut, minSide: MIN_SIDE_PX }).map(quadAround);
+function darkQuads(copy, cut) {
+  const { grey, factor } = copy;
+  copy.range ??= localRange(grey);
+  const quads = darkRegions(grey, copy.range, { cut, minSide: MIN_SIDE_PX }).map(quadAround);
   return quads.filter(Boolean).map((quad) => quad.map(([x, y]) => [x * factor, y * factor]));
 }

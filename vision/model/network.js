@@ -1,27 +1,8 @@
-import { availableParallelism } from "node:os";
-import { fileURLToPath } from "node:url";
-import ort from "onnxruntime-node";
 import { INPUT_CHANNELS, networkInput } from "./input.js";
 import { CELL_PX, CHANNEL, OUTPUT_CHANNELS } from "./output.js";
-
-// LUMBER_MODEL lets a training checkpoint be scored before it replaces the model.
-const MODEL_PATH = process.env.LUMBER_MODEL ?? fileURLToPath(new URL("boards.onnx", import.meta.url));
-// The network is too small to gain from more.
-const MAX_THREADS = 4;
+import { runModel } from "./session.js";
 
 const MIRRORED_CHANNEL = Object.values({ ...CHANNEL, left: CHANNEL.right, right: CHANNEL.left });
-
-let session;
-
-async function run(input, width, height) {
-  session ??= ort.InferenceSession.create(MODEL_PATH, {
-    intraOpNumThreads: Math.min(MAX_THREADS, availableParallelism()),
-  });
-  const { maps } = await (
-    await session
-  ).run({ photo: new ort.Tensor("float32", input, [1, height, width, INPUT_CHANNELS]) });
-  return maps.data;
-}
 
 function mirrorInPlace(input, width) {
   const rowSize = width * INPUT_CHANNELS;
@@ -56,10 +37,14 @@ function blendMirrored(values, mirrored, columns) {
  */
 export async function runNetwork(pixels, { width, height }, twice) {
   const input = networkInput(pixels, width, height);
-  const maps = { values: await run(input, width, height), columns: width / CELL_PX, rows: height / CELL_PX };
+  const maps = {
+    values: await runModel("boards", input, width, height),
+    columns: width / CELL_PX,
+    rows: height / CELL_PX,
+  };
   if (twice) {
     mirrorInPlace(input, width);
-    blendMirrored(maps.values, await run(input, width, height), maps.columns);
+    blendMirrored(maps.values, await runModel("boards", input, width, height), maps.columns);
   }
   return maps;
 }

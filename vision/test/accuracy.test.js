@@ -28,8 +28,8 @@ test("a typical held-out bundle is measured well, and a bad result comes with a 
     t.diagnostic(`${kind}: ${JSON.stringify(scenes.at(-1))}`);
   }
   const typical = (figure) => median(scenes.map((scene) => scene[figure]));
-  assert.ok(typical("f1") >= 0.93);
-  assert.ok(typical("widthErrorMm") <= 4);
+  assert.ok(typical("f1") >= 0.94);
+  assert.ok(typical("widthErrorMm") <= 2.5);
   assert.ok(typical("volumeError") <= 0.03);
   assert.deepEqual(
     scenes.filter((scene) => scene.volumeError > 0.06 && scene.warnings.length === 0),

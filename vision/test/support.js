@@ -38,12 +38,13 @@ export function assertWidths(found, expected, toleranceMm) {
 
 /** (measurement, truth) -> [{board, label}] for the outlines that hold each other's centres, and no other label's. */
 export function pairsOf({ boards }, truth) {
-  return boards.flatMap((board) => {
+  const pairs = boards.flatMap((board) => {
     const held = truth.boards.filter((label) => containsPoint(board.polygon, centroid(label.polygon)));
     return held.length === 1 && containsPoint(held[0].polygon, centroid(board.polygon))
       ? { board, label: held[0] }
       : [];
   });
+  return pairs.filter(({ label }, i) => pairs.findIndex((pair) => pair.label === label) === i);
 }
 
 /**

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import sharp from "sharp";
-import { bounds, centroid } from "../../core/geometry.js";
+import { bounds, centroid, containsPoint } from "../../core/geometry.js";
 import { findMarkers } from "../markers/find.js";
 import { decodePicture } from "../picture.js";
 import { measure, photographLayers, sample, volumeError } from "./support.js";
@@ -82,7 +82,10 @@ test("a bundle that runs out of the frame is reported, and the cut boards are fl
     await sharp(jpeg).extract({ left: 0, top: 0, width: 1150, height: 1500 }).toBuffer(),
     truth,
   );
-  const cut = found.boards.filter((board) => bounds(board.polygon).right > 1145);
+  const cutLabels = truth.boards.filter(({ polygon }) => bounds(polygon).right > 1150);
+  const cut = found.boards.filter((board) =>
+    cutLabels.some(({ polygon }) => containsPoint(polygon, centroid(board.polygon))),
+  );
   assert.ok(found.warnings.includes("cut_by_frame"));
   assert.ok(cut.length >= 4 && cut.every((board) => board.doubtful));
 });

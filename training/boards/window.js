@@ -1,6 +1,8 @@
 // Large enough that the middle of a crop is beyond the reach of its borders, as most of a photo is.
 export const CROP_WIDTH = 416;
 export const CROP_HEIGHT = 320;
+/** A scene is brought to this width before it is cropped, so that its boards are about as thick as in a close look. */
+export const SHRUNKEN_WIDTH = 544;
 
 /**
  * (random, scene) -> a random view into the scene: scaled, rolled, mirrored, sometimes upside down or on its side, and
@@ -13,7 +15,7 @@ export function drawWindow(random, { width, height }) {
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
   const spanX = Math.abs(cos) * CROP_WIDTH + Math.abs(sin) * CROP_HEIGHT + 12;
   const spanY = Math.abs(sin) * CROP_WIDTH + Math.abs(cos) * CROP_HEIGHT + 12;
-  const step = Math.min(random.scale(0.98, 1.45), width / spanX, height / spanY);
+  const step = Math.min((random.scale(0.98, 1.33) * width) / SHRUNKEN_WIDTH, width / spanX, height / spanY);
   const stepX = Math.min(step, step * random.scale(0.85, 1.15)) * random.sign();
   const stepY = Math.min(step, step * random.scale(0.85, 1.15)) * (random.chance(0.12) ? -1 : 1);
   const centreX = random.between((step * spanX) / 2, width - (step * spanX) / 2);

@@ -4,10 +4,12 @@ import { edgePlanes } from "../scenes/solids.js";
 import { CROP_HEIGHT, CROP_WIDTH } from "./window.js";
 
 const [COLUMNS, ROWS] = [CROP_WIDTH / CELL_PX, CROP_HEIGHT / CELL_PX];
-export const TARGET_SIZE = COLUMNS * ROWS * OUTPUT_CHANNELS;
+const TARGET_SIZE = COLUMNS * ROWS * OUTPUT_CHANNELS;
 
 const MIN_THICKNESS_PX = 5.5;
 const NEAR_EDGE_PX = 9;
+// A board's outline is that of its wood, so its pixels that lie this far outside it are bark.
+const BARK_FROM_PX = 1.2;
 const SIDES = [CHANNEL.left, CHANNEL.right, CHANNEL.top, CHANNEL.bottom];
 
 // A board's edges in the crop, each given to the side that it bounds.
@@ -35,6 +37,11 @@ function describeBoard(board, window) {
 
 const reach = new Float64Array(OUTPUT_CHANNELS);
 
+function labelBackground(weights, at) {
+  weights[at + CHANNEL.core] = 3;
+  weights[at + CHANNEL.board] = 0.6;
+}
+
 function labelBoardCell({ planes, sides, isEnd, marginPx, recessed }, x, y, values, weights, at) {
   reach.fill(MAX_REACH_PX);
   let [faceInset, endInset] = [Infinity, Infinity];
@@ -45,6 +52,7 @@ function labelBoardCell({ planes, sides, isEnd, marginPx, recessed }, x, y, valu
     if (isEnd[edge]) endInset = Math.min(endInset, distance);
     else faceInset = Math.min(faceInset, distance);
   }
+  if (endInset < -BARK_FROM_PX) return labelBackground(weights, at);
   const inset = Math.min(faceInset, endInset);
   values[at + CHANNEL.core] = saturate(0.5 + (inset - marginPx) / 1.5);
   values[at + CHANNEL.board] = 1;
@@ -74,8 +82,7 @@ export function cropTargets(scene, window) {
       window.locate((column + 0.5) * CELL_PX, (row + 0.5) * CELL_PX, place);
       const number = scene.ends[(place[3] | 0) * scene.width + (place[2] | 0)];
       if (number === 0) {
-        weights[at + CHANNEL.core] = 3;
-        weights[at + CHANNEL.board] = 0.6;
+        labelBackground(weights, at);
         continue;
       }
       if (!boards.has(number)) boards.set(number, describeBoard(labels.get(number), window));
