@@ -6,6 +6,7 @@ import { request as httpRequest } from "node:http";
 import { Readable } from "node:stream";
 import { json } from "node:stream/consumers";
 import { test } from "node:test";
+import { setImmediate } from "node:timers/promises";
 import { MAX_PHOTO_BYTES } from "../../../vision/photo.js";
 import { newSupervisor } from "../support/client.js";
 import { filesUnder } from "../support/files.js";
@@ -39,9 +40,13 @@ const FLOODS = {
 async function flood(server, token, { method, path, type, opening, declared }) {
   const filler = Buffer.alloc(MB / 10, "x");
   let sentBytes = 0;
-  function* body() {
+  async function* body() {
     yield opening;
-    for (; sentBytes < OFFERED_BYTES; sentBytes += filler.length) yield filler;
+    for (; sentBytes < OFFERED_BYTES; sentBytes += filler.length) {
+      yield filler;
+      // A sender that never pauses would not read the refusal while the server discards its bytes as fast as they come.
+      await setImmediate();
+    }
   }
 
   const length = declared && { "content-length": opening.length + OFFERED_BYTES };
