@@ -1,11 +1,17 @@
 import { persistedStore } from "./persistedStore";
 import { currentUser, useUser } from "./sessionStore";
 
+// Version 1 held one `capture`, or null.
+function fromOneCapture({ byUser }) {
+  const migrated = ({ capture, ...work }) => ({ captures: capture ? [capture] : [], ...work });
+  return { byUser: Object.fromEntries(Object.entries(byUser).map(([id, work]) => [id, migrated(work)])) };
+}
+
 /**
  * Where each user of this phone left off: the form of their last bundle, the bundle numbers reserved for them, and
  * `captures`, the photos that were taken but not yet queued: at most one for a new bundle, and one for each retake.
  */
-export const useWorkStore = persistedStore("work", { byUser: {} });
+export const useWorkStore = persistedStore("work", { byUser: {} }, { version: 2, migrate: fromOneCapture });
 
 const NO_WORK = { lastForm: null, numbers: [], captures: [] };
 
