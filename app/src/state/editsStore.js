@@ -23,7 +23,7 @@ function update(userId, measurementId, changes) {
 
 /** Resolves to a measurement's history as it now stands. */
 export async function loadHistory(userId, measurementId) {
-  const stored = await filesOf(userId).read(measurementId);
+  const stored = entryOf(userId, measurementId) ? null : await filesOf(userId).read(measurementId);
   if (!entryOf(userId, measurementId)) update(userId, measurementId, { history: stored?.history ?? NO_HISTORY });
   return entryOf(userId, measurementId).history;
 }
