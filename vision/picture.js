@@ -1,6 +1,7 @@
 import exifReader from "exif-reader";
 import sharp from "sharp";
 import { damagedPhoto, inspectPhoto, openPhoto } from "./photo.js";
+import { sampleOf } from "./sampling.js";
 
 // More pixels than this add nothing to the widths, and would cost time and memory.
 const MAX_PICTURE_PIXELS = 20e6;
@@ -13,10 +14,7 @@ const MAX_GAIN = 6;
 const HIGHLIGHT_SAMPLES = 20_000;
 
 function brightened(data) {
-  const samples = Uint8Array.from(
-    { length: HIGHLIGHT_SAMPLES },
-    (_, i) => data[Math.floor(((i * 0.618034) % 1) * data.length)],
-  );
+  const samples = Uint8Array.from({ length: HIGHLIGHT_SAMPLES }, (_, i) => sampleOf(data, i));
   const highlight = samples.sort()[0.995 * HIGHLIGHT_SAMPLES];
   if (highlight >= LEAST_HIGHLIGHT) return data;
   const levels = Uint8ClampedArray.from(

@@ -1,6 +1,7 @@
 import { between } from "../../core/geometry.js";
 import { clamp, sum } from "../../core/statistics.js";
 import { CELL_PX, CHANNEL, logOddsOf, OUTPUT_CHANNELS, probabilityOf } from "../model/output.js";
+import { sampleOf } from "../sampling.js";
 import { fitOutline } from "./outline.js";
 import { findPieces, joinWhile } from "./pieces.js";
 import { createSizeJudge } from "./regularity.js";
@@ -22,8 +23,7 @@ const SAMPLED_CELLS = 60;
 
 function sortedLevels(cells, levelOf) {
   const levels = new Float32Array(Math.min(SAMPLED_CELLS, cells.length));
-  // The golden ratio spreads the samples, where a fixed stride could keep to one column.
-  for (let i = 0; i < levels.length; i++) levels[i] = levelOf(cells[Math.floor(((i * 0.618034) % 1) * cells.length)]);
+  for (let i = 0; i < levels.length; i++) levels[i] = levelOf(sampleOf(cells, i));
   return levels.sort();
 }
 
