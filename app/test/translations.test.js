@@ -1,7 +1,8 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import { LANGUAGES } from "../../core/languages.js";
-import { APP_TEXTS, i18n } from "../src/i18n";
+import { i18n } from "../src/i18n";
+import { APP_TEXTS } from "../src/i18n/texts";
 
 const PLURAL_ENDING = /_(one|few|many|other)$/;
 const SOURCES = join(__dirname, "../src");

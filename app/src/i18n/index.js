@@ -6,16 +6,7 @@ import { initReactI18next } from "react-i18next";
 import { LANGUAGES, resolveLanguage } from "../../../core/languages.js";
 import { TEXTS } from "../../../core/texts/index.js";
 import { useSettingsStore } from "../state/settingsStore";
-import de from "./de.json";
-import { en } from "./en";
-import es from "./es.json";
-import fr from "./fr.json";
-import it from "./it.json";
-import ro from "./ro.json";
-import ru from "./ru.json";
-import zhHans from "./zh-Hans.json";
-
-export const APP_TEXTS = { en, de, es, fr, it, ro, "zh-Hans": zhHans, ru };
+import { APP_TEXTS } from "./texts";
 
 // The trade's terms are core's, so that screens, exports and tags use the same words.
 const resourceOf = (language) => ({ translation: { ...APP_TEXTS[language], trade: TEXTS[language] } });

@@ -1,3 +1,4 @@
+import { LANGUAGES } from "../../../../core/languages.js";
 import account from "./account.json";
 import bundle from "./bundle.json";
 import camera from "./camera.json";
@@ -14,7 +15,7 @@ import sharing from "./sharing.json";
 import signIn from "./signIn.json";
 import team from "./team.json";
 
-export const en = {
+const TOPICS = {
   account,
   bundle,
   camera,
@@ -31,3 +32,9 @@ export const en = {
   signIn,
   team,
 };
+
+const textsIn = (language) =>
+  Object.fromEntries(Object.entries(TOPICS).map(([topic, texts]) => [topic, texts[language]]));
+
+/** {language: {topic: its texts}} */
+export const APP_TEXTS = Object.fromEntries(LANGUAGES.map((language) => [language, textsIn(language)]));
