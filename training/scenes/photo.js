@@ -14,7 +14,7 @@ export async function renderPhoto(seed, options) {
     lumberType: ["unedged", "boules"].includes(plan.kind) ? "unedged" : "edged",
     markers: plan.markers,
     boards: boards
-      .filter((board) => board.inSubject)
+      .filter((board) => board.bundle === 0)
       .map(({ widthMm, polygon }) => ({
         widthMm: roundTo(widthMm, 1),
         polygon: polygon.map((point) => point.map((value) => roundTo(value, 1))),

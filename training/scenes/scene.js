@@ -1,39 +1,10 @@
 import { createCamera } from "./camera.js";
 import { addTornFibres } from "./fibres.js";
+import { labelBoards } from "./labels.js";
 import { createLighting } from "./lighting.js";
 import { createRandom } from "./random.js";
 import { render } from "./render.js";
-import { toWorld } from "./solids.js";
 import { buildYard, drawBundlePlan } from "./yard.js";
-
-// The boards that show in the picture, with their outlines in pixels, anticlockwise as seen.
-function labelBoards(groups, camera, ends) {
-  const seen = new Set(ends);
-  return groups.flatMap((group, groupIndex) =>
-    group.prisms
-      .filter((prism) => seen.has(prism.number))
-      .map(({ front, back, board: { outline, ...board }, number }) => {
-        const fromBehind =
-          toWorld(group, [0, 0, back]).reduce(
-            (sum, value, k) => sum + (camera.position[k] - value) * group.axes[6 + k],
-            0,
-          ) > 0;
-        const polygon = outline.map(([x, y]) =>
-          camera.project(toWorld(group, [x, y, fromBehind ? back : front])).slice(0, 2),
-        );
-        const [bottom, top] = board.faceEdges.map((edge) => polygon[edge][1] + polygon[edge + 1][1]);
-        const glancing = fromBehind || Math.abs(group.axes[8]) < 0.6;
-        return {
-          ...board,
-          number,
-          polygon,
-          glancing,
-          thicknessPx: Math.max(1, Math.abs(bottom - top) / 2),
-          inSubject: groupIndex === 0,
-        };
-      }),
-  );
-}
 
 // Exposes for the boards, as a phone would, and rolls off the highlights.
 function develop(random, radiance, ends, brightness) {
@@ -82,18 +53,18 @@ export function trainingScene(seed, overrides = {}) {
   const random = createRandom(seed);
   const plan = drawBundlePlan(random, {
     markers: random.chance(0.25) ? 2 : 0,
-    lookalike: random.chance(0.1),
+    lookalike: random.chance(0.12),
     ...overrides,
   });
   const yard = buildYard(random, plan);
-  const thicknessPx = { close: random.between(31, 46), small: random.scale(11, 31), large: random.scale(46, 90) }[
-    random.weighted({ close: 80, small: 14, large: 6 })
+  const thicknessPx = { close: random.between(20, 36), small: random.scale(7, 20), large: random.scale(36, 70) }[
+    random.weighted({ close: 72, small: 23, large: 5 })
   ];
   const target = [random.between(0.15, 0.85) * yard.subject.width, random.between(0.2, 0.85) * yard.subject.height, 0];
   const distanceMm = yard.subject.width * random.scale(0.9, 2.6);
   const view = {
-    width: 768,
-    height: 592,
+    width: 640,
+    height: 512,
     pxPerMm: thicknessPx / plan.thicknessMm,
     ...drawViewpoint(random, target, distanceMm, plan.lookalike ? 0.35 : 0.22),
   };

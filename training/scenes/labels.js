@@ -1,0 +1,76 @@
+// What a picture's boards are, and where they lie in it.
+import { boundsOf, toWorld } from "./solids.js";
+
+// A person cannot judge an end of which less than this shows.
+const LEAST_SHOWN_SHARE = 1 / 3;
+
+const shared = (low, high, otherLow, otherHigh) =>
+  (Math.min(high, otherHigh) - Math.max(low, otherLow)) / Math.min(high - low, otherHigh - otherLow);
+
+/** (outline boxes of one bundle, y up) -> for each, {left, right, top, bottom}: whether no board lies further that way. */
+export function rimsOf(boxes) {
+  return boxes.map((box) => {
+    const rim = { left: true, right: true, top: true, bottom: true };
+    for (const other of boxes) {
+      if (other === box) continue;
+      const inLayer = shared(box.bottom, box.top, other.bottom, other.top);
+      const inColumn = shared(box.left, box.right, other.left, other.right);
+      if (inLayer > 0.35 && inLayer > inColumn) rim[other.left < box.left ? "left" : "right"] = false;
+      else if (inColumn > 0.2) rim[other.bottom < box.bottom ? "bottom" : "top"] = false;
+    }
+    return rim;
+  });
+}
+
+// The pixels of the picture that lie within a convex outline.
+function pixelsWithin(polygon, { width, height }) {
+  const box = boundsOf(polygon);
+  let count = 0;
+  for (let y = Math.max(0, Math.round(box.bottom)) + 0.5; y < Math.min(height, box.top); y++) {
+    let [left, right] = [Infinity, -Infinity];
+    polygon.forEach(([x0, y0], corner) => {
+      const [x1, y1] = polygon[(corner + 1) % polygon.length];
+      if (y0 > y === y1 > y) return;
+      const x = x0 + ((y - y0) * (x1 - x0)) / (y1 - y0);
+      [left, right] = [Math.min(left, x), Math.max(right, x)];
+    });
+    count += Math.max(0, Math.min(width, right) - Math.max(0, left));
+  }
+  return count;
+}
+
+function labelGroup(group, bundle, camera, shownPx) {
+  const prisms = group.prisms.filter((prism) => prism.board);
+  if (!prisms.some((prism) => shownPx[prism.number])) return [];
+  const rims = rimsOf(prisms.map((prism) => boundsOf(prism.board.outline)));
+  return prisms.flatMap(({ front, back, board: { outline, ...board }, number }, index) => {
+    if (!shownPx[number]) return [];
+    const toCamera = toWorld(group, [...outline[0], front]).map((value, k) => camera.position[k] - value);
+    const facing = -toCamera.reduce((sum, value, k) => sum + value * group.axes[6 + k], 0) / Math.hypot(...toCamera);
+    const fromBehind = facing < 0;
+    const polygon = outline.map(([x, y]) =>
+      camera.project(toWorld(group, [x, y, fromBehind ? back : front])).slice(0, 2),
+    );
+    const [bottom, top] = board.faceEdges.map((edge) => polygon[edge][1] + polygon[edge + 1][1]);
+    const rim = rims[index];
+    return {
+      ...board,
+      number,
+      polygon,
+      glancing: facing < 0.42 || shownPx[number] < LEAST_SHOWN_SHARE * pixelsWithin(polygon, camera),
+      thicknessPx: Math.max(1, Math.abs(bottom - top) / 2),
+      bundle,
+      rim: fromBehind ? { ...rim, left: rim.right, right: rim.left } : rim,
+    };
+  });
+}
+
+/**
+ * (groups, camera, ends) -> the boards that show, with their outlines in pixels, anticlockwise as seen. A board's
+ * `bundle` is the index of its group, so the subject's is 0.
+ */
+export function labelBoards(groups, camera, ends) {
+  const shownPx = new Uint32Array(2 ** 16);
+  for (let at = 0; at < ends.length; at++) shownPx[ends[at]]++;
+  return groups.flatMap((group, bundle) => labelGroup(group, bundle, camera, shownPx));
+}
