@@ -1,7 +1,7 @@
 // Judges what the user should check: single boards, and the photo as a whole.
 import { median } from "../core/statistics.js";
 import { confidenceOf } from "./boards/segment.js";
-import { thicknessOn } from "./survey.js";
+import { thicknessOn } from "./plane/survey.js";
 
 // High, because two networks that agree are surer than they are right.
 const MIN_CONFIDENCE = 0.97;

@@ -4,14 +4,14 @@ import { clamp, roundTo } from "../core/statistics.js";
 import { markersBy } from "./boards/bundle.js";
 import { fitEdges } from "./boards/edges.js";
 import { findBoards, firstLookAt } from "./boards/find.js";
-import { mapShape, polygonOf, sizeOf } from "./boards/shape.js";
+import { mapShape, polygonOf, sizeOf } from "./outlines/shape.js";
 import { squareEnds } from "./boards/square.js";
 import { judgeBoards } from "./doubts.js";
 import { findMarkers } from "./markers/find.js";
-import { decodePicture } from "./picture.js";
-import { surveyFace } from "./survey.js";
+import { decodePicture } from "./node/decode.js";
+import { surveyFace } from "./plane/survey.js";
 
-export { PhotoError } from "./photo.js";
+export { PhotoError } from "./node/photo.js";
 
 // A board that comes this close to the frame, in thicknesses, probably goes on beyond it.
 const FRAME_MARGIN = 0.12;

@@ -9,7 +9,7 @@ export function register(program) {
     .argument("[file]", "where to write them", "markers.pdf")
     .addOption(new Option("--paper <size>", "only this paper size, instead of both").choices(PAPER_SIZES))
     .action(async (file, { paper }) => {
-      const { markerSheets } = await import("../../vision/markers/sheet.js");
+      const { markerSheets } = await import("../../vision/node/marker-sheet.js");
       await writeFile(file, await markerSheets(paper));
       console.log(`Wrote ${file}. Print it at 100% (actual size), and check its ruler with a tape.`);
     });

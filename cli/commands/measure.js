@@ -32,7 +32,7 @@ function overlayPaths(path, photos) {
 }
 
 async function readPhoto(path) {
-  const { checkPhotoSize } = await import("../../vision/photo.js");
+  const { checkPhotoSize } = await import("../../vision/node/photo.js");
   const file = await stat(path);
   if (file.isFile()) checkPhotoSize(file.size);
   return readFile(path);
@@ -45,7 +45,7 @@ async function measurePhoto(path, form, { json, overlayPath }) {
   const measurement = deriveMeasurement({ survey, form, boards: boardsFromAnalysis(boards) });
   console.log(json ? jsonReport(path, measurement) : textReport(path, measurement, form));
   if (!overlayPath) return;
-  const { drawOverlay } = await import("../../vision/overlay.js");
+  const { drawOverlay } = await import("../../vision/node/overlay.js");
   await (await drawOverlay(bytes, measurement.boards)).toFile(overlayPath);
 }
 

@@ -25,7 +25,7 @@ export async function helpRoutes(app) {
     },
     async ({ query: { paper } }, reply) => {
       // Few servers are ever asked for the sheets, so the PDF library stays out of their start and memory.
-      const { markerSheets } = await import("../../vision/markers/sheet.js");
+      const { markerSheets } = await import("../../vision/node/marker-sheet.js");
       if (!sheetsByPaper.has(paper)) sheetsByPaper.set(paper, await markerSheets(paper));
       return reply.type("application/pdf").send(sheetsByPaper.get(paper));
     },

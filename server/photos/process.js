@@ -1,7 +1,7 @@
 // A child process that decodes photos. HEIC decoding blocks, and a huge photo takes much memory.
 import { readFile, writeFile } from "node:fs/promises";
 import workerpool from "workerpool";
-import { damagedPhoto, inspectPhoto, openPhoto } from "../../vision/photo.js";
+import { damagedPhoto, inspectPhoto, openPhoto } from "../../vision/node/photo.js";
 import { RENDITIONS } from "./renditions.js";
 
 workerpool.worker({

@@ -3,7 +3,7 @@ import { mkdir } from "node:fs/promises";
 import { join } from "node:path";
 import { pipeline } from "node:stream/promises";
 import multipart from "@fastify/multipart";
-import { MAX_PHOTO_BYTES } from "../../vision/photo.js";
+import { MAX_PHOTO_BYTES } from "../../vision/node/photo.js";
 import { ApiError } from "../errors.js";
 import { remove } from "../files/store.js";
 import { ORIGINAL_FILE } from "./renditions.js";

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { readdir } from "node:fs/promises";
 import { join } from "node:path";
 import { describe, test } from "node:test";
-import { MAX_PHOTO_BYTES } from "../../vision/photo.js";
+import { MAX_PHOTO_BYTES } from "../../vision/node/photo.js";
 import { accepted, assertRefused, bundleForm, multipart, newSupervisor } from "./support/client.js";
 import { filesOf, filesUnder } from "./support/files.js";
 import { useServer } from "./support/harness.js";

@@ -3,7 +3,7 @@ import { centroid, distance, distanceToOutline } from "../../core/geometry.js";
 import { maxBy, median, sum } from "../../core/statistics.js";
 import { areBoules } from "./boules.js";
 import { areNeighbours, clustersOf } from "./clusters.js";
-import { polygonOf } from "./shape.js";
+import { polygonOf } from "../outlines/shape.js";
 
 // Anything longer than this many times its thickness is a batten, or siding.
 const MAX_ASPECT = 25;

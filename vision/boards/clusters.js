@@ -2,7 +2,7 @@
 import { bounds, cross, dot, vector } from "../../core/geometry.js";
 import { maxBy } from "../../core/statistics.js";
 import { areBoules } from "./boules.js";
-import { frameOf, polygonOf } from "./shape.js";
+import { frameOf, polygonOf } from "../outlines/shape.js";
 
 // Boards of one bundle are at most this many thicknesses apart: beside each other, and across a sticker. The bearers
 // between two bundles are thicker than that.

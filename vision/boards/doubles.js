@@ -1,7 +1,7 @@
 // A joint can be so tight that it does not show at all. Then only its size tells that an outline holds two boards.
 import { between, distance } from "../../core/geometry.js";
 import { median } from "../../core/statistics.js";
-import { sizeOf } from "./shape.js";
+import { sizeOf } from "../outlines/shape.js";
 
 // Sizes are compared with this many nearest boards, since perspective changes them across the photo.
 const NEIGHBOURS = 10;

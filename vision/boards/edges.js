@@ -2,7 +2,7 @@
 import { between, cross, distance, edgesOf, vector } from "../../core/geometry.js";
 import { maxBy, median } from "../../core/statistics.js";
 import { brightnessSampler } from "../markers/brightness.js";
-import { polygonOf, sizeOf } from "./shape.js";
+import { polygonOf, sizeOf } from "../outlines/shape.js";
 
 // In the network's pixels: how far its edges stray (one deviation), and the spacing and number of samples across one.
 const STRAY_PX = 0.7;

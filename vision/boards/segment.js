@@ -5,7 +5,7 @@ import { sampleOf } from "../sampling.js";
 import { fitOutline } from "./outline.js";
 import { findPieces, joinWhile } from "./pieces.js";
 import { createSizeJudge } from "./regularity.js";
-import { mapShape, sizeOf } from "./shape.js";
+import { mapShape, sizeOf } from "../outlines/shape.js";
 
 // Training weighs a joint more than a core, so the network's odds lean toward joints by about this much.
 const JOINT_LEANING = 0.35;

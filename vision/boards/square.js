@@ -1,6 +1,6 @@
 import { between, cross, distance, dot, vector } from "../../core/geometry.js";
 import { invertPlane, project } from "../../core/plane.js";
-import { mapShape, sizeOf } from "./shape.js";
+import { mapShape, sizeOf } from "../outlines/shape.js";
 
 // An end that strays from square by less than this share of its height is taken to be sawn square.
 const MAX_STRAY = 0.25;

@@ -1,4 +1,4 @@
-import { frameOf } from "../boards/shape.js";
+import { frameOf } from "../outlines/shape.js";
 import { robustFit } from "../fitting.js";
 
 // As shares of the thickness.

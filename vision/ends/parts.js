@@ -2,7 +2,7 @@
 // that it came from, its two ends as {odds, points}, and the stretches between them.
 import { between } from "../../core/geometry.js";
 import { clamp, maxBy, sum } from "../../core/statistics.js";
-import { frameOf } from "../boards/shape.js";
+import { frameOf } from "../outlines/shape.js";
 import { NO_END } from "./reading.js";
 
 // In thicknesses.

@@ -4,7 +4,7 @@ import { containsPoint, distance } from "../../core/geometry.js";
 import { maxBy, median } from "../../core/statistics.js";
 import { createSizeJudge } from "../boards/regularity.js";
 import { confidenceOf, jointOddsIn } from "../boards/segment.js";
-import { polygonOf, sizeOf } from "../boards/shape.js";
+import { polygonOf, sizeOf } from "../outlines/shape.js";
 import { probabilityOf } from "../model/output.js";
 import { shapeOfParts } from "./outline.js";
 import { partsOf } from "./parts.js";

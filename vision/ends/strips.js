@@ -3,7 +3,7 @@ import { bounds, vector } from "../../core/geometry.js";
 import { median } from "../../core/statistics.js";
 import { extentOf } from "../boards/clusters.js";
 import { cropOf, grown } from "../boards/crop.js";
-import { frameOf, polygonOf } from "../boards/shape.js";
+import { frameOf, polygonOf } from "../outlines/shape.js";
 import { runModel } from "../model/session.js";
 import {
   sampleStrip,

@@ -4,7 +4,7 @@ import { centroid, distance } from "../../core/geometry.js";
 import { MARKER_SIDE_MM } from "../../core/limits.js";
 import { invertPlane, project } from "../../core/plane.js";
 import { mean, median, sum } from "../../core/statistics.js";
-import { mapShape, sizeOf } from "../boards/shape.js";
+import { mapShape, sizeOf } from "../outlines/shape.js";
 import { forgiving, leastSquares } from "./least-squares.js";
 import { planeOf, rotationOf } from "./pose.js";
 

@@ -3,7 +3,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { distance } from "../../core/geometry.js";
-import { polygonOf } from "../boards/shape.js";
+import { polygonOf } from "../outlines/shape.js";
 import { shapeOfParts } from "../ends/outline.js";
 import { partsOf } from "../ends/parts.js";
 import { rowsOf } from "../ends/rows.js";

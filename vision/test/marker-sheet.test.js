@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { findMarkers } from "../markers/find.js";
-import { markerSheets } from "../markers/sheet.js";
+import { markerSheets } from "../node/marker-sheet.js";
 import { readPdf } from "./read-pdf.js";
 
 test("each sheet, on A4 and on Letter, shows one upright marker of 100 mm", async () => {

@@ -1,6 +1,6 @@
 // Made-up boards, at any angle and place in a picture.
 import fc from "fast-check";
-import { mapShape, sizeOf } from "../boards/shape.js";
+import { mapShape, sizeOf } from "../outlines/shape.js";
 
 export const HEIGHT = 40;
 export const check = (...parts) => fc.assert(fc.property(...parts), { seed: 5, numRuns: 60 });

@@ -5,8 +5,8 @@ import { crc32 } from "node:zlib";
 import fc from "fast-check";
 import sharp from "sharp";
 import { analysePhoto, PhotoError } from "../index.js";
-import { MAX_PHOTO_BYTES } from "../photo.js";
-import { decodePicture } from "../picture.js";
+import { MAX_PHOTO_BYTES } from "../node/photo.js";
+import { decodePicture } from "../node/decode.js";
 import { assertWidths, measure, pairsOf, sample, volumeError, widthsOf } from "./support.js";
 
 const { jpeg, truth } = sample();

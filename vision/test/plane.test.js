@@ -4,9 +4,9 @@ import fc from "fast-check";
 import { distance } from "../../core/geometry.js";
 import { project } from "../../core/plane.js";
 import { createCamera } from "../../training/scenes/camera.js";
-import { mapShape, sizeOf } from "../boards/shape.js";
+import { mapShape, sizeOf } from "../outlines/shape.js";
 import { robustFit } from "../fitting.js";
-import { surveyFace } from "../survey.js";
+import { surveyFace } from "../plane/survey.js";
 
 const FRAME = { width: 4000, height: 3000, focalShare: 0.6 };
 const angle = (limit) => fc.double({ min: -limit, max: limit, noNaN: true });

@@ -3,7 +3,7 @@ import { test } from "node:test";
 import sharp from "sharp";
 import { bounds, centroid, containsPoint } from "../../core/geometry.js";
 import { findMarkers } from "../markers/find.js";
-import { decodePicture } from "../picture.js";
+import { decodePicture } from "../node/decode.js";
 import { measure, photographLayers, sample, volumeError } from "./support.js";
 
 const { jpeg, truth } = sample();

@@ -7,7 +7,7 @@ import { Readable } from "node:stream";
 import { json } from "node:stream/consumers";
 import { test } from "node:test";
 import { setImmediate } from "node:timers/promises";
-import { MAX_PHOTO_BYTES } from "../../../vision/photo.js";
+import { MAX_PHOTO_BYTES } from "../../../vision/node/photo.js";
 import { newSupervisor } from "../support/client.js";
 import { filesUnder } from "../support/files.js";
 import { Killable } from "../support/killable.js";

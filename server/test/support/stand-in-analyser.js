@@ -2,7 +2,7 @@
 // A photo from photos.js can carry instructions for it after the end of the JPEG.
 import { existsSync } from "node:fs";
 import { setTimeout as sleep } from "node:timers/promises";
-import { inspectPhoto } from "../../../vision/photo.js";
+import { inspectPhoto } from "../../../vision/node/photo.js";
 
 export const INSTRUCTIONS_MARK = "STAND-IN:";
 

@@ -2,7 +2,7 @@
 import { buffer } from "node:stream/consumers";
 import PDFDocument from "pdfkit";
 import { MARKER_SIDE_MM, PAPER_SIZES } from "../../core/limits.js";
-import { CELLS_PER_SIDE, MARKER_IDS, markerCells } from "./pattern.js";
+import { CELLS_PER_SIDE, MARKER_IDS, markerCells } from "../markers/pattern.js";
 
 const PAPER_NAMES = { a4: "A4", letter: "Letter" };
 

@@ -1,6 +1,6 @@
 import { fileURLToPath } from "node:url";
 import { openSync } from "fontkit";
-import { area, bounds, centroid } from "../core/geometry.js";
+import { area, bounds, centroid } from "../../core/geometry.js";
 import { inspectPhoto, openPhoto } from "./photo.js";
 
 const LONGEST_SIDE_PX = 4096;

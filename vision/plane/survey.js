@@ -1,10 +1,10 @@
-import { distance, edgesOf } from "../core/geometry.js";
-import { MARKER_SIDE_MM } from "../core/limits.js";
-import { project, scalePlane } from "../core/plane.js";
-import { mean, median } from "../core/statistics.js";
-import { mapShape, sizeOf } from "./boards/shape.js";
-import { fitToBoards, fitToMarkers } from "./plane/fit.js";
-import { planeOf, tiltOf } from "./plane/pose.js";
+import { distance, edgesOf } from "../../core/geometry.js";
+import { MARKER_SIDE_MM } from "../../core/limits.js";
+import { project, scalePlane } from "../../core/plane.js";
+import { mean, median } from "../../core/statistics.js";
+import { mapShape, sizeOf } from "../outlines/shape.js";
+import { fitToBoards, fitToMarkers } from "./fit.js";
+import { planeOf, tiltOf } from "./pose.js";
 
 // Markers whose distances from the camera differ by more than this share cannot both be flush with the face.
 const MAX_MARKER_DISAGREEMENT = 0.02;
