@@ -1,5 +1,6 @@
 // Records a small data folder of the present release, which releases.test.js then has every later release open.
 // Run it once for each release that changes what is stored, and never change a folder that has been released.
+// record.js [NAME], where NAME starts with a digit and is the package's version by default.
 import { existsSync } from "node:fs";
 import { readFile, writeFile } from "node:fs/promises";
 import { join } from "node:path";
@@ -11,8 +12,9 @@ import { createStorage } from "../support/storage.js";
 
 const ROOT = join(import.meta.dirname, "../../..");
 const { version } = JSON.parse(await readFile(join(ROOT, "package.json")));
-const target = join(import.meta.dirname, version);
-if (existsSync(target)) throw new Error(`Release ${version} has been recorded already.`);
+const [release = version] = process.argv.slice(2);
+const target = join(import.meta.dirname, release);
+if (existsSync(target)) throw new Error(`Release ${release} has been recorded already.`);
 
 const smallSample = (name) =>
   sharp(join(ROOT, "vision/sample", name))
@@ -61,6 +63,7 @@ async function workADay(server) {
     email: measurer.user.email,
     password: PASSWORD,
     apiKey: key,
+    inviteCode: accepted(await supervisor.post("/team/invites")).code,
     users: accepted(await supervisor.get("/team")).users,
     account: accepted(await supervisor.get("/account")),
     feed: await supervisor.sync(),
