@@ -4,26 +4,32 @@ import { TEXTS } from "../core/texts/index.js";
 import { formatBoardFeet, formatLength, formatThickness, formatVolume, formatWidth } from "../core/units.js";
 import { warningText } from "../core/warnings.js";
 
-const { terms, widthRules } = TEXTS.en;
+const { questions: questionTexts, terms, widthRules } = TEXTS.en;
 
-/** (photo's path, a measurement from `deriveMeasurement`) -> one line of JSON. */
-export function jsonReport(
-  photo,
-  { boards, scalePxPerMm, referenceType, warnings, boardCount, volumeM3, boardFeet, measuredThicknessMm },
-) {
+const HOW_TO_ANSWER = {
+  which_boards: "See --overlay, and choose others with --stacks.",
+  thickness: "It is not the measured one, or the layers differ.",
+  lumber_type: "The outlines look like the other type: see --unedged.",
+  scale: "The markers disagree.",
+};
+
+function reportedBoard({ index, polygon, widthMm, lengthMm, confidence, doubtful, doubt, stack }) {
+  return { index, polygon, widthMm, lengthMm, confidence, doubtful, doubt, stack };
+}
+
+/** (photo's path, a measurement from `deriveMeasurement` with its `modelVersion`) -> one line of JSON. */
+export function jsonReport(photo, measurement) {
+  const { boards, leftOut, scalePxPerMm, referenceType, warnings, questions, modelVersion } = measurement;
+  const { boardCount, volumeM3, boardFeet, measuredThicknessMm } = measurement;
   return JSON.stringify({
     photo,
-    boards: boards.map(({ index, polygon, widthMm, lengthMm, confidence, doubtful }) => ({
-      index,
-      polygon,
-      widthMm,
-      lengthMm,
-      confidence,
-      doubtful,
-    })),
+    modelVersion,
+    boards: boards.map(reportedBoard),
+    leftOut: leftOut.map(reportedBoard),
     scalePxPerMm,
     referenceType,
     warnings,
+    questions,
     boardCount,
     volumeM3: roundTo(volumeM3, 9),
     boardFeet: roundTo(boardFeet, 6),
@@ -36,11 +42,20 @@ function aligned(rows) {
   return rows.map((row) => row.map((cell, column) => cell.padStart(widths[column] + 2)).join(""));
 }
 
+const leftOutLines = (leftOut) =>
+  [...Map.groupBy(leftOut, (board) => board.stack)].map(
+    ([stack, { length }]) => `Left out: stack ${stack}, of ${length} ${length === 1 ? "board" : "boards"}`,
+  );
+
 /** (photo's path, a measurement from `deriveMeasurement`, its form) -> a tally by width, for people. */
 export function textReport(photo, measurement, form) {
   const { boards, measuredThicknessMm } = measurement;
-  const warnings = measurement.warnings.map((code) => `Warning: ${warningText(code)}`);
-  if (boards.length === 0) return [photo, ...warnings, ""].join("\n");
+  const remarks = [
+    ...leftOutLines(measurement.leftOut),
+    ...measurement.warnings.map((code) => `Warning: ${warningText(code)}`),
+    ...measurement.questions.map((code) => `Question: ${questionTexts[code]} ${HOW_TO_ANSWER[code]}`),
+  ];
+  if (boards.length === 0) return [photo, ...remarks, ""].join("\n");
 
   const thickness = (mm) => formatThickness(mm, "metric", "en");
   const measured = measuredThicknessMm === null ? "" : ` (measured ${thickness(measuredThicknessMm)})`;
@@ -63,7 +78,7 @@ export function textReport(photo, measurement, form) {
     "",
     widthRules[form.lumberType],
     ...(doubtful.length > 0 ? [`Check these boards: ${doubtful.join(", ")} (--overlay draws their numbers)`] : []),
-    ...warnings,
+    ...remarks,
     "",
   ].join("\n");
 }

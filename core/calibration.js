@@ -1,23 +1,37 @@
+import { MARKER_SIDE_MM } from "./limits.js";
 import { scalePlane } from "./plane.js";
+import { chosenStackIds, typicalThickness } from "./stacks.js";
+import { measureOutline } from "./widths.js";
 
 /**
- * Chooses how a photo is scaled: by its markers, or else by taking a typical board to be as thick as was entered.
- * (survey | null, {referenceType, thicknessMm}) -> {plane, scalePxPerMm, referenceType, thicknessMm, warnings}.
+ * Chooses how a photo is scaled: by its markers, or else by taking a typical board of the chosen stacks to be as thick
+ * as was entered. A taped board overrules either.
+ * (survey | null, form, choices) -> {plane, scalePxPerMm, referenceType, thicknessMm, tapeFactor, warnings}.
  * `referenceType` is the one really used. `plane` and `scalePxPerMm` are null when the photo offers no scale at all.
+ * `tapeFactor` is by how much a taped board changed all sizes, or null.
  */
-export function calibrate(survey, { referenceType, thicknessMm }) {
-  if (!survey) return { plane: null, scalePxPerMm: null, referenceType, thicknessMm, warnings: [] };
+export function calibrate(survey, form, choices = {}) {
+  const untaped = { ...scaleOfPhoto(survey, form, choices), thicknessMm: form.thicknessMm, tapeFactor: null };
+  if (!choices.tape || !untaped.plane) return untaped;
+  const tapeFactor = choices.tape.widthMm / measureOutline(choices.tape.polygon, untaped, form.lumberType).exactWidthMm;
+  return { ...untaped, ...enlarged(untaped, tapeFactor), tapeFactor };
+}
+
+const enlarged = ({ plane, scalePxPerMm }, factor) => ({
+  plane: scalePlane(plane, factor),
+  scalePxPerMm: scalePxPerMm / factor,
+});
+
+function scaleOfPhoto(survey, { referenceType, thicknessMm, markerSideMm = MARKER_SIDE_MM }, choices) {
+  const noScale = { plane: null, scalePxPerMm: null };
+  if (!survey) return { ...noScale, referenceType, warnings: [] };
 
   const { markerFit, boardFit } = survey;
   if (markerFit && referenceType !== "none") {
-    const { plane, scalePxPerMm, warnings } = markerFit;
-    return { plane, scalePxPerMm, referenceType: "marker_pair", thicknessMm, warnings };
+    const scale = enlarged(markerFit, markerSideMm / MARKER_SIDE_MM);
+    return { ...scale, referenceType: "marker_pair", warnings: markerFit.warnings };
   }
-  return {
-    plane: boardFit ? scalePlane(boardFit.plane, thicknessMm) : null,
-    scalePxPerMm: boardFit ? boardFit.thicknessPx / thicknessMm : null,
-    referenceType: "none",
-    thicknessMm,
-    warnings: ["no_reference"],
-  };
+  const unitMm = thicknessMm / typicalThickness(survey, chosenStackIds(survey, choices));
+  const scale = boardFit ? enlarged({ plane: boardFit.plane, scalePxPerMm: boardFit.thicknessPx }, unitMm) : noScale;
+  return { ...scale, referenceType: "none", warnings: ["no_reference"] };
 }

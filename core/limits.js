@@ -1,4 +1,4 @@
-/** The side of a reference marker's black square. */
+/** The side of a reference marker's black square, when it is printed at full size. */
 export const MARKER_SIDE_MM = 100;
 
 export const LUMBER_TYPES = ["edged", "unedged"];
@@ -13,6 +13,7 @@ export const LIMITS = {
   thicknessMm: { min: 5, max: 300 },
   lengthMm: { min: 300, max: 12000 },
   widthMm: { min: 5, max: 3000 },
+  markerSideMm: { min: 50, max: 300 },
   bundleCode: { max: 32 },
   species: { max: 60 },
   grade: { max: 40 },

@@ -1,5 +1,9 @@
 import { calibrate } from "./calibration.js";
 import { LIMITS } from "./limits.js";
+import { orderByLayer } from "./numbering.js";
+import { questionsOf } from "./questions.js";
+import { isHandEdited, isUnchecked, openGaps } from "./review.js";
+import { chosenStackIds, isInBundle } from "./stacks.js";
 import { median, roundTo } from "./statistics.js";
 import { liveBoards, totalsOf } from "./tally.js";
 import { WARNINGS } from "./warnings.js";
@@ -8,66 +12,105 @@ import { measureOutline } from "./widths.js";
 // The share by which the measured thickness may differ from the entered one without a warning.
 const THICKNESS_TOLERANCE = 0.2;
 
+/**
+ * What a user has decided about one photo, beside its boards. A retake clears it.
+ * `chosenStacks`: ids, or null for the analysis's choice. `answers`: see questions.js. `tape`: {polygon, widthMm} of
+ * the board that sets the scale, or null. `emptyGaps`: the places in `survey.gaps` of those that hold no board.
+ */
+export const NO_CHOICES = { chosenStacks: null, answers: {}, tape: null, emptyGaps: [] };
+
+/** The choices that a measurement, or a change to one, carries among its fields. */
+export const choicesOf = (fields) =>
+  Object.fromEntries(Object.entries(NO_CHOICES).map(([name, none]) => [name, fields[name] ?? none]));
+
+const UNEDITED = { source: "ai", widthTyped: false, lengthTyped: false, reshaped: false, deleted: false };
+
 /** The boards that an analysis found, as a measurement's boards that nobody has edited yet. */
-export const boardsFromAnalysis = (found) =>
-  found.map((board) => ({ ...board, source: "ai", widthTyped: false, lengthTyped: false, deleted: false }));
+export const boardsFromAnalysis = (found) => found.map((board) => ({ ...board, ...UNEDITED }));
 
 /**
- * Works out everything that follows from a photo's survey (null before analysis), the bundle form and the outlines.
- * -> {boards, calibration, plane, scalePxPerMm, referenceType, boardCount, volumeM3, boardFeet, measuredThicknessMm,
- * warnings}. Boards keep their order, and their identity when nothing about them changes. Live boards are numbered
- * from 1 and deleted ones after them. A width or length that was typed is kept; every other is worked out afresh.
+ * Works out everything that follows from a photo's survey (null before analysis), the bundle form, the outlines and
+ * the user's choices. `boards` and `leftOut` are sorted anew into those of the chosen stacks and the others.
+ * -> {boards, leftOut, calibration, plane, scalePxPerMm, referenceType, boardCount, volumeM3, boardFeet,
+ * measuredThicknessMm, warnings, questions, subjects, gaps, doubtCount, handEditCount}.
+ * Boards keep their order unless a stack joins them, and their identity when nothing about them changes. In each list
+ * live boards are numbered from 1, and deleted ones after them. A width or length that was typed is kept; every other
+ * is worked out afresh.
  */
-export function deriveMeasurement({ survey, form, boards }) {
-  const calibration = calibrate(survey, form);
-  const { plane, scalePxPerMm, referenceType } = calibration;
-  const sizes = plane ? measureBoards(boards, calibration, form.lumberType) : [];
+export function deriveMeasurement({ survey, form, choices = NO_CHOICES, ...outlines }) {
+  const calibration = calibrate(survey, form, choices);
+  const { plane, scalePxPerMm, referenceType, tapeFactor } = calibration;
+  const sizeOf = boardMeasurer(calibration, form.lumberType);
+  const [boards, leftOut] = sortIntoBundle(outlines, chosenStackIds(survey, choices), plane).map((list) =>
+    numberAndSize(list, sizeOf, form),
+  );
 
+  // Boards that were drawn by hand were drawn to the entered thickness, and so cannot check it.
+  const sizes = plane ? boards.filter((board) => !board.deleted && board.source !== "manual").map(sizeOf) : [];
+  const measuresThickness = sizes.length > 0 && (referenceType !== "none" || tapeFactor !== null);
+  const measuredMm = measuresThickness ? roundTo(median(sizes.map((size) => size.thicknessMm)), 1) : null;
+  const totals = totalsOf(boards, form.thicknessMm);
+  const gaps = openGaps(survey, choices, boards);
+  return {
+    boards,
+    leftOut,
+    calibration,
+    plane,
+    scalePxPerMm,
+    referenceType,
+    ...totals,
+    measuredThicknessMm: measuredMm,
+    warnings: survey ? warningsFor(survey, calibration, totals.boardCount, measuredMm) : [],
+    ...questionsOf({ survey, form, choices, calibration, sizes, measuredMm }),
+    gaps,
+    doubtCount: boards.filter(isUnchecked).length + gaps.length,
+    handEditCount: boards.filter(isHandEdited).length,
+  };
+}
+
+function sortIntoBundle({ boards, leftOut = [] }, chosenIds, plane) {
+  const counts = (board) => isInBundle(board, chosenIds);
+  const all = [...boards, ...leftOut];
+  const counted = all.filter(counts);
+  return [leftOut.some(counts) ? orderByLayer(counted, plane) : counted, all.filter((board) => !counts(board))];
+}
+
+function numberAndSize(boards, sizeOf, form) {
   let lastLiveIndex = 0;
   let lastDeletedIndex = liveBoards(boards).length;
-  const derived = boards.map((board, i) =>
+  return boards.map((board) =>
     withFields(board, {
       index: board.deleted ? ++lastDeletedIndex : ++lastLiveIndex,
-      widthMm: board.widthTyped ? board.widthMm : (sizes[i]?.widthMm ?? 0),
+      widthMm: board.widthTyped ? board.widthMm : (sizeOf(board)?.widthMm ?? 0),
       lengthMm: board.lengthTyped ? board.lengthMm : form.defaultLengthMm,
     }),
   );
-
-  const totals = totalsOf(derived, form.thicknessMm);
-  const measuredThicknessMm = measuredThickness(boards, sizes, calibration);
-  const warnings = survey ? warningsFor(survey, calibration, totals.boardCount, measuredThicknessMm) : [];
-  return { boards: derived, calibration, plane, scalePxPerMm, referenceType, ...totals, measuredThicknessMm, warnings };
 }
 
 // The app derives a measurement after every edit, and an edit replaces few outlines.
 // Outlines are never changed in place.
 const lastSizes = new WeakMap();
 
-function measureBoards(boards, calibration, lumberType) {
+function boardMeasurer(calibration, lumberType) {
+  if (!calibration.plane) return () => null;
   const basis = [calibration.plane, calibration.scalePxPerMm, calibration.thicknessMm, lumberType].join();
-  return boards.map(({ polygon }) => {
+  return ({ polygon }) => {
     if (lastSizes.get(polygon)?.basis !== basis) {
       lastSizes.set(polygon, { basis, size: measureOutline(polygon, calibration, lumberType) });
     }
     return lastSizes.get(polygon).size;
-  });
+  };
 }
 
 const withFields = (board, fields) =>
   Object.keys(fields).every((key) => board[key] === fields[key]) ? board : { ...board, ...fields };
-
-/** Only markers can check the entered thickness, and only on boards that were not drawn to it by hand. */
-function measuredThickness(boards, sizes, { referenceType }) {
-  if (referenceType === "none") return null;
-  const found = sizes.filter((_, i) => !boards[i].deleted && boards[i].source !== "manual");
-  return found.length > 0 ? roundTo(median(found.map((size) => size.thicknessMm)), 1) : null;
-}
 
 function warningsFor(survey, calibration, boardCount, measuredThicknessMm) {
   const codes = new Set([...calibration.warnings, ...survey.warnings]);
   if (boardCount === 0) codes.add("no_boards");
   if (boardCount > LIMITS.boards.max) codes.add("too_many_boards");
   if (
+    calibration.referenceType !== "none" &&
     measuredThicknessMm !== null &&
     Math.abs(measuredThicknessMm / calibration.thicknessMm - 1) > THICKNESS_TOLERANCE
   ) {

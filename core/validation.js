@@ -179,17 +179,21 @@ const coordinate = inRange({ min: -MAX_COORDINATE_PX, max: MAX_COORDINATE_PX }, 
   Math.round,
 );
 
-const polygon = z
+/** An outline in photo pixels. */
+export const polygonSchema = z
   .array(z.tuple([coordinate, coordinate], "outline_invalid"), "outline_invalid")
   .min(LIMITS.outlinePoints.min, { error: "outline_invalid", abort: true })
   .max(LIMITS.outlinePoints.max, { error: "outline_invalid", abort: true })
   .refine((points) => area(points) > 0, "outline_invalid");
 
+export const stackIdSchema = z.int("value_invalid").min(0, "value_invalid");
+
 /** A board as a client sends it. A width that is not marked as typed may be a measured one, which has no limits. */
 const boardSchema = z
   .object({
     id: z.guid("value_invalid").toLowerCase(),
-    polygon,
+    polygon: polygonSchema,
+    stack: stackIdSchema.nullish(),
     source: z.enum(BOARD_SOURCES, "value_invalid").optional(),
     doubtful: z.boolean("value_invalid").optional(),
     deleted: z.boolean("value_invalid").default(false),

@@ -9,6 +9,7 @@ export const WARNINGS = [
   "markers_disagree",
   "thickness_mismatch",
   "cut_by_frame",
+  "recessed_ends",
   "steep_view",
   "blurred",
   "mixed_thickness",

@@ -12,7 +12,7 @@ const MIXED_THICKNESS_SHARE = 0.15;
 // Edges that are spread over more than this share of the thickness cannot be placed well.
 const MAX_EDGE_SPREAD = 0.12;
 
-/** (boards, plane, edgeSpread) -> {verdicts: [{confidence, doubtful}] in the boards' order, warnings: [code]} */
+/** (boards, plane, edgeSpread) -> {verdicts: [{confidence, doubt}] in the boards' order, warnings: [code]} */
 export function judgeBoards(boards, plane, edgeSpread) {
   const thicknesses = boards.map((board) => thicknessOn(board, plane));
   const typical = median(thicknesses);
@@ -20,10 +20,8 @@ export function judgeBoards(boards, plane, edgeSpread) {
 
   const verdicts = boards.map((board, i) => {
     const confidence = confidenceOf(board);
-    return {
-      confidence,
-      doubtful: confidence < MIN_CONFIDENCE || board.recessed > MAX_RECESSED || board.isCut || isOdd(i),
-    };
+    if (board.recessed > MAX_RECESSED || board.isCut) return { confidence, doubt: "width" };
+    return { confidence, doubt: confidence < MIN_CONFIDENCE || isOdd(i) ? "maybe_none" : null };
   });
   const warnings = Object.entries({
     cut_by_frame: boards.some((board) => board.isCut),

@@ -13,6 +13,8 @@ import { surveyFace } from "./plane/survey.js";
 
 export { PhotoError } from "./node/photo.js";
 
+const MODEL_VERSION = "1";
+
 // A board that comes this close to the frame, in thicknesses, probably goes on beyond it.
 const FRAME_MARGIN = 0.12;
 
@@ -32,9 +34,7 @@ function inPhoto(board, toPhoto, { width, height }) {
  * Finds the boards of one bundle and the plane of its end face. It needs nothing from the bundle form: core's
  * `deriveMeasurement` turns the result into widths. Throws a PhotoError for a file that cannot be read.
  *
- * (bytes) -> Promise<{boards: [{polygon, confidence, doubtful}], survey: {photoWidth, photoHeight, markerFit, boardFit,
- * warnings}}>, in whole pixels of the upright photo and in tally order. `markerFit` is {plane (to mm), scalePxPerMm,
- * warnings} and `boardFit` is {plane (to thicknesses), thicknessPx}; each is null when there is nothing to fit it to.
+ * (bytes) -> Promise of an analysis, as core/analysis.js defines it.
  */
 export async function analysePhoto(bytes) {
   const picture = await decodePicture(bytes);
@@ -56,9 +56,12 @@ export async function analysePhoto(bytes) {
       clamp(Math.round(y), 0, frame.height),
     ]),
     confidence: roundTo(verdicts[i].confidence, 2),
-    doubtful: verdicts[i].doubtful,
+    doubtful: verdicts[i].doubt !== null,
+    doubt: verdicts[i].doubt,
+    stack: 0,
   }));
   return {
+    modelVersion: MODEL_VERSION,
     boards: orderByLayer(outlines, plane),
     survey: {
       photoWidth: frame.width,
@@ -66,6 +69,9 @@ export async function analysePhoto(bytes) {
       markerFit,
       boardFit,
       warnings: isSteep ? [...warnings, "steep_view"] : warnings,
+      stacks: boards.length > 0 ? [{ id: 0, chosen: true, thickness: 1 }] : [],
+      choiceUnsure: false,
+      gaps: [],
     },
   };
 }

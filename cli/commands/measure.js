@@ -2,8 +2,9 @@ import { readFile, stat } from "node:fs/promises";
 import { extname, format, parse, resolve } from "node:path";
 import { getSystemErrorMap } from "node:util";
 import { InvalidArgumentError } from "commander";
-import { LIMITS } from "../../core/limits.js";
-import { boardsFromAnalysis, deriveMeasurement } from "../../core/measurement.js";
+import { startingPointOf } from "../../core/analysis.js";
+import { LIMITS, MARKER_SIDE_MM } from "../../core/limits.js";
+import { deriveMeasurement } from "../../core/measurement.js";
 import { parseLength, parseThickness } from "../../core/units.js";
 import { jsonReport, textReport } from "../report.js";
 
@@ -16,6 +17,11 @@ const sizeWithin =
     if (mm === null || mm < min || mm > max) throw new InvalidArgumentError(`It must be from ${min} to ${max} mm.`);
     return mm;
   };
+
+function stackIds(text) {
+  if (/^\s*\d+(\s*,\s*\d+)*\s*$/.test(text)) return text.split(",").map(Number);
+  throw new InvalidArgumentError("It must be stack numbers with commas between, such as 0,2.");
+}
 
 function overlayFile(path) {
   if (OVERLAY_EXTENSIONS.includes(extname(path).toLowerCase())) return path;
@@ -38,15 +44,18 @@ async function readPhoto(path) {
   return readFile(path);
 }
 
-async function measurePhoto(path, form, { json, overlayPath }) {
+async function measurePhoto(path, form, { json, overlayPath, chosenStacks }) {
   const bytes = await readPhoto(path);
   const { analysePhoto } = await import("../../vision/index.js");
-  const { boards, survey } = await analysePhoto(bytes);
-  const measurement = deriveMeasurement({ survey, form, boards: boardsFromAnalysis(boards) });
+  const analysis = await analysePhoto(bytes);
+  const unknown = chosenStacks?.find((id) => !analysis.survey.stacks.some((stack) => stack.id === id));
+  if (unknown !== undefined) throw new Error(`There is no stack ${unknown}.`);
+  const derived = deriveMeasurement({ ...startingPointOf(analysis), form, choices: { chosenStacks } });
+  const measurement = { ...derived, modelVersion: analysis.modelVersion };
   console.log(json ? jsonReport(path, measurement) : textReport(path, measurement, form));
   if (!overlayPath) return;
   const { drawOverlay } = await import("../../vision/node/overlay.js");
-  await (await drawOverlay(bytes, measurement.boards)).toFile(overlayPath);
+  await (await drawOverlay(bytes, measurement.boards, measurement.leftOut)).toFile(overlayPath);
 }
 
 const causeOf = (error) => getSystemErrorMap().get(error.errno)?.[1] ?? error.message.replaceAll("\n", "; ");
@@ -64,19 +73,27 @@ export function register(program) {
     .requiredOption("--length <size>", 'board length: 3000, "3 m" or "10 ft"', sizeWithin(parseLength, LIMITS.lengthMm))
     .option("--unedged", "take each width as the mean of both faces")
     .option("--no-markers", "ignore any markers, and take the scale from the thickness")
+    .option(
+      "--marker-side <size>",
+      "the side of a marker's black square, as taped",
+      sizeWithin(parseThickness, LIMITS.markerSideMm),
+      MARKER_SIDE_MM,
+    )
+    .option("--stacks <ids>", "count these stacks as the bundle: 0,2", stackIds)
     .option("--json", "print one line of JSON for each photo")
     .option("--overlay <file>", "draw the numbered outlines on a copy of the photo", overlayFile)
-    .action(async (photos, { thickness, length, unedged, markers, json, overlay }) => {
+    .action(async (photos, { thickness, length, unedged, markers, markerSide, stacks, json, overlay }) => {
       const form = {
         thicknessMm: thickness,
         defaultLengthMm: length,
         lumberType: unedged ? "unedged" : "edged",
         referenceType: markers ? "marker_pair" : "none",
+        markerSideMm: markerSide,
       };
       const overlays = overlay ? overlayPaths(overlay, photos) : [];
       for (const [i, photo] of photos.entries()) {
         try {
-          await measurePhoto(photo, form, { json, overlayPath: overlays[i] });
+          await measurePhoto(photo, form, { json, overlayPath: overlays[i], chosenStacks: stacks });
         } catch (error) {
           console.error(`error: ${photo}: ${causeOf(error)}`);
           process.exitCode = 1;

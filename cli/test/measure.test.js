@@ -38,6 +38,8 @@ test("the JSON line has the tally, and its volume follows from its widths", () =
     "lengthMm",
     "confidence",
     "doubtful",
+    "doubt",
+    "stack",
   ]);
   assert.ok(Math.abs(result.volumeM3 - (sum(result.boards.map((board) => board.widthMm)) * 38 * 3000) / 1e9) < 1e-9);
 });

@@ -71,6 +71,8 @@ describe("edged boards", () => {
     assert.deepEqual(measureOutline(rectangle(0, 0, 150, 25), squareOn(250), "edged"), {
       widthMm: 150,
       thicknessMm: 25,
+      exactWidthMm: 150,
+      waneMm: 0,
     }));
 
   test("a near-square board's width is its side along the layer", () => {

@@ -8,11 +8,19 @@ export default {
     thickness_mismatch:
       "Die gemessene Stärke weicht stark von der Eingabe ab — Stärke prüfen und ob die Marker 100 mm groß sind",
     cut_by_frame: "Das Paket ist am Bildrand abgeschnitten — zurücktreten und neu aufnehmen",
+    recessed_ends:
+      "Einige Brettenden liegen hinter der Stirnseite und können zu schmal gemessen sein — diese Breiten prüfen",
     steep_view: "Das Foto ist zu schräg aufgenommen — gerade vor die Stirnseite stellen und neu aufnehmen",
     blurred: "Das Foto ist unscharf — Telefon ruhig halten und neu aufnehmen",
     mixed_thickness:
       "Die Bretter sind verschieden stark, das Volumen rechnet aber mit einer Stärke — jede Stärke als eigenes Paket messen",
     one_marker: "Nur ein Marker gefunden — für beste Genauigkeit mit beiden gut sichtbar neu aufnehmen",
+  },
+  questions: {
+    which_boards: "Sind das die Bretter des Pakets?",
+    thickness: "Stimmt die Stärke?",
+    lumber_type: "Stimmt die Schnittholzart?",
+    scale: "Stimmt der Maßstab?",
   },
   statuses: {
     queued: "Wartend",

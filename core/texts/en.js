@@ -7,11 +7,18 @@ export default {
     thickness_mismatch:
       "The measured thickness is far from the entered one — check the thickness, and that the markers are 100 mm",
     cut_by_frame: "The bundle is cut off by the edge of the photo — step back and retake",
+    recessed_ends: "Some ends lie behind the face and may read narrow — check those widths",
     steep_view: "The photo was taken at a steep angle — stand square to the end face and retake",
     blurred: "The photo is blurred — hold the phone still and retake",
     mixed_thickness:
       "The boards differ in thickness, but the volume uses one — measure each thickness as its own bundle",
     one_marker: "Only one marker was found — for the best accuracy, retake with both in full view",
+  },
+  questions: {
+    which_boards: "Are these the boards of the bundle?",
+    thickness: "Is the thickness right?",
+    lumber_type: "Is the lumber type right?",
+    scale: "Is the scale right?",
   },
   statuses: {
     queued: "Queued",

@@ -7,11 +7,18 @@ export default {
     thickness_mismatch:
       "El grosor medido difiere mucho del indicado — revise el grosor y que los marcadores midan 100 mm",
     cut_by_frame: "El borde de la foto corta el paquete — aléjese y repita la foto",
+    recessed_ends: "Algunos extremos quedan por detrás de la testa y pueden medir de menos — revise esos anchos",
     steep_view: "La foto se tomó muy de lado — colóquese de frente a la testa y repítala",
     blurred: "La foto está borrosa — sujete firme el teléfono y repítala",
     mixed_thickness:
       "Las tablas tienen grosores distintos, pero el volumen usa uno solo — mida cada grosor como un paquete aparte",
     one_marker: "Solo se encontró un marcador — para mayor precisión, repita la foto con los dos bien visibles",
+  },
+  questions: {
+    which_boards: "¿Son estas las tablas del paquete?",
+    thickness: "¿Es correcto el grosor?",
+    lumber_type: "¿Es correcto el tipo de madera?",
+    scale: "¿Es correcta la escala?",
   },
   statuses: {
     queued: "En cola",

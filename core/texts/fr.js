@@ -8,11 +8,18 @@ export default {
     thickness_mismatch:
       "L’épaisseur mesurée est loin de celle saisie — vérifiez l’épaisseur et que les repères font 100 mm",
     cut_by_frame: "Le colis est coupé par le bord de la photo — reculez et reprenez-la",
+    recessed_ends: "Certains bouts sont en retrait et peuvent paraître trop étroits — vérifiez ces largeurs",
     steep_view: "La photo est prise trop de biais — placez-vous face au bout du colis et reprenez-la",
     blurred: "La photo est floue — tenez le téléphone immobile et reprenez-la",
     mixed_thickness:
       "Les épaisseurs diffèrent, mais le volume n’en utilise qu’une — mesurez chaque épaisseur comme un colis à part",
     one_marker: "Un seul repère trouvé — pour plus de précision, reprenez la photo avec les deux bien visibles",
+  },
+  questions: {
+    which_boards: "Est-ce bien les planches du colis ?",
+    thickness: "L’épaisseur est-elle juste ?",
+    lumber_type: "Le type de sciage est-il juste ?",
+    scale: "L’échelle est-elle juste ?",
   },
   statuses: {
     queued: "En attente",

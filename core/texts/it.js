@@ -7,11 +7,18 @@ export default {
     thickness_mismatch:
       "Lo spessore misurato è molto diverso da quello inserito — controlla lo spessore e che i marcatori siano di 100 mm",
     cut_by_frame: "Il pacco è tagliato dal bordo della foto — allontanati e rifai la foto",
+    recessed_ends: "Alcune teste sono arretrate e possono risultare più strette — controlla quelle larghezze",
     steep_view: "La foto è troppo angolata — mettiti di fronte alla testata e rifalla",
     blurred: "La foto è sfocata — tieni fermo il telefono e rifalla",
     mixed_thickness:
       "Le tavole hanno spessori diversi, ma il volume ne usa uno solo — misura ogni spessore come pacco a sé",
     one_marker: "Trovato un solo marcatore — per la massima precisione rifai la foto con entrambi ben visibili",
+  },
+  questions: {
+    which_boards: "Sono queste le tavole del pacco?",
+    thickness: "Lo spessore è giusto?",
+    lumber_type: "Il tipo di segato è giusto?",
+    scale: "La scala è giusta?",
   },
   statuses: {
     queued: "In coda",

@@ -8,11 +8,18 @@ export default {
     thickness_mismatch:
       "Grosimea măsurată diferă mult de cea introdusă — verificați grosimea și dacă reperele au 100 mm",
     cut_by_frame: "Pachetul este tăiat de marginea fotografiei — depărtați-vă și refaceți-o",
+    recessed_ends: "Unele capete sunt retrase și pot ieși mai înguste — verificați acele lățimi",
     steep_view: "Fotografia este făcută prea din lateral — stați drept în fața capătului și refaceți-o",
     blurred: "Fotografia este neclară — țineți telefonul nemișcat și refaceți-o",
     mixed_thickness:
       "Scândurile au grosimi diferite, dar volumul folosește una singură — măsurați fiecare grosime ca pachet separat",
     one_marker: "S-a găsit un singur reper — pentru precizie maximă, refaceți fotografia cu ambele vizibile",
+  },
+  questions: {
+    which_boards: "Acestea sunt scândurile pachetului?",
+    thickness: "Grosimea este corectă?",
+    lumber_type: "Tipul de cherestea este corect?",
+    scale: "Scara este corectă?",
   },
   statuses: {
     queued: "În așteptare",

@@ -6,10 +6,17 @@ export default {
     markers_disagree: "两个标记不一致 — 请将其放平并与端面齐平后重拍",
     thickness_mismatch: "实测厚度与输入值相差较大 — 请核对厚度，并确认标记边长为 100 毫米",
     cut_by_frame: "板垛超出照片边缘 — 请后退后重拍",
+    recessed_ends: "部分板端缩在端面之后，测得的宽度可能偏小 — 请核对这些宽度",
     steep_view: "拍摄角度过斜 — 请正对端面重拍",
     blurred: "照片模糊 — 请拿稳手机后重拍",
     mixed_thickness: "板材厚度不一，但材积只按一种厚度计算 — 请按厚度分垛测量",
     one_marker: "只找到一个标记 — 为保证精度，请让两个标记都完整入镜后重拍",
+  },
+  questions: {
+    which_boards: "这些是本垛的板材吗？",
+    thickness: "厚度正确吗？",
+    lumber_type: "锯材类型正确吗？",
+    scale: "比例正确吗？",
   },
   statuses: {
     queued: "排队中",

@@ -22,8 +22,11 @@ function numberOn({ polygon, index }) {
   return `<g transform="translate(${centroid(polygon)}) scale(${scale},${-scale})"><path d="${path}" stroke="black" stroke-width="200" stroke-linejoin="round"/><path d="${path}" fill="white" stroke="white" stroke-width="30"/></g>`;
 }
 
-/** (photo bytes, [{index, polygon, doubtful}]) -> Promise<sharp>: the upright photo with numbered outlines, the doubtful ones in amber. */
-export async function drawOverlay(bytes, boards) {
+/**
+ * (photo bytes, [{index, polygon, doubtful}], [{polygon}]) -> Promise<sharp>: the upright photo with numbered outlines,
+ * the doubtful ones in amber, and those that are left out faint and dashed.
+ */
+export async function drawOverlay(bytes, boards, leftOut = []) {
   const photo = await inspectPhoto(bytes);
   const longest = Math.max(photo.width, photo.height);
   const [width, height] = [photo.width, photo.height].map((side) =>
@@ -33,6 +36,10 @@ export async function drawOverlay(bytes, boards) {
     const colour = doubtful ? COLOURS.doubtful : COLOURS.sure;
     return `<polygon points="${polygon}" fill="${colour}" fill-opacity="0.15" stroke="${colour}" stroke-width="${longest / 800}"/>`;
   });
-  const svg = `<svg width="${width}" height="${height}" viewBox="0 0 ${photo.width} ${photo.height}">${outlines.join("")}${boards.map(numberOn).join("")}</svg>`;
+  const faint = leftOut.map(
+    ({ polygon }) =>
+      `<polygon points="${polygon}" fill="black" fill-opacity="0.3" stroke="white" stroke-opacity="0.8" stroke-width="${longest / 1400}" stroke-dasharray="${longest / 250}"/>`,
+  );
+  const svg = `<svg width="${width}" height="${height}" viewBox="0 0 ${photo.width} ${photo.height}">${[...faint, ...outlines].join("")}${boards.map(numberOn).join("")}</svg>`;
   return (await openPhoto(bytes)).resize(width, height, { fit: "fill" }).composite([{ input: Buffer.from(svg) }]);
 }
