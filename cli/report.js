@@ -43,9 +43,10 @@ function aligned(rows) {
 }
 
 const leftOutLines = (leftOut) =>
-  [...Map.groupBy(leftOut, (board) => board.stack)].map(
-    ([stack, { length }]) => `Left out: stack ${stack}, of ${length} ${length === 1 ? "board" : "boards"}`,
-  );
+  [...new Set(leftOut.map((board) => board.stack))].map((stack) => {
+    const { length } = leftOut.filter((board) => board.stack === stack);
+    return `Left out: stack ${stack}, of ${length} ${length === 1 ? "board" : "boards"}`;
+  });
 
 /** (photo's path, a measurement from `deriveMeasurement`, its form) -> a tally by width, for people. */
 export function textReport(photo, measurement, form) {

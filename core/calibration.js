@@ -3,6 +3,8 @@ import { scalePlane } from "./plane.js";
 import { chosenStackIds, typicalThickness } from "./stacks.js";
 import { measureOutline } from "./widths.js";
 
+const MAX_TAPE_FACTOR = 3;
+
 /**
  * Chooses how a photo is scaled: by its markers, or else by taking a typical board of the chosen stacks to be as thick
  * as was entered. A taped board overrules either.
@@ -16,6 +18,10 @@ export function calibrate(survey, form, choices = {}) {
   const tapeFactor = choices.tape.widthMm / measureOutline(choices.tape.polygon, untaped, form.lumberType).exactWidthMm;
   return { ...untaped, ...enlarged(untaped, tapeFactor), tapeFactor };
 }
+
+/** Whether a taped board, if there is one, changes the scale by no more than a wrong marker or thickness could. */
+export const isBelievableTape = ({ tapeFactor }) =>
+  tapeFactor === null || (tapeFactor >= 1 / MAX_TAPE_FACTOR && tapeFactor <= MAX_TAPE_FACTOR);
 
 const enlarged = ({ plane, scalePxPerMm }, factor) => ({
   plane: scalePlane(plane, factor),

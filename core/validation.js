@@ -15,6 +15,7 @@ const PROBLEM_LIMITS = {
   thickness_range: LIMITS.thicknessMm,
   length_range: LIMITS.lengthMm,
   width_range: LIMITS.widthMm,
+  marker_side_range: LIMITS.markerSideMm,
   extra_lengths_count: LIMITS.extraLengths,
   boards_count: LIMITS.boardList,
   outline_invalid: LIMITS.outlinePoints,
@@ -60,6 +61,9 @@ const thicknessMm = inRange(LIMITS.thicknessMm, "thickness_range");
 const lengthMm = inRange(LIMITS.lengthMm, "length_range").int("length_range");
 const widthMm = inRange(LIMITS.widthMm, "width_range").int("width_range");
 
+/** The side of a marker's black square. */
+export const markerSideSchema = inRange(LIMITS.markerSideMm, "marker_side_range");
+
 const distinctLengths = (item) =>
   z
     .array(item, "length_range")
@@ -94,6 +98,7 @@ const bundleFields = {
   thicknessMm: orMetricText(parseThickness, thicknessMm),
   defaultLengthMm: orMetricText(parseLength, lengthMm),
   extraLengthsMm: z.preprocess(parseList, distinctLengths(lengthMm)),
+  markerSideMm: orMetricText(parseThickness, markerSideSchema).optional(),
 };
 
 const optionalFields = {
@@ -122,6 +127,10 @@ const entrySchema = (parse, units, schema, code) =>
 
 /** A typed length, to millimetres. */
 export const lengthEntrySchema = (units) => entrySchema(parseLength, units, lengthMm, "length_range");
+
+/** A marker's side as taped, to millimetres. It is read like a thickness, and so keeps its fraction. */
+export const markerSideEntrySchema = (units) =>
+  entrySchema(parseThickness, units, markerSideSchema, "marker_side_range");
 
 /** A typed width, to millimetres. */
 export const widthEntrySchema = (units) => entrySchema(parseWidth, units, widthMm, "width_range");
@@ -216,6 +225,29 @@ export const boardsSchema = z
   .array(boardSchema, "value_invalid")
   .max(LIMITS.boardList.max, "boards_count")
   .refine((boards) => new Set(boards.map((board) => board.id)).size === boards.length, "board_ids_repeated");
+
+const idList = z.array(stackIdSchema, "value_invalid").max(LIMITS.boardList.max, "value_invalid");
+
+/** Changes to a measurement's choices, which measurement.js explains. What is left out stays as it was. */
+export const choicesSchema = z
+  .object({
+    chosenStacks: idList.nullable(),
+    answers: z
+      .object({
+        which_boards: z.literal(true),
+        scale: markerSideSchema,
+        thickness: z.object({
+          enteredMm: thicknessMm,
+          measuredMm: z.number().nonnegative().nullable(),
+          layersDiffer: z.boolean().default(false),
+        }),
+        lumber_type: describingFields.lumberType,
+      })
+      .partial(),
+    tape: z.object({ polygon: polygonSchema, widthMm }).nullable(),
+    emptyGaps: idList,
+  })
+  .partial();
 
 /** An e-mail address, trimmed and in lower case. Letters of any alphabet are allowed. */
 export const emailSchema = z

@@ -88,6 +88,9 @@ export default {
     thickness_range: "Stärke von {{min}} bis {{max}} mm eingeben (1/4 bis 11 3/4 in).",
     length_range: "Länge von {{min}} bis {{max}} mm eingeben (1 bis 39 ft).",
     width_range: "Breite von {{min}} bis {{max}} mm eingeben (1/4 bis 118 in).",
+    marker_side_range: "Eine Markerseite von {{min}} bis {{max}} mm (2 bis 11 3/4 in) eingeben.",
+    tape_range:
+      "Diese Breite weicht zu stark vom Brett im Foto ab, um den Maßstab zu bestimmen. Breite und Stärke prüfen.",
     extra_lengths_count: "Ein Paket kann höchstens {{max}} weitere Längen haben.",
     boards_count: "Die Brettliste darf höchstens {{max}} Einträge haben.",
     board_ids_repeated: "Ein Brett ist doppelt aufgeführt.",

@@ -85,6 +85,9 @@ export default {
     thickness_range: "Enter a thickness from {{min}} to {{max}} mm (1/4 to 11 3/4 in).",
     length_range: "Enter a length from {{min}} to {{max}} mm (1 to 39 ft).",
     width_range: "Enter a width from {{min}} to {{max}} mm (1/4 to 118 in).",
+    marker_side_range: "Enter a marker side from {{min}} to {{max}} mm (2 to 11 3/4 in).",
+    tape_range:
+      "This width is too far from the board’s size in the photo to set the scale. Check it, and the thickness.",
     extra_lengths_count: "A bundle can have up to {{max}} extra lengths.",
     boards_count: "The list of boards can have up to {{max}} entries.",
     board_ids_repeated: "A board is listed twice.",

@@ -85,6 +85,9 @@ export default {
     thickness_range: "Escriba un grosor de {{min}} a {{max}} mm (1/4 a 11 3/4 pulg).",
     length_range: "Escriba un largo de {{min}} a {{max}} mm (1 a 39 pies).",
     width_range: "Escriba un ancho de {{min}} a {{max}} mm (1/4 a 118 pulg).",
+    marker_side_range: "Introduzca un lado de marcador de {{min}} a {{max}} mm (2 a 11 3/4 in).",
+    tape_range:
+      "Este ancho se aleja demasiado de la tabla de la foto para fijar la escala. Revise el ancho y el grosor.",
     extra_lengths_count: "Un paquete admite hasta {{max}} largos adicionales.",
     boards_count: "La lista de tablas admite hasta {{max}} entradas.",
     board_ids_repeated: "Una tabla aparece dos veces.",

@@ -86,6 +86,9 @@ export default {
     thickness_range: "Saisissez une épaisseur de {{min}} à {{max}} mm (1/4 à 11 3/4 po).",
     length_range: "Saisissez une longueur de {{min}} à {{max}} mm (1 à 39 pi).",
     width_range: "Saisissez une largeur de {{min}} à {{max}} mm (1/4 à 118 po).",
+    marker_side_range: "Saisissez un côté de repère de {{min}} à {{max}} mm (2 à 11 3/4 po).",
+    tape_range:
+      "Cette largeur est trop loin de celle de la planche sur la photo pour fixer l’échelle. Vérifiez-la, ainsi que l’épaisseur.",
     extra_lengths_count: "Un colis peut avoir {{max}} autres longueurs au plus.",
     boards_count: "La liste des planches est limitée à {{max}} lignes.",
     board_ids_repeated: "Une planche figure deux fois.",

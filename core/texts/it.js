@@ -85,6 +85,9 @@ export default {
     thickness_range: "Inserisci uno spessore da {{min}} a {{max}} mm (da 1/4 a 11 3/4 in).",
     length_range: "Inserisci una lunghezza da {{min}} a {{max}} mm (da 1 a 39 ft).",
     width_range: "Inserisci una larghezza da {{min}} a {{max}} mm (da 1/4 a 118 in).",
+    marker_side_range: "Inserisci un lato del marcatore da {{min}} a {{max}} mm (da 2 a 11 3/4 in).",
+    tape_range:
+      "Questa larghezza è troppo diversa da quella nella foto per fissare la scala. Controlla larghezza e spessore.",
     extra_lengths_count: "Un pacco può avere al massimo {{max}} lunghezze aggiuntive.",
     boards_count: "L’elenco delle tavole può avere al massimo {{max}} voci.",
     board_ids_repeated: "Una tavola compare due volte.",

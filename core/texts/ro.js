@@ -86,6 +86,9 @@ export default {
     thickness_range: "Introduceți o grosime între {{min}} și {{max}} mm (1/4 – 11 3/4 in).",
     length_range: "Introduceți o lungime între {{min}} și {{max}} mm (1 – 39 ft).",
     width_range: "Introduceți o lățime între {{min}} și {{max}} mm (1/4 – 118 in).",
+    marker_side_range: "Introduceți o latură a reperului între {{min}} și {{max}} mm (2–11 3/4 in).",
+    tape_range:
+      "Această lățime diferă prea mult de cea din fotografie pentru a stabili scara. Verificați lățimea și grosimea.",
     extra_lengths_count: "Un pachet poate avea cel mult {{max}} de lungimi suplimentare.",
     boards_count: "Lista de scânduri poate avea cel mult {{max}} de rânduri.",
     board_ids_repeated: "O scândură apare de două ori.",

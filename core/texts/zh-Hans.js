@@ -83,6 +83,8 @@ export default {
     thickness_range: "请输入 {{min}} 至 {{max}} 毫米（1/4 至 11 3/4 英寸）的厚度。",
     length_range: "请输入 {{min}} 至 {{max}} 毫米（1 至 39 英尺）的长度。",
     width_range: "请输入 {{min}} 至 {{max}} 毫米（1/4 至 118 英寸）的宽度。",
+    marker_side_range: "请输入 {{min}} 至 {{max}} 毫米（2 至 11 3/4 英寸）的标记边长。",
+    tape_range: "此宽度与照片中的板材相差太大，无法用来确定比例。请核对宽度和厚度。",
     extra_lengths_count: "每垛最多 {{max}} 个附加长度。",
     boards_count: "板材列表最多 {{max}} 条。",
     board_ids_repeated: "有板材重复列出。",

@@ -13,21 +13,46 @@ export async function insertAccount(db, { id, name, defaultUnits, supervisorId }
     .execute();
 }
 
-/** Resolves to `{id, name, defaultUnits, species, nextBundleNo, createdAt}`. */
+/** Resolves to the account's settings, with `id`, `nextBundleNo` and `createdAt`. */
 export async function loadAccount(db, id) {
   const row = await db
     .selectFrom("accounts")
     .select(["id", "name", "defaultUnits", "species", "nextBundleNo", "createdAt"])
+    .select(["markerSideMm", "markerSideConfirmed", "keptThicknesses"])
     .where("id", "=", id)
     .executeTakeFirstOrThrow();
-  return { ...row, species: JSON.parse(row.species) };
+  return {
+    ...row,
+    species: JSON.parse(row.species),
+    markerSideConfirmed: row.markerSideConfirmed === 1,
+    keptThicknesses: JSON.parse(row.keptThicknesses),
+  };
 }
 
 /** Sets whichever of the values are given; at least one must be. */
-export async function updateAccount(db, id, { name, defaultUnits, species, nextBundleNo, supervisorId }) {
+export async function updateAccount(db, id, changes) {
+  const {
+    name,
+    defaultUnits,
+    species,
+    nextBundleNo,
+    supervisorId,
+    markerSideMm,
+    markerSideConfirmed,
+    keptThicknesses,
+  } = changes;
   await db
     .updateTable("accounts")
-    .set({ name, defaultUnits, species: species && JSON.stringify(species), nextBundleNo, supervisorId })
+    .set({
+      name,
+      defaultUnits,
+      species: species && JSON.stringify(species),
+      nextBundleNo,
+      supervisorId,
+      markerSideMm,
+      markerSideConfirmed: markerSideConfirmed === undefined ? undefined : Number(markerSideConfirmed),
+      keptThicknesses: keptThicknesses && JSON.stringify(keptThicknesses),
+    })
     .where("id", "=", id)
     .execute();
 }

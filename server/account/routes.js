@@ -1,9 +1,9 @@
 import { z } from "zod";
 import { UNIT_SYSTEMS } from "../../core/limits.js";
-import { bundleSchema, nameSchema } from "../../core/validation.js";
-import { integer, listOf, object, oneOf, text, timestamp, uuid } from "../http/schema.js";
+import { bundleSchema, markerSideSchema, nameSchema } from "../../core/validation.js";
+import { boolean, integer, listOf, number, object, oneOf, text, timestamp, uuid } from "../http/schema.js";
 import { reserveBundleNumbers } from "./bundle-numbers.js";
-import { actAsSupervisor } from "./lock.js";
+import { actAs, actAsSupervisor } from "./lock.js";
 import { loadAccount, updateAccount } from "./queries.js";
 
 const MAX_SPECIES = 200;
@@ -11,7 +11,15 @@ const MAX_RESERVE = 500;
 
 const tags = ["account"];
 const account = {
-  200: object({ id: uuid, name: text, defaultUnits: oneOf(UNIT_SYSTEMS), species: listOf(text), createdAt: timestamp }),
+  200: object({
+    id: uuid,
+    name: text,
+    defaultUnits: oneOf(UNIT_SYSTEMS),
+    species: listOf(text),
+    markerSideMm: number,
+    markerSideConfirmed: boolean,
+    createdAt: timestamp,
+  }),
 };
 
 const accountChanges = z
@@ -41,6 +49,25 @@ export async function accountRoutes(app) {
         const changed = { ...(await loadAccount(trx, user.accountId)), ...body };
         await updateAccount(trx, user.accountId, changed);
         return changed;
+      }),
+  );
+
+  // Whoever holds the tape or prints the markers is rarely the supervisor.
+  app.put(
+    "/account/marker-side",
+    {
+      schema: {
+        summary: "Set the markers' taped side, or with null have it asked again",
+        tags,
+        body: z.object({ markerSideMm: markerSideSchema.nullable() }),
+        response: account,
+      },
+    },
+    ({ user, body: { markerSideMm } }) =>
+      actAs(app.db, user, async (trx) => {
+        const changes = { markerSideMm: markerSideMm ?? undefined, markerSideConfirmed: markerSideMm !== null };
+        await updateAccount(trx, user.accountId, changes);
+        return loadAccount(trx, user.accountId);
       }),
   );
 

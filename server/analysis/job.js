@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
-import { boardsFromAnalysis } from "../../core/measurement.js";
+import { analysisSchema, startingPointOf } from "../../core/analysis.js";
+import { NO_CHOICES } from "../../core/measurement.js";
+import { recallAnswers } from "../account/answers.js";
 import { changeAccount } from "../account/lock.js";
 import { findSummary } from "../measurements/queries.js";
 import { saveChange } from "../measurements/records.js";
@@ -12,18 +14,21 @@ async function findAwaiting(db, { accountId, id, analysisId }) {
   return measurement?.status === "analysing" && measurement.analysisId === analysisId ? measurement : undefined;
 }
 
-async function saveDraft(trx, measurement, tally) {
-  await saveDetections(trx, measurement.id, tally.boards);
+async function saveDraft(trx, measurement, analysis) {
+  const { survey, boards } = startingPointOf(analysis);
+  const found = { survey, form: measurement, boards: boards.map((board) => ({ ...board, id: randomUUID() })) };
+  const answers = await recallAnswers(trx, measurement.accountId, deriveTally(found));
+  const tally = deriveTally({ ...found, choices: { ...NO_CHOICES, answers } });
+  await saveDetections(trx, measurement.id, [...tally.boards, ...tally.leftOut]);
   await saveTally(trx, measurement.id, tally);
-  await saveChange(trx, measurement, { ...tally.figures, status: "draft" }, { kind: "status" });
+  const fields = { ...tally.figures, modelVersion: analysis.modelVersion, status: "draft" };
+  await saveChange(trx, measurement, fields, { kind: "status" });
 }
 
-/** Resolves to `{tally}` or `{failureCode}`. The form cannot be edited meanwhile, so the tally stays true to it. */
+/** Resolves to `{analysis}` or `{failureCode}`. */
 async function analyse({ photos, analysers, log }, measurement) {
   try {
-    const { survey, boards } = await analysers.run("analyse", photos.originalPath(measurement));
-    const found = boardsFromAnalysis(boards).map((board) => ({ ...board, id: randomUUID() }));
-    return { tally: deriveTally({ survey, form: measurement, boards: found }) };
+    return { analysis: analysisSchema.parse(await analysers.run("analyse", photos.originalPath(measurement))) };
   } catch (error) {
     if (analysers.closed) return null;
     log.warn({ err: error }, `The analysis of ${measurement.id} failed`);
@@ -42,7 +47,7 @@ export async function runAnalysis(services, job) {
   await changeAccount(services.db, job.accountId, async (trx) => {
     const measurement = await findAwaiting(trx, job);
     if (!measurement) return;
-    if (outcome.tally) await saveDraft(trx, measurement, outcome.tally);
+    if (outcome.analysis) await saveDraft(trx, measurement, outcome.analysis);
     else await saveChange(trx, measurement, { status: "failed", failureCode: outcome.failureCode }, { kind: "status" });
   });
 }

@@ -12,6 +12,7 @@ import { findKeyAccount } from "./keys.js";
 const MEASUREMENT_FIELDS = [
   ...["id", "version", "status", "bundleCode", "lumberType", "species", "grade", "notes", "units", "referenceType"],
   ...["thicknessMm", "measuredThicknessMm", "defaultLengthMm", "boardCount", "volumeM3", "boardFeet", "warnings"],
+  ...["questions", "doubtCount", "handEditCount", "markerSideMm", "modelVersion"],
   ...["createdAt", "submittedAt", "updatedAt"],
 ];
 const BOARD_FIELDS = ["id", "index", "widthMm", "lengthMm", "source"];

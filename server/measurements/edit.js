@@ -1,9 +1,11 @@
+import { choicesOf } from "../../core/measurement.js";
 import { refusalOf } from "../../core/rights.js";
+import { rememberAnswers } from "../account/answers.js";
 import { actAs } from "../account/lock.js";
 import { ApiError } from "../errors.js";
 import { loadMeasurement } from "./queries.js";
 import { saveChange } from "./records.js";
-import { mergeBoards, requireMeasurable } from "./sent-boards.js";
+import { mergeSentBoards, requireKnownStacks, requireMeasurable } from "./sent-boards.js";
 import { deriveTally, loadDetections, saveTally } from "./tallies.js";
 import { requireAllowed } from "./workflow.js";
 
@@ -14,20 +16,30 @@ function requireStillSubmittable(user, before, { boardCount }) {
   if (refusal) throw new ApiError(refusal, { field: "boards" });
 }
 
-/** Changes a measurement's form and boards, and works out its widths and totals afresh. Resolves to the measurement. */
-export function editMeasurement({ db }, caller, id, { version, boards: sentBoards, ...formChanges }) {
+/** The choices after an edit. A null that was sent takes a choice back. */
+const choicesAfter = (before, sent) =>
+  choicesOf({ ...before, ...Object.fromEntries(Object.entries(sent).filter(([, value]) => value !== undefined)) });
+
+/** Changes a measurement's form, boards and choices, and works out all that follows. Resolves to the measurement. */
+export function editMeasurement({ db }, caller, id, changes) {
+  const { version, boards, leftOut, chosenStacks, answers, tape, emptyGaps, ...formChanges } = changes;
   return actAs(db, caller, async (trx, user) => {
     const before = await loadMeasurement(trx, user.accountId, id);
+    const { survey } = before;
     requireAllowed("edit", user, before, version);
-    if (!before.survey && sentBoards?.length > 0) throw new ApiError("no_scale", { field: "boards" });
+    if (!survey && boards?.length > 0) throw new ApiError("no_scale", { field: "boards" });
+    requireKnownStacks(survey, changes);
 
     const form = { ...before, ...formChanges };
-    const boards = sentBoards ? mergeBoards(sentBoards, before, await loadDetections(trx, id), form) : before.boards;
-    const tally = deriveTally({ survey: before.survey, form, boards });
-    requireMeasurable(tally, before.boards);
+    const choices = choicesAfter(before, { chosenStacks, answers, tape, emptyGaps });
+    const detections = boards || leftOut ? await loadDetections(trx, id) : [];
+    const outlines = mergeSentBoards({ boards, leftOut }, { before, detections, form, choices });
+    const tally = deriveTally({ survey, form, choices, ...outlines });
+    requireMeasurable(tally, before);
     requireStillSubmittable(user, before, tally.figures);
 
-    if (before.survey) await saveTally(trx, id, tally);
+    if (survey) await saveTally(trx, id, tally);
+    await rememberAnswers(trx, before, tally.answers);
     const event = before.submittedAt ? { kind: "edit", byUser: user.id } : undefined;
     await saveChange(trx, before, { ...formChanges, ...tally.figures }, event);
     return loadMeasurement(trx, user.accountId, id);

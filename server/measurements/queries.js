@@ -1,4 +1,4 @@
-// A summary is a measurement's own row. Its details are its boards, survey, plane and history.
+// A summary is a measurement's own row. Its details are its tally and history.
 import { bundleCodeKey } from "../../core/validation.js";
 import { inSnapshot } from "../database/snapshot.js";
 import { ApiError } from "../errors.js";
@@ -20,6 +20,7 @@ function toSummary(row) {
     ...photoUrls(row),
     extraLengthsMm: JSON.parse(row.extraLengthsMm),
     warnings: JSON.parse(row.warnings),
+    questions: JSON.parse(row.questions),
     creatorActive: row.creatorActive === 1,
   };
 }
@@ -44,7 +45,7 @@ export async function loadSummary(db, accountId, id) {
   return summary;
 }
 
-/** Resolves to the summaries with `boards`, `survey`, `plane` and `statusEvents` added. */
+/** Resolves to the summaries with their tallies' fields and `statusEvents` added. */
 export async function withDetails(db, summaries) {
   if (summaries.length === 0) return [];
   const ids = summaries.map(({ id }) => id);

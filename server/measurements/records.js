@@ -16,6 +16,7 @@ function toColumns(fields) {
     bundleCodeKey: fields.bundleCode && bundleCodeKey(fields.bundleCode),
     extraLengthsMm: fields.extraLengthsMm && JSON.stringify(fields.extraLengthsMm),
     warnings: fields.warnings && JSON.stringify(fields.warnings),
+    questions: fields.questions && JSON.stringify(fields.questions),
     updatedAt: new Date().toISOString(),
   };
 }

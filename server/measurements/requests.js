@@ -1,7 +1,13 @@
 // The shapes of requests about measurements. The rules for the form and the boards are core's.
 import { z } from "zod";
 import { STATUSES } from "../../core/rights.js";
-import { boardsSchema, bundleChangesSchema, bundleSchema, commentSchema } from "../../core/validation.js";
+import {
+  boardsSchema,
+  bundleChangesSchema,
+  bundleSchema,
+  choicesSchema,
+  commentSchema,
+} from "../../core/validation.js";
 import { optional, uuidSchema } from "../http/validation.js";
 
 const version = z.int().min(1);
@@ -23,7 +29,12 @@ export const retakeForm = bundleChangesSchema.extend({
   version: optional(fromText(version)),
 });
 
-export const editBody = bundleChangesSchema.extend({ version, boards: boardsSchema.optional() });
+export const editBody = bundleChangesSchema.extend({
+  version,
+  boards: boardsSchema.optional(),
+  leftOut: boardsSchema.optional(),
+  ...choicesSchema.shape,
+});
 
 export const actionBody = z.object({ version: optional(version) });
 

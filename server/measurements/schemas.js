@@ -1,5 +1,7 @@
 // The shapes of measurements in replies.
+import { DOUBTS } from "../../core/analysis.js";
 import { BOARD_SOURCES, LUMBER_TYPES, REFERENCE_TYPES, UNIT_SYSTEMS } from "../../core/limits.js";
+import { QUESTIONS } from "../../core/questions.js";
 import { STATUSES } from "../../core/rights.js";
 import { WARNINGS } from "../../core/warnings.js";
 import { boolean, integer, listOf, nullable, number, object, oneOf, text, timestamp, uuid } from "../http/schema.js";
@@ -7,17 +9,22 @@ import { boolean, integer, listOf, nullable, number, object, oneOf, text, timest
 const status = oneOf(STATUSES);
 const totalsFields = { boardCount: integer, volumeM3: number, boardFeet: number };
 
+const polygon = listOf(listOf(number));
+
 export const boardReply = object({
   id: uuid,
   index: integer,
-  polygon: listOf(listOf(number)),
+  polygon,
+  stack: nullable(integer),
   source: oneOf(BOARD_SOURCES),
   confidence: nullable(number),
   doubtful: boolean,
+  doubt: nullable(oneOf(DOUBTS)),
   widthMm: integer,
   lengthMm: integer,
   widthTyped: boolean,
   lengthTyped: boolean,
+  reshaped: boolean,
   deleted: boolean,
 });
 
@@ -49,6 +56,7 @@ export const summaryFields = {
   extraLengthsMm: listOf(integer),
   units: oneOf(UNIT_SYSTEMS),
   referenceType: oneOf(REFERENCE_TYPES),
+  markerSideMm: number,
   notes: nullable(text),
   status,
   archivedFrom: nullable(status),
@@ -58,6 +66,10 @@ export const summaryFields = {
   scalePxPerMm: nullable(number),
   measuredThicknessMm: nullable(number),
   warnings: listOf(oneOf(WARNINGS)),
+  questions: listOf(oneOf(QUESTIONS)),
+  doubtCount: integer,
+  handEditCount: integer,
+  modelVersion: nullable(text),
   ...totalsFields,
   photoId: uuid,
   photoWidth: integer,
@@ -73,8 +85,17 @@ export const summaryFields = {
 
 const detailFields = {
   boards: listOf(boardReply),
+  leftOut: listOf(boardReply),
+  chosenStacks: nullable({ ...listOf(integer), description: "The stacks that count; null leaves it to the survey" }),
+  answers: { type: "object", additionalProperties: true, description: "By question, what was confirmed" },
+  tape: nullable(object({ polygon, widthMm: number })),
+  emptyGaps: listOf(integer),
   statusEvents: listOf(eventReply),
-  survey: nullable({ type: "object", additionalProperties: true, description: "What the photo shows of its scale" }),
+  survey: nullable({
+    type: "object",
+    additionalProperties: true,
+    description: "What the photo shows of its scale and stacks",
+  }),
   plane: nullable({ ...listOf(number), description: "From photo px to mm on the end face, as a row-major 3×3 matrix" }),
 };
 

@@ -1,8 +1,9 @@
 // Works out what a client means by the boards that it sends. A simple client only changes `widthMm` or `lengthMm`, and
 // leaves `widthTyped` and `lengthTyped` out or sends them back as it got them.
 import { isDeepStrictEqual } from "node:util";
-import { calibrate } from "../../core/calibration.js";
+import { calibrate, isBelievableTape } from "../../core/calibration.js";
 import { LIMITS } from "../../core/limits.js";
+import { chosenStackIds, isInBundle } from "../../core/stacks.js";
 import { problemText } from "../../core/validation.js";
 import { measureOutline } from "../../core/widths.js";
 import { ApiError } from "../errors.js";
@@ -10,9 +11,7 @@ import { ApiError } from "../errors.js";
 const byId = (boards) => new Map(boards.map((board) => [board.id, board]));
 const hasSameOutline = (board, stored) => isDeepStrictEqual(board.polygon, stored?.polygon);
 
-function widthRefusal(field) {
-  return new ApiError("value_invalid", { code: "width_range", field, message: problemText("width_range") });
-}
+const refusal = (code, field) => new ApiError("value_invalid", { code, field, message: problemText(code) });
 
 /** A width that is neither the stored one nor that of the outline was chosen by hand. */
 function mergeWidth(sent, stored, widthOf) {
@@ -31,42 +30,72 @@ function mergeLength(sent, stored, defaultLengthMm) {
   return { lengthMm, lengthTyped: isNewLength || (sent.lengthTyped ?? stored?.lengthTyped ?? false) };
 }
 
-/** The boards to store, given those sent, the measurement `before` the edit, the model's boards and the new form. */
-export function mergeBoards(sentBoards, before, detections, form) {
-  const [storedById, detectedById] = [before.boards, detections].map(byId);
-  const calibration = calibrate(before.survey, form);
-  const widthOf = (polygon) => calibration.plane && measureOutline(polygon, calibration, form.lumberType).widthMm;
+function mergeBoard(sent, stored, detected, { widthOf, form }) {
+  return {
+    id: sent.id,
+    polygon: sent.polygon,
+    stack: detected?.stack ?? sent.stack ?? stored?.stack ?? null,
+    source: detected ? (sent.source ?? stored?.source ?? "ai") : "manual",
+    confidence: detected?.confidence ?? null,
+    doubtful: sent.doubtful ?? stored?.doubtful ?? false,
+    doubt: detected?.doubt ?? null,
+    ...mergeWidth(sent, stored, widthOf),
+    ...mergeLength(sent, stored, form.defaultLengthMm),
+    reshaped: Boolean(detected) && !hasSameOutline(sent, detected),
+    deleted: sent.deleted,
+  };
+}
 
-  return sentBoards.map((sent) => {
-    const [stored, detected] = [storedById.get(sent.id), detectedById.get(sent.id)];
-    return {
-      id: sent.id,
-      polygon: sent.polygon,
-      source: detected ? (sent.source ?? stored?.source ?? "ai") : "manual",
-      confidence: detected?.confidence ?? null,
-      doubtful: sent.doubtful ?? stored?.doubtful ?? false,
-      ...mergeWidth(sent, stored, widthOf),
-      ...mergeLength(sent, stored, form.defaultLengthMm),
-      deleted: sent.deleted,
-    };
-  });
+/**
+ * The {boards, leftOut} to store, given those that were `sent` (either may be missing), the measurement `before` the
+ * edit, the model's `detections`, and the new `form` and `choices`. A list that was sent replaces the stored one, but
+ * a client that knows nothing of `leftOut` loses no board of a stack that is or was left out.
+ */
+export function mergeSentBoards(sent, { before, detections, form, choices }) {
+  const [storedById, detectedById] = [[...before.boards, ...before.leftOut], detections].map(byId);
+  const calibration = calibrate(before.survey, form, choices);
+  const widthOf = (polygon) => calibration.plane && measureOutline(polygon, calibration, form.lumberType).widthMm;
+  const merged = (boards = []) =>
+    boards.map((board) => mergeBoard(board, storedById.get(board.id), detectedById.get(board.id), { widthOf, form }));
+
+  const allSent = [...(sent.boards ?? []), ...(sent.leftOut ?? [])];
+  const sentById = byId(allSent);
+  if (sentById.size < allSent.length) throw refusal("board_ids_repeated", "leftOut");
+  const unsent = (boards) => boards.filter((board) => !sentById.has(board.id));
+  const chosenIds = chosenStackIds(before.survey, choices);
+  const leaving = sent.boards ? before.boards.filter((board) => !isInBundle(board, chosenIds)) : [];
+  return {
+    boards: sent.boards ? merged(sent.boards) : unsent(before.boards),
+    leftOut: sent.leftOut ? merged(sent.leftOut) : unsent([...before.leftOut, ...leaving]),
+  };
+}
+
+/** Throws unless the survey has every stack that an edit names. */
+export function requireKnownStacks(survey, { chosenStacks, boards = [], leftOut = [] }) {
+  const known = (survey?.stacks ?? []).map((stack) => stack.id);
+  if (chosenStacks?.some((id) => !known.includes(id))) throw refusal("value_invalid", "chosenStacks");
+  for (const [list, sent] of Object.entries({ boards, leftOut })) {
+    const position = sent.findIndex((board) => !isInBundle(board, known));
+    if (position >= 0) throw refusal("value_invalid", `${list}.${position}.stack`);
+  }
 }
 
 /**
  * Throws unless every board of the tally has a believable width. An outline far off the end face maps to none, or to an
- * absurd one; but an outline that already counted is not this edit's fault.
+ * absurd one; but an outline that was already there is not this edit's fault.
  */
-export function requireMeasurable({ plane, boards }, storedBoards) {
+export function requireMeasurable({ plane, boards, calibration }, before) {
+  if (!isBelievableTape(calibration)) throw refusal("tape_range", "tape");
   const { min, max } = LIMITS.widthMm;
-  const counted = byId(storedBoards.filter((board) => !board.deleted && !board.widthTyped));
+  const counted = byId([...before.boards, ...before.leftOut].filter((board) => !board.deleted && !board.widthTyped));
   boards.forEach((board, position) => {
     if (board.widthTyped) {
-      if (board.widthMm < min || board.widthMm > max) throw widthRefusal(`boards.${position}.widthMm`);
+      if (board.widthMm < min || board.widthMm > max) throw refusal("width_range", `boards.${position}.widthMm`);
     } else if (!board.deleted) {
       if (!plane) throw new ApiError("no_scale", { field: `boards.${position}` });
       const isBelievable = board.widthMm > 0 && board.widthMm <= max;
       if (!isBelievable && !hasSameOutline(board, counted.get(board.id))) {
-        throw widthRefusal(`boards.${position}.polygon`);
+        throw refusal("width_range", `boards.${position}.polygon`);
       }
     }
   });

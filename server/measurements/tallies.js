@@ -1,38 +1,48 @@
-// A tally is `{survey, plane, boards}`: what an analysis gave, with the corrections made since.
-import { deriveMeasurement } from "../../core/measurement.js";
+// A tally is what an analysis gave, with the corrections and choices made since: the fields of NO_TALLY.
+import { choicesOf, deriveMeasurement, NO_CHOICES } from "../../core/measurement.js";
 
-export const NO_TALLY = { survey: null, plane: null, boards: [] };
+const NO_OUTLINES = { survey: null, plane: null, boards: [], leftOut: [] };
+export const NO_TALLY = { ...NO_OUTLINES, ...NO_CHOICES };
 
 /** The `figures` of a measurement that has no tally. */
 export const NO_FIGURES = {
   scalePxPerMm: null,
   measuredThicknessMm: null,
   warnings: [],
+  questions: [],
+  doubtCount: 0,
+  handEditCount: 0,
   boardCount: 0,
   volumeM3: 0,
   boardFeet: 0,
 };
 
-/** Measures the boards by the rules in core. Returns the tally, and as `figures` what the summary keeps of it. */
-export function deriveTally({ survey, form, boards }) {
-  const derived = deriveMeasurement({ survey, form, boards });
-  const figures = Object.fromEntries(Object.keys(NO_FIGURES).map((name) => [name, derived[name]]));
-  return { survey, plane: derived.plane, boards: derived.boards, figures };
+const eachOf = (shape, valueOf) => Object.fromEntries(Object.keys(shape).map((name) => [name, valueOf(name)]));
+
+/**
+ * Takes what core's `deriveMeasurement` does, and gives what that gives with the rest of the tally, and as `figures`
+ * what the summary keeps of it.
+ */
+export function deriveTally({ survey, choices = NO_CHOICES, ...rest }) {
+  const derived = deriveMeasurement({ survey, choices, ...rest });
+  return { ...derived, survey, ...choices, figures: eachOf(NO_FIGURES, (name) => derived[name]) };
 }
 
 /** Resolves to a Map from measurement id to tally, for those of the ids that have one. */
 export async function findTallies(db, ids) {
   const rows = await db.selectFrom("tallies").selectAll().where("measurementId", "in", ids).execute();
   const toTally = (row) => ({
-    survey: JSON.parse(row.survey),
-    plane: JSON.parse(row.plane),
-    boards: JSON.parse(row.boards),
+    ...eachOf(NO_OUTLINES, (name) => JSON.parse(row[name])),
+    ...choicesOf(JSON.parse(row.choices)),
   });
   return new Map(rows.map((row) => [row.measurementId, toTally(row)]));
 }
 
-export async function saveTally(trx, measurementId, { survey, plane, boards }) {
-  const columns = { survey: JSON.stringify(survey), plane: JSON.stringify(plane), boards: JSON.stringify(boards) };
+export async function saveTally(trx, measurementId, tally) {
+  const columns = {
+    ...eachOf(NO_OUTLINES, (name) => JSON.stringify(tally[name])),
+    choices: JSON.stringify(choicesOf(tally)),
+  };
   await trx
     .insertInto("tallies")
     .values({ measurementId, ...columns })

@@ -1,6 +1,7 @@
 // A photo is moved into place as the last step before the commit, so that a stored measurement never lacks it.
 import { randomUUID } from "node:crypto";
 import { actAs } from "../account/lock.js";
+import { loadAccount } from "../account/queries.js";
 import { ApiError } from "../errors.js";
 import { discardFolder, removeDiscardedFolders } from "../files/discard.js";
 import { photoFolder } from "../photos/library.js";
@@ -10,6 +11,8 @@ import { findSummary, loadMeasurement, loadSummary } from "./queries.js";
 import { saveChange, saveNew } from "./records.js";
 import { clearTally, NO_FIGURES } from "./tallies.js";
 import { analysisFields, requireAllowed } from "./workflow.js";
+
+const unanalysed = () => ({ ...NO_FIGURES, modelVersion: null, ...analysisFields(1) });
 
 /** A deleted measurement must not come back when a phone that missed the reply sends it again. */
 async function requireUnusedId(trx, accountId, id) {
@@ -41,7 +44,8 @@ export async function uploadMeasurement(services, caller, incomingFolder, sent) 
 
       // The first photo takes the measurement's id, so a repeat after a crash overwrites whatever was left of it.
       const identity = { id, accountId, createdBy, createdAt: creationTime(createdAt), photoId: id };
-      const fields = { ...form, ...identity, ...photoSize, ...NO_FIGURES, ...analysisFields(1) };
+      const markerSideMm = form.markerSideMm ?? (await loadAccount(trx, accountId)).markerSideMm;
+      const fields = { ...form, markerSideMm, ...identity, ...photoSize, ...unanalysed() };
       const created = await saveNew(trx, fields, { kind: "status", byUser: caller.id });
       await files.adopt(incomingFolder, photoFolder(created));
     }
@@ -52,7 +56,7 @@ export async function uploadMeasurement(services, caller, incomingFolder, sent) 
 }
 
 /**
- * Replaces a measurement's photo and boards, and keeps its form and history. Sending the same `photoId` again changes
+ * Replaces a measurement's photo, boards and choices, and keeps its form and history. Sending the same `photoId` again changes
  * nothing. Resolves to the measurement.
  */
 export async function retakePhoto(services, caller, id, incomingFolder, sent) {
@@ -66,7 +70,7 @@ export async function retakePhoto(services, caller, id, incomingFolder, sent) {
     if (!isRepeat) {
       requireAllowed("retake", user, before, version);
       await clearTally(trx, id);
-      const fields = { ...form, photoId, ...photoSize, ...NO_FIGURES, ...analysisFields(1) };
+      const fields = { ...form, photoId, ...photoSize, ...unanalysed() };
       const after = await saveChange(trx, before, fields, { kind: "retake", byUser: user.id });
       await discardFolder(trx, photoFolder(before));
       await files.adopt(incomingFolder, photoFolder(after));

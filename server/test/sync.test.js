@@ -50,12 +50,14 @@ test("a later sync gives only what has changed or been deleted", async () => {
 
 test("a measurement unchanged for over 30 days comes as a summary", async () => {
   const client = await newSupervisor(server);
-  const { boards, statusEvents, survey, plane, ...summary } = await client.measure();
+  const measurement = await client.measure();
+  const { boards, leftOut, statusEvents, survey, plane, chosenStacks, answers, tape, emptyGaps, ...summary } =
+    measurement;
   const updatedAt = new Date(Date.now() - 31 * 24 * 3600 * 1000).toISOString();
   await server.db.updateTable("measurements").set({ updatedAt }).where("id", "=", summary.id).execute();
 
   assert.deepEqual((await client.sync()).measurements, [{ ...summary, updatedAt }]);
-  assert.deepEqual(await client.reload(summary), { ...summary, updatedAt, boards, statusEvents, survey, plane });
+  assert.deepEqual(await client.reload(summary), { ...measurement, updatedAt });
 });
 
 test("a cursor or a limit that makes no sense is refused", async () => {

@@ -15,8 +15,19 @@ function instructionsIn(bytes) {
   return start < 0 ? {} : JSON.parse(bytes.subarray(start + INSTRUCTIONS_MARK.length));
 }
 
-/** The Analysis of a `width` by `height` px photo. */
-export function gridAnalysis({ width, height, boards: count = 20, markers = true }) {
+const rectangle = (left, top, width, height) => [
+  [left, top],
+  [left + width, top],
+  [left + width, top + height],
+  [left, top + height],
+];
+
+/**
+ * The analysis of a `width` by `height` px photo. The last `leftOut` boards are a stack that is not chosen. `doubts`
+ * gives boards' doubts by position, and the boards at the positions in `gaps` are missed.
+ */
+export function gridAnalysis({ width, height, boards: count = 20, markers = true, ...scene }) {
+  const { leftOut = 0, choiceUnsure = false, doubts = {}, gaps = [], markerWarnings = [], waneMm = 0 } = scene;
   const columns = Math.max(4, Math.round(Math.sqrt(count / 3)));
   const rows = Math.ceil(count / columns);
   const fittingScale = 0.8 * Math.min(width / (columns * CELL_MM.width), height / (rows * CELL_MM.height));
@@ -24,29 +35,34 @@ export function gridAnalysis({ width, height, boards: count = 20, markers = true
   const scalePxPerMm = Math.floor(fittingScale) || fittingScale;
   const toPhoto = ([x, y]) => [Math.round(width / 10 + x * scalePxPerMm), Math.round(height / 10 + y * scalePxPerMm)];
 
-  const boards = Array.from({ length: count }, (_, position) => {
+  const places = Array.from({ length: count }, (_, position) => {
     const left = (position % columns) * CELL_MM.width;
     const top = Math.floor(position / columns) * CELL_MM.height;
-    const [right, bottom] = [left + WIDTHS_MM[position % WIDTHS_MM.length], top + THICKNESS_MM];
-    const corners = [
-      [left, top],
-      [right, top],
-      [right, bottom],
-      [left, bottom],
-    ];
-    return { polygon: corners.map(toPhoto), confidence: 0.95, doubtful: false };
+    const corners = rectangle(left, top, WIDTHS_MM[position % WIDTHS_MM.length], THICKNESS_MM);
+    corners[0][0] += waneMm;
+    corners[1][0] -= waneMm;
+    return { polygon: corners.map(toPhoto), stack: position < count - leftOut ? 0 : 1 };
   });
+  const boards = places
+    .map((place, position) => {
+      const doubt = doubts[position] ?? null;
+      return { ...place, confidence: doubt ? 0.5 + position / 2000 : 0.95, doubtful: doubt !== null, doubt };
+    })
+    .filter((_, position) => !gaps.includes(position));
 
   const planeOf = (unitPx) => [1 / unitPx, 0, 0, 0, 1 / unitPx, 0, 0, 0, 1];
   const thicknessPx = THICKNESS_MM * scalePxPerMm;
   const survey = {
     photoWidth: width,
     photoHeight: height,
-    markerFit: markers ? { plane: planeOf(scalePxPerMm), scalePxPerMm, warnings: [] } : null,
+    markerFit: markers ? { plane: planeOf(scalePxPerMm), scalePxPerMm, warnings: markerWarnings } : null,
     boardFit: count > 0 ? { plane: planeOf(thicknessPx), thicknessPx } : null,
     warnings: [],
+    stacks: [...new Set(places.map(({ stack }) => stack))].map((id) => ({ id, chosen: id === 0, thickness: 1 })),
+    choiceUnsure,
+    gaps: gaps.map((position) => places[position]),
   };
-  return { boards, survey };
+  return { modelVersion: "stand-in", boards, survey };
 }
 
 export async function analysePhoto(bytes) {
