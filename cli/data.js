@@ -39,8 +39,10 @@ export async function withDatabase(options, use) {
   const settings = resolveSettings(storageSettings(options));
   if (!settings.databaseUrl) requireDataFolder(settings.dataDir);
   const { openDatabase } = await import("../server/database/open.js");
+  const { recoverIfRestored } = await import("../server/backup/timeline.js");
   const db = await openDatabase(settings);
   try {
+    await recoverIfRestored(db);
     return await use(db, settings);
   } finally {
     await db.destroy();

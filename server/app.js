@@ -5,6 +5,7 @@ import { guardRoute } from "./auth/guard.js";
 import { authRoutes } from "./auth/routes.js";
 import { ApiError } from "./errors.js";
 import { exportRoutes } from "./exports/routes.js";
+import { refuseWritesWhenFull } from "./files/reserve.js";
 import { helpRoutes } from "./help/routes.js";
 import { applyBrowserPolicy } from "./http/browser-policy.js";
 import { replyWithError } from "./http/error-handler.js";
@@ -16,6 +17,7 @@ import { integrationRoutes } from "./integration/routes.js";
 import { measurementRoutes } from "./measurements/routes.js";
 import { uploadRoutes } from "./measurements/upload-routes.js";
 import { photoRoutes } from "./photos/routes.js";
+import { firstSyncRoutes } from "./sync/routes.js";
 import { teamRoutes } from "./team/routes.js";
 import { userRoutes } from "./users/routes.js";
 
@@ -25,6 +27,7 @@ const ROUTES = [
   accountRoutes,
   teamRoutes,
   measurementRoutes,
+  firstSyncRoutes,
   uploadRoutes,
   photoRoutes,
   exportRoutes,
@@ -64,6 +67,7 @@ export async function buildApp({ settings, log, db, files, photos, analyses }) {
   // Level 1 makes a page of tallies a tenth larger than the default level does, in a third of the time.
   await app.register(compress, { encodings: ["gzip"], zlibOptions: { level: 1 }, globalDecompression: false });
   app.addHook("onRequest", guardRoute);
+  app.addHook("onRequest", refuseWritesWhenFull);
   await serveOpenApi(app);
 
   for (const routes of ROUTES) await app.register(routes);

@@ -6,6 +6,7 @@ export const ERRORS = {
   body_too_large: [413, "The request is too large."],
   not_found: [404, "There is no such record or address."],
   disk_full: [507, "The server's disk is full, so nothing was saved. Free some space and try again."],
+  storage_limit: [507, "This account has used up its storage. Delete bundles, or ask whoever runs the server."],
   unavailable: [503, "The server cannot do this just now. Try again shortly."],
   internal: [500, "Something went wrong on the server."],
 
@@ -14,6 +15,10 @@ export const ERRORS = {
   wrong_password: [401, "The current password is wrong."],
   user_deactivated: [401, "This user has been deactivated. Ask your supervisor."],
   too_many_attempts: [429, "Too many wrong attempts. Wait a few minutes and try again."],
+  signup_closed: [403, "This server takes no new accounts. Ask your supervisor for an invite."],
+  too_many_signups: [429, "Too many accounts have been created lately. Try again in an hour."],
+  password_weak: [422, "This password is too easy to guess. Try a few unrelated words."],
+  reset_code_invalid: [422, "This code is wrong, used or expired, or is for another e-mail address."],
   email_taken: [409, "This e-mail address already has a user. Sign in instead."],
   invite_invalid: [
     422,
@@ -24,6 +29,7 @@ export const ERRORS = {
   supervisor_only: [403, "Only the supervisor can do this."],
   supervisor_must_transfer: [409, "Transfer the supervisor role before deactivating yourself."],
   user_inactive: [409, "A deactivated user cannot become the supervisor."],
+  reset_not_allowed: [409, "A reset code can be made only for an active measurer."],
   already_supervisor: [409, "You are already the supervisor."],
 
   forbidden: [403, "You do not have the right to do this to this measurement."],
@@ -39,7 +45,10 @@ export const ERRORS = {
   id_taken: [409, "This id is already in use."],
   measurement_deleted: [409, "This measurement was uploaded before, and has since been deleted."],
   unknown_user: [422, "The user who made this measurement does not belong to this account."],
-  invalid_cursor: [422, "The value of since is not a cursor from this server."],
+  invalid_cursor: [
+    422,
+    "This cursor is not from this server, or is from before it was restored. Start again without one.",
+  ],
 
   api_key_invalid: [401, "The API key is missing, wrong or revoked. Send it as: Authorization: Bearer KEY"],
   webhook_url_private: [

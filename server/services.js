@@ -1,5 +1,6 @@
 import pino from "pino";
 import { startAnalyses } from "./analysis/service.js";
+import { recoverIfRestored } from "./backup/timeline.js";
 import { openDatabase } from "./database/open.js";
 import { removeDiscardedFolders } from "./files/discard.js";
 import { FileStore } from "./files/store.js";
@@ -22,9 +23,10 @@ export async function startServices(givenSettings) {
   }
 
   const log = pino({ level: settings.logLevel }, process.stderr);
-  const files = new FileStore(settings.dataDir);
+  const files = new FileStore(settings.dataDir, settings);
   await files.prepare();
   const db = await openDatabase(settings);
+  if (await recoverIfRestored(db)) log.warn("This is a restored backup: everyone is signed out and will sync afresh");
   const photos = new PhotoLibrary(files);
   const analyses = await startAnalyses({ db, photos, settings, log });
 

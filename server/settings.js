@@ -14,6 +14,14 @@ export const DEFAULT_SETTINGS = {
   tls: undefined,
   /** Addresses of the proxies whose X-Forwarded-For is believed. */
   trustProxy: undefined,
+  /** Lets anyone create an account, though the server is beyond loopback or behind a proxy. */
+  openSignup: false,
+  /** How many accounts one address may then create in an hour. Ten times as many may be created from all. */
+  signupsPerHour: 3,
+  /** The megabytes of photos that each account which was created so may keep. */
+  storageLimitMb: 250,
+  /** Disk space that is held back for signing in and deleting. Storing stops when five times as much is left. */
+  reserveBytes: 16 * 1024 * 1024,
   logLevel: "warn",
   /** Photos analysed at once. Each analysis is a process of its own and uses several cores. */
   workers: Math.ceil(availableParallelism() / 4),

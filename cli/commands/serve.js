@@ -19,6 +19,8 @@ async function serve(options) {
     workers: options.workers,
     tls: await readTls(options),
     trustProxy: options.trustProxy,
+    openSignup: options.openSignup,
+    storageLimitMb: options.storageLimit,
     allowPrivateWebhooks: options.allowPrivateWebhooks,
     logLevel: options.logRequests ? "info" : undefined,
   });
@@ -44,6 +46,12 @@ export function register(program) {
     .option("--tls-cert <file>", "the certificate chain for HTTPS, as PEM")
     .option("--tls-key <file>", "its private key, as PEM")
     .option("--trust-proxy <addresses>", "believe X-Forwarded-For from these addresses, separated by commas")
+    .option("--open-signup", "let anyone create an account, also beyond loopback or behind a proxy")
+    .addOption(
+      new Option("--storage-limit <MB>", "the photos that each account made through --open-signup may keep")
+        .argParser(wholeNumber(1, 100_000_000))
+        .default(DEFAULT_SETTINGS.storageLimitMb),
+    )
     .option("--allow-private-webhooks", "let webhooks reach this machine and its private network")
     .option("--web <dir>", "serve another build of the web app")
     .option("--log-requests", "log every request, not only faults")

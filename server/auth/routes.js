@@ -4,14 +4,16 @@ import { emailSchema, inviteCodeSchema, nameSchema, passwordSchema } from "../..
 import { noContent, object, text } from "../http/schema.js";
 import { optional } from "../http/validation.js";
 import { languageSettingSchema, userReply } from "../users/schemas.js";
-import { changePassword, guessTarget, signIn } from "./credentials.js";
+import { changePassword, guessTarget, resetWithCode, signIn } from "./credentials.js";
 import { join, signUp } from "./enrolment.js";
 import { bearerToken } from "./guard.js";
 import { createGuessLimiter } from "./guessing.js";
 import { endSession } from "./sessions.js";
+import { createSignupLimiter } from "./signup-policy.js";
 
 const tags = ["users"];
 const config = { access: "public" };
+const worksWhenFull = true;
 const session = { 200: object({ token: text, user: userReply }) };
 
 const newPerson = {
@@ -29,6 +31,7 @@ export async function authRoutes(app) {
   const [passwordLimiter, codeLimiter] = [createGuessLimiter(), createGuessLimiter()];
   const limitPasswordGuess = async (email, address, check) =>
     passwordLimiter({ person: await guessTarget(app.db, email), address }, check);
+  const countGuest = createSignupLimiter(app.settings);
 
   app.post(
     "/auth/signup",
@@ -41,13 +44,13 @@ export async function authRoutes(app) {
         response: session,
       },
     },
-    ({ body }) => signUp(app, body),
+    (request) => signUp(app, request, countGuest),
   );
 
   app.post(
     "/auth/login",
     {
-      config,
+      config: { ...config, worksWhenFull },
       schema: {
         summary: "Sign in",
         tags,
@@ -73,8 +76,22 @@ export async function authRoutes(app) {
   );
 
   app.post(
+    "/auth/reset",
+    {
+      config: { ...config, worksWhenFull },
+      schema: {
+        summary: "Set a new password with a one-time code from the supervisor, and sign in",
+        tags,
+        body: z.object({ email: emailSchema, code: inviteCodeSchema, password: passwordSchema }),
+        response: session,
+      },
+    },
+    ({ body, ip }) => codeLimiter({ person: body.email, address: ip }, () => resetWithCode(app, body)),
+  );
+
+  app.post(
     "/auth/logout",
-    { schema: { summary: "End this session", tags, response: { 204: noContent } } },
+    { config: { worksWhenFull }, schema: { summary: "End this session", tags, response: { 204: noContent } } },
     async (request, reply) => {
       await endSession(app.db, bearerToken(request));
       return reply.code(204).send();
@@ -84,6 +101,7 @@ export async function authRoutes(app) {
   app.post(
     "/auth/password",
     {
+      config: { worksWhenFull },
       schema: {
         summary: "Change the caller's password, and end their other sessions",
         tags,

@@ -1,5 +1,5 @@
 // Each function copies a live database into `targetDir` as it was at one moment, and resolves to the
-// `{accountId, id, photoId}` of the measurements in that copy.
+// `{accountId, id, photoId}` of the measurements in that copy. The copy lacks the row of timeline.js.
 import { execFile } from "node:child_process";
 import { rm } from "node:fs/promises";
 import { join } from "node:path";
@@ -24,7 +24,11 @@ export async function snapshotSqlite({ dataDir }, targetDir) {
   await rm(copy, { force: true });
   // SQLite's backup API starts again whenever the server writes. This reads once, and holds up no writer.
   withSqlite(sqlitePath(dataDir), (live) => live.prepare("vacuum into ?").run(copy));
-  return withSqlite(copy, (database) => database.prepare(LIST_PHOTOS).all());
+  return withSqlite(copy, (database) => {
+    // A backup before an upgrade is of a database that has not been migrated.
+    if (database.pragma("table_info(timeline)").length > 0) database.exec("delete from timeline");
+    return database.prepare(LIST_PHOTOS).all();
+  });
 }
 
 async function runPgDump(databaseUrl, flags) {
@@ -51,6 +55,7 @@ export async function snapshotPostgres({ databaseUrl }, targetDir) {
       `--snapshot=${rows[0].name}`,
       // The jobs are made again from the rows.
       "--exclude-schema=pgboss",
+      "--exclude-table-data=timeline",
       `--file=${join(targetDir, "postgres.dump")}`,
     ]);
     return (await client.query(LIST_PHOTOS)).rows;

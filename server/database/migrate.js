@@ -3,12 +3,14 @@ import * as accounts from "./migrations/001-accounts.js";
 import * as measurements from "./migrations/002-measurements.js";
 import * as integrationAndHelp from "./migrations/003-integration-and-help.js";
 import * as stacksAndQuestions from "./migrations/004-stacks-and-questions.js";
+import * as safeHosting from "./migrations/005-safe-hosting.js";
 
 const MIGRATIONS = {
   "001-accounts": accounts,
   "002-measurements": measurements,
   "003-integration-and-help": integrationAndHelp,
   "004-stacks-and-questions": stacksAndQuestions,
+  "005-safe-hosting": safeHosting,
 };
 
 /** Applies the migrations that the database lacks. Refuses a database that a later release has migrated. */

@@ -13,6 +13,8 @@ export function sqliteDialect(dataDir) {
   database.pragma("journal_mode = WAL");
   // With FULL a commit is on the disk before its reply is sent, so it outlives a power cut.
   database.pragma("synchronous = FULL");
+  // On macOS an ordinary fsync leaves the data in the drive's cache.
+  database.pragma("fullfsync = ON");
   database.pragma("foreign_keys = ON");
 
   class Driver extends SqliteDriver {

@@ -31,6 +31,7 @@ export async function exportRoutes(app) {
   app.post(
     "/measurements/:id/exports",
     {
+      config: { worksWhenFull: true },
       schema: {
         summary: "The address of a measurement's tally as CSV, XLS or PDF",
         tags,
@@ -80,6 +81,7 @@ export async function exportRoutes(app) {
   app.post(
     "/glyphs",
     {
+      config: { worksWhenFull: true },
       schema: {
         summary: "Outlines of characters, for drawing text that a label printer's font lacks",
         tags,

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { existsSync } from "node:fs";
 import { mkdir, open, readdir, rename, rm, stat, writeFile } from "node:fs/promises";
 import { dirname, join, resolve } from "node:path";
+import { DiskReserve } from "./reserve.js";
 
 const ABANDONED_AFTER_MS = 60 * 60 * 1000;
 
@@ -29,7 +30,8 @@ export class FileStore {
   #root;
   #incoming;
 
-  constructor(dataDir) {
+  constructor(dataDir, { reserveBytes = 0 } = {}) {
+    this.reserve = new DiskReserve(dataDir, reserveBytes);
     this.#root = resolve(dataDir, "files");
     this.#incoming = resolve(dataDir, "incoming");
   }
@@ -39,6 +41,8 @@ export class FileStore {
     if (existsSync(join(dataDir, UNFINISHED_BACKUP_MARK))) throw new Error(`${dataDir} is an unfinished backup.`);
     await mkdir(this.#root, { recursive: true, mode: 0o700 });
     await mkdir(this.#incoming, { recursive: true, mode: 0o700 });
+    // Opening the database writes too.
+    await this.reserve.hasRoom();
   }
 
   /** The full path of something in the store, such as a `measurementFolder`. */
@@ -58,6 +62,7 @@ export class FileStore {
 
   /** Has `produce(temporaryPath)` write a file, and moves it to `path`. Fails if that folder has been deleted. */
   async create(path, produce) {
+    await this.reserve.requireRoom();
     const temporaryPath = this.incomingPath();
     try {
       await produce(temporaryPath);

@@ -1,11 +1,9 @@
 import { ApiError } from "../errors.js";
-
-// The file system's codes, SQLite's and PostgreSQL's.
-const DISK_FULL_CODES = new Set(["ENOSPC", "EDQUOT", "SQLITE_FULL", "53100"]);
+import { isDiskFull } from "../files/reserve.js";
 
 function asApiError(error) {
   if (error instanceof ApiError) return error;
-  if (DISK_FULL_CODES.has(error.code)) return new ApiError("disk_full");
+  if (isDiskFull(error)) return new ApiError("disk_full");
   if (error.statusCode === 404) return new ApiError("not_found");
   if (error.statusCode === 413) return new ApiError("body_too_large");
   if (error.statusCode >= 400 && error.statusCode < 500) return new ApiError("bad_request", { message: error.message });
@@ -16,7 +14,7 @@ function asApiError(error) {
 export function replyWithError(error, request, reply) {
   const { status, body } = asApiError(error);
   if (status >= 500) request.log.error({ err: error }, `${request.method} ${request.url} failed`);
-  if (body.code === "body_too_large") {
+  if (body.code === "body_too_large" || body.code === "disk_full") {
     // Fastify would hang up, and a client that is still sending would then see a broken connection, not the refusal.
     reply.removeHeader("connection");
     request.raw.resume();

@@ -14,7 +14,7 @@ export async function siteRoutes(app) {
     "/health",
     {
       schema: {
-        summary: "Whether the server and its database are ready",
+        summary: "Whether the server and its database are ready, and the disk has room",
         tags: ["server"],
         response: { 200: object({ status: text, product: text }) },
       },
@@ -23,6 +23,7 @@ export async function siteRoutes(app) {
       await sql`select 1`.execute(app.db).catch(() => {
         throw new ApiError("unavailable");
       });
+      await app.files.reserve.requireRoom();
       return { status: "ok", product: "lumber-measurement" };
     },
   );

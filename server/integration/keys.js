@@ -16,12 +16,30 @@ export async function generateKey(db, accountId) {
   return key;
 }
 
-export const revokeKey = (db, accountId) => db.deleteFrom("apiKeys").where("accountId", "=", accountId).execute();
+/** Resolves to whether there was a key. */
+export async function revokeKey(db, accountId) {
+  const { numDeletedRows } = await db.deleteFrom("apiKeys").where("accountId", "=", accountId).executeTakeFirst();
+  return numDeletedRows > 0n;
+}
 
-/** Resolves to `{hasKey, keyCreatedAt}`. */
+/** Resolves to the names of the deactivated users who have been the supervisor since the key was made. */
+async function findFormerHolders(db, accountId, key) {
+  const users = await db
+    .selectFrom("users")
+    .select("displayName")
+    .where("accountId", "=", accountId)
+    .where("active", "=", 0)
+    .where("supervisedUntil", ">=", key.createdAt)
+    .orderBy("supervisedUntil")
+    .execute();
+  return users.map((user) => user.displayName);
+}
+
+/** Resolves to `{hasKey, keyCreatedAt, keyKnownTo}`. A key that is known to anyone who has left should be replaced. */
 export async function describeKey(db, accountId) {
   const key = await db.selectFrom("apiKeys").select("createdAt").where("accountId", "=", accountId).executeTakeFirst();
-  return { hasKey: Boolean(key), keyCreatedAt: key?.createdAt ?? null };
+  const keyKnownTo = key ? await findFormerHolders(db, accountId, key) : [];
+  return { hasKey: Boolean(key), keyCreatedAt: key?.createdAt ?? null, keyKnownTo };
 }
 
 /** Resolves to the id of the account that a key opens, or to undefined. */

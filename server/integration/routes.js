@@ -3,7 +3,8 @@ import { z } from "zod";
 import { webhookUrlSchema } from "../../core/validation.js";
 import { actAsSupervisor } from "../account/lock.js";
 import { ApiError } from "../errors.js";
-import { boolean, integer, noContent, nullable, object, oneOf, text, timestamp } from "../http/schema.js";
+import { boolean, integer, listOf, noContent, nullable, object, oneOf, text, timestamp } from "../http/schema.js";
+import { recordTeamEvent } from "../team/log.js";
 import { namesPrivateHost } from "./addresses.js";
 import { DELIVERY_PROBLEMS } from "./deliver.js";
 import { describeKey, generateKey, revokeKey } from "./keys.js";
@@ -19,6 +20,7 @@ const deliveryResult = object({
 const integrationReply = object({
   hasKey: boolean,
   keyCreatedAt: nullable(timestamp),
+  keyKnownTo: listOf(text),
   webhook: nullable(object({ url: text, pending: integer, lastResult: nullable(deliveryResult) })),
 });
 
@@ -34,10 +36,15 @@ export async function integrationRoutes(app) {
   });
   app.addHook("onClose", async () => stopSender?.());
 
-  const change = (user, apply, ...values) =>
-    actAsSupervisor(app.db, user, (trx) => apply(trx, user.accountId, ...values));
-  const removal = (remove) => async (request, reply) => {
-    await change(request.user, remove);
+  /** Resolves to the result of `apply(trx, accountId)`, which the team's log tells of as `kind` if it `counts`. */
+  const change = (user, kind, apply, counts = Boolean) =>
+    actAsSupervisor(app.db, user, async (trx) => {
+      const result = await apply(trx, user.accountId);
+      if (counts(result)) await recordTeamEvent(trx, user.accountId, kind, { byUser: user.id });
+      return result;
+    });
+  const removal = (kind, remove) => async (request, reply) => {
+    await change(request.user, kind, remove);
     return reply.code(204).send();
   };
 
@@ -55,10 +62,14 @@ export async function integrationRoutes(app) {
     forSupervisor("Make an API key, in place of any earlier one. It is shown only here", {
       200: object({ key: text }),
     }),
-    async ({ user }) => ({ key: await change(user, generateKey) }),
+    async ({ user }) => ({ key: await change(user, "key_generated", generateKey) }),
   );
 
-  app.delete("/integration/key", forSupervisor("Revoke the API key", { 204: noContent }), removal(revokeKey));
+  app.delete(
+    "/integration/key",
+    forSupervisor("Revoke the API key", { 204: noContent }),
+    removal("key_revoked", revokeKey),
+  );
 
   app.put(
     "/integration/webhook",
@@ -71,9 +82,14 @@ export async function integrationRoutes(app) {
       if (!app.settings.allowPrivateWebhooks && namesPrivateHost(url)) {
         throw new ApiError("webhook_url_private", { field: "url" });
       }
-      return change(user, saveWebhook, url);
+      const save = (trx, accountId) => saveWebhook(trx, accountId, url);
+      return change(user, "webhook_set", save, ({ isNew }) => isNew);
     },
   );
 
-  app.delete("/integration/webhook", forSupervisor("Remove the webhook", { 204: noContent }), removal(removeWebhook));
+  app.delete(
+    "/integration/webhook",
+    forSupervisor("Remove the webhook", { 204: noContent }),
+    removal("webhook_removed", removeWebhook),
+  );
 }

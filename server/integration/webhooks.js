@@ -6,7 +6,7 @@ import { hastenMessages } from "./outbox.js";
 export const findWebhook = (db, accountId) =>
   db.selectFrom("webhooks").selectAll().where("accountId", "=", accountId).executeTakeFirst();
 
-/** Resolves to `{url, secret}`. A new address gets a new secret. Waiting messages are tried again at once. */
+/** Resolves to `{url, secret, isNew}`. A new address gets a new secret. Waiting messages are tried again at once. */
 export async function saveWebhook(trx, accountId, url) {
   await hastenMessages(trx, accountId);
   const current = await findWebhook(trx, accountId);
@@ -18,11 +18,14 @@ export async function saveWebhook(trx, accountId, url) {
     .values({ accountId, ...webhook })
     .onConflict((conflict) => conflict.column("accountId").doUpdateSet(webhook))
     .execute();
-  return webhook;
+  return { ...webhook, isNew: true };
 }
 
-/** Removes the webhook with its waiting messages. */
-export const removeWebhook = (db, accountId) => db.deleteFrom("webhooks").where("accountId", "=", accountId).execute();
+/** Removes the webhook with its waiting messages. Resolves to whether there was one. */
+export async function removeWebhook(db, accountId) {
+  const { numDeletedRows } = await db.deleteFrom("webhooks").where("accountId", "=", accountId).executeTakeFirst();
+  return numDeletedRows > 0n;
+}
 
 /** Keeps a delivery's result, unless the address has changed meanwhile. */
 export function recordResult(db, { accountId, url }, result) {

@@ -1,17 +1,13 @@
 // An account's feed lists each of its measurements once, in the order of their latest changes. Sync pages through it.
 import { inSnapshot } from "../database/snapshot.js";
-import { ApiError } from "../errors.js";
+import { cursorAt, lastPosition, positionOf } from "../sync/cursor.js";
+import { fitToPage } from "../sync/page-size.js";
 import { findSummaries, withDetails } from "./queries.js";
 
 /** Moves a measurement to the end of the feed. The caller holds the account's lock, so positions commit in order. */
 export async function markChanged(trx, { accountId, id }) {
-  const { last } = await trx
-    .selectFrom("changes")
-    .select((table) => table.fn.max("position").as("last"))
-    .where("accountId", "=", accountId)
-    .executeTakeFirstOrThrow();
-  // Keeping up with the clock means that, after a backup is restored, new changes still lie past every phone's cursor.
-  const position = Math.max((last ?? 0) + 1, Date.now());
+  // Keeping up with the clock means that a position also tells when the account was last changed.
+  const position = Math.max((await lastPosition(trx, accountId)) + 1, Date.now());
   await trx
     .insertInto("changes")
     .values({ measurementId: id, accountId, position })
@@ -36,19 +32,13 @@ export async function findOwningAccount(db, id) {
   return change?.accountId;
 }
 
-function positionOf(cursor) {
-  if (!cursor) return 0;
-  if (!/^\d{1,15}$/.test(cursor)) throw new ApiError("invalid_cursor", { field: "since" });
-  return Number(cursor);
-}
-
 /**
  * Resolves to the next `limit` changes after the cursor `since`: `{measurements, deletedIds, cursor, hasMore}`.
- * A measurement comes with its details if `detailed(summary)` says so.
+ * A measurement comes with its details if `detailed(summary)` says so. Large details make a page shorter.
  */
 export function readChanges(db, accountId, { since, limit, detailed }) {
   return inSnapshot(db, async (trx) => {
-    const start = positionOf(since);
+    const start = await positionOf(trx, accountId, since);
     const following = await trx
       .selectFrom("changes")
       .select(["measurementId", "position"])
@@ -57,17 +47,18 @@ export function readChanges(db, accountId, { since, limit, detailed }) {
       .orderBy("position")
       .limit(limit + 1)
       .execute();
-    const page = following.slice(0, limit);
-    const ids = page.map((change) => change.measurementId);
+    const wanted = following.slice(0, limit).map((change) => change.measurementId);
+    const summaries = await findSummaries(trx, wanted);
+    const ids = await fitToPage(trx, wanted, summaries.filter(detailed));
 
-    const summaries = await findSummaries(trx, ids);
-    const details = await withDetails(trx, summaries.filter(detailed));
-    const byId = new Map([...summaries, ...details].map((measurement) => [measurement.id, measurement]));
+    const onPage = summaries.filter(({ id }) => ids.includes(id));
+    const details = await withDetails(trx, onPage.filter(detailed));
+    const byId = new Map([...onPage, ...details].map((measurement) => [measurement.id, measurement]));
     return {
       measurements: ids.filter((id) => byId.has(id)).map((id) => byId.get(id)),
       deletedIds: ids.filter((id) => !byId.has(id)),
-      cursor: String(page.at(-1)?.position ?? start),
-      hasMore: following.length > limit,
+      cursor: await cursorAt(trx, following[ids.length - 1]?.position ?? start),
+      hasMore: following.length > ids.length,
     };
   });
 }

@@ -21,6 +21,7 @@ export const uploadForm = bundleSchema.extend({
   id: optional(uuidSchema),
   createdBy: optional(uuidSchema),
   createdAt: optional(z.iso.datetime({ offset: true })),
+  sentAt: optional(z.iso.datetime({ offset: true })),
 });
 
 export const retakeForm = bundleChangesSchema.extend({

@@ -12,7 +12,8 @@ export async function uploadRoutes(app) {
   app.post(
     "/measurements",
     { schema: { ...common, summary: "Upload a photo with its form; safe to repeat with one id", body: uploadForm } },
-    ({ user, incomingFolder, body }) => uploadMeasurement(app, user, incomingFolder, body),
+    ({ user, incomingFolder, body }, reply) =>
+      uploadMeasurement(app, user, incomingFolder, { ...body, arrivedMs: Date.now() - reply.elapsedTime }),
   );
 
   app.post(

@@ -1,11 +1,16 @@
 // A photo is moved into place as the last step before the commit, so that a stored measurement never lacks it.
 import { randomUUID } from "node:crypto";
+import { stat } from "node:fs/promises";
+import { join } from "node:path";
 import { actAs } from "../account/lock.js";
 import { loadAccount } from "../account/queries.js";
+import { requireWithinStorageLimit } from "../auth/signup-policy.js";
 import { ApiError } from "../errors.js";
 import { discardFolder, removeDiscardedFolders } from "../files/discard.js";
 import { photoFolder } from "../photos/library.js";
+import { ORIGINAL_FILE } from "../photos/renditions.js";
 import { findUser } from "../users/queries.js";
+import { creationTime } from "./creation-time.js";
 import { findOwningAccount } from "./feed.js";
 import { findSummary, loadMeasurement, loadSummary } from "./queries.js";
 import { saveChange, saveNew } from "./records.js";
@@ -20,10 +25,10 @@ async function requireUnusedId(trx, accountId, id) {
   if (owner) throw new ApiError(owner === accountId ? "measurement_deleted" : "id_taken", { field: "id" });
 }
 
-/** A phone says when the photo was taken, which may be days ago; but its clock can run ahead. */
-function creationTime(claimed) {
-  const now = Date.now();
-  return new Date(claimed ? Math.min(Date.parse(claimed), now) : now).toISOString();
+/** Resolves to the columns that describe a received photo, which is thereby proven readable. */
+async function examine(photos, incomingFolder) {
+  const { size } = await stat(join(incomingFolder, ORIGINAL_FILE));
+  return { ...(await photos.examine(incomingFolder)), photoBytes: size };
 }
 
 /**
@@ -31,10 +36,10 @@ function creationTime(claimed) {
  * `createdBy` names the colleague whose queued bundle the caller is sending. Resolves to the measurement.
  */
 export async function uploadMeasurement(services, caller, incomingFolder, sent) {
-  const { db, files, photos, analyses } = services;
+  const { db, files, photos, analyses, settings } = services;
   const { accountId } = caller;
-  const { id = randomUUID(), createdBy = caller.id, createdAt, ...form } = sent;
-  const photoSize = await photos.examine(incomingFolder);
+  const { id = randomUUID(), createdBy = caller.id, createdAt, sentAt, arrivedMs, ...form } = sent;
+  const photoSize = await examine(photos, incomingFolder);
 
   const measurement = await actAs(db, caller, async (trx) => {
     const isRepeat = await findSummary(trx, accountId, id);
@@ -42,11 +47,13 @@ export async function uploadMeasurement(services, caller, incomingFolder, sent) 
       await requireUnusedId(trx, accountId, id);
       if (!(await findUser(trx, accountId, createdBy))) throw new ApiError("unknown_user", { field: "createdBy" });
 
+      const takenAt = await creationTime(trx, accountId, { createdAt, sentAt, arrivedMs });
       // The first photo takes the measurement's id, so a repeat after a crash overwrites whatever was left of it.
-      const identity = { id, accountId, createdBy, createdAt: creationTime(createdAt), photoId: id };
+      const identity = { id, accountId, createdBy, createdAt: takenAt, photoId: id };
       const markerSideMm = form.markerSideMm ?? (await loadAccount(trx, accountId)).markerSideMm;
       const fields = { ...form, markerSideMm, ...identity, ...photoSize, ...unanalysed() };
       const created = await saveNew(trx, fields, { kind: "status", byUser: caller.id });
+      await requireWithinStorageLimit(trx, accountId, settings);
       await files.adopt(incomingFolder, photoFolder(created));
     }
     return loadMeasurement(trx, accountId, id);
@@ -60,9 +67,9 @@ export async function uploadMeasurement(services, caller, incomingFolder, sent) 
  * nothing. Resolves to the measurement.
  */
 export async function retakePhoto(services, caller, id, incomingFolder, sent) {
-  const { db, files, photos, analyses } = services;
+  const { db, files, photos, analyses, settings } = services;
   const { photoId = randomUUID(), version, ...form } = sent;
-  const photoSize = await photos.examine(incomingFolder);
+  const photoSize = await examine(photos, incomingFolder);
 
   const measurement = await actAs(db, caller, async (trx, user) => {
     const before = await loadSummary(trx, user.accountId, id);
@@ -72,6 +79,7 @@ export async function retakePhoto(services, caller, id, incomingFolder, sent) {
       await clearTally(trx, id);
       const fields = { ...form, photoId, ...photoSize, ...unanalysed() };
       const after = await saveChange(trx, before, fields, { kind: "retake", byUser: user.id });
+      await requireWithinStorageLimit(trx, user.accountId, settings);
       await discardFolder(trx, photoFolder(before));
       await files.adopt(incomingFolder, photoFolder(after));
     }

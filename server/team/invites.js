@@ -1,31 +1,27 @@
-import { randomInt } from "node:crypto";
 import { ApiError } from "../errors.js";
+import { newCode } from "./codes.js";
 
-// No 0, O, Q, 1, I, L, 2, Z, 5, S, 8, B, U or V: a code is read aloud and copied from paper.
-const CODE_ALPHABET = "34679ACDEFGHJKMNPRTWXY";
-const CODE_LENGTH = 8;
 const LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
 
-const newCode = () =>
-  Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join("");
 const toInvite = ({ code, createdAt, expiresAt }) => ({ code, role: "measurer", createdAt, expiresAt });
 const selectUnused = (db) => db.selectFrom("invites").selectAll().where("usedBy", "is", null);
 
 /** Resolves to a new Invite: `{code, role, createdAt, expiresAt}`. */
-export async function createInvite(db, accountId) {
+export async function createInvite(db, supervisor) {
   const now = Date.now();
   const inserted = await db
     .insertInto("invites")
     .values({
       code: newCode(),
-      accountId,
+      accountId: supervisor.accountId,
+      createdBy: supervisor.id,
       createdAt: new Date(now).toISOString(),
       expiresAt: new Date(now + LIFETIME_MS).toISOString(),
     })
     .onConflict((conflict) => conflict.column("code").doNothing())
     .returningAll()
     .executeTakeFirst();
-  return inserted ? toInvite(inserted) : createInvite(db, accountId);
+  return inserted ? toInvite(inserted) : createInvite(db, supervisor);
 }
 
 /** Resolves to the Invites that can still be used, newest first. */
@@ -51,7 +47,7 @@ export async function markInviteUsed(db, code, userId) {
 }
 
 /** A code that has been used cannot be revoked, and the supervisor must not be led to think that it was. */
-export async function revokeInvite(db, accountId, code) {
+export async function revokeInvite(db, { accountId }, code) {
   const { numDeletedRows } = await db
     .deleteFrom("invites")
     .where("accountId", "=", accountId)
@@ -59,4 +55,14 @@ export async function revokeInvite(db, accountId, code) {
     .where("usedBy", "is", null)
     .executeTakeFirstOrThrow();
   if (numDeletedRows === 0n) throw new ApiError("not_found", { message: "No open invite has this code." });
+}
+
+/** Ends the open invites that a user made or could read while they were the supervisor. */
+export async function endInvitesKnownTo(db, { id, accountId }) {
+  await db
+    .deleteFrom("invites")
+    .where("accountId", "=", accountId)
+    .where("usedBy", "is", null)
+    .where("createdAt", "<=", db.selectFrom("users").select("supervisedUntil").where("id", "=", id))
+    .execute();
 }

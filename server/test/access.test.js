@@ -55,7 +55,7 @@ test("every route is described, with the shape of its reply", async () => {
 test("only the ways in, the health check and the help pages are public", async () => {
   const paths = (await listRoutes()).filter(isPublic).map((route) => route.path);
   const others = paths.filter((path) => !path.startsWith("/help/"));
-  assert.deepEqual(others.sort(), ["/auth/join", "/auth/login", "/auth/signup", "/health"]);
+  assert.deepEqual(others.sort(), ["/auth/join", "/auth/login", "/auth/reset", "/auth/signup", "/health"]);
 });
 
 test("every other route refuses a missing, unknown or deactivated token", async () => {

@@ -1,11 +1,11 @@
 import assert from "node:assert/strict";
-import { existsSync } from "node:fs";
+import { existsSync, statSync } from "node:fs";
 import fsPromises, { symlink } from "node:fs/promises";
 import { syncBuiltinESMExports } from "node:module";
 import { join } from "node:path";
 import { test } from "node:test";
 import { sql } from "kysely";
-import { accepted, assertRefused, bundleForm, newSupervisor } from "./support/client.js";
+import { accepted, assertRefused, bundleForm, newSupervisor, signIn } from "./support/client.js";
 import { filesUnder } from "./support/files.js";
 import { useServer } from "./support/harness.js";
 import { heldPhoto } from "./support/photos.js";
@@ -73,4 +73,43 @@ test("an analysis whose result finds no room is stored once there is some", onSq
   await freeSpace();
   const draft = await client.analysed(uploaded);
   assert.deepEqual([draft.status, draft.boardCount, draft.attempts], ["draft", 100, 1]);
+});
+
+/** Has the disk report `freeBytes`, and as much more as the server frees by giving up its reserve. */
+function leaveFree(t, freeBytes) {
+  const reserved = () => (existsSync(join(server.dataDir, "reserve")) ? 0 : server.app.settings.reserveBytes);
+  const spy = t.mock.method(fsPromises, "statfs", async () => ({ bsize: 1, bavail: freeBytes + reserved() }));
+  syncBuiltinESMExports();
+  return () => {
+    spy.mock.restore();
+    syncBuiltinESMExports();
+  };
+}
+
+test("a full disk shows in the health check, and keeps room for signing in and deleting", async (t) => {
+  const supervisor = await newSupervisor(server);
+  const draft = await supervisor.measure();
+  const reserve = join(server.dataDir, "reserve");
+  assert.equal(statSync(reserve).size, server.app.settings.reserveBytes);
+
+  const freeSpace = leaveFree(t, 0);
+  t.after(freeSpace);
+  const again = await signIn(server, supervisor.user.email);
+  assert.ok(!existsSync(reserve));
+  assertRefused(await server.client().get("/health"), 507, "disk_full");
+  assertRefused(await again.upload({}, Buffer.alloc(8e6)), 507, "disk_full");
+  assertRefused(await again.put(`/measurements/${draft.id}`, { version: draft.version }), 507, "disk_full");
+  assertRefused(await again.get(draft.previewUrl), 507, "disk_full");
+  accepted(await again.get(accepted(await again.post(`/measurements/${draft.id}/exports`, { format: "csv" })).url));
+  accepted(await again.delete(`/measurements/${draft.id}`));
+
+  freeSpace();
+  accepted(await server.client().get("/health"));
+  assert.ok(existsSync(reserve));
+  await again.measure();
+});
+
+test("SQLite flushes the drive's own cache", onSqlite, async () => {
+  assert.deepEqual((await sql`select * from pragma_synchronous`.execute(server.db)).rows, [{ synchronous: 2 }]);
+  assert.deepEqual((await sql`pragma fullfsync`.execute(server.db)).rows, [{ fullfsync: 1 }]);
 });

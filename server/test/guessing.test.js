@@ -5,7 +5,7 @@ import { accepted, assertRefused, newEmail, PASSWORD } from "./support/client.js
 import { useServer } from "./support/harness.js";
 
 // The tests play a proxy on loopback, which lets each of them claim an address of its own.
-const server = useServer({ trustProxy: "127.0.0.1" });
+const server = useServer({ trustProxy: "127.0.0.1", openSignup: true, signupsPerHour: 100 });
 
 const from = (address) => (path, body) => server.client().send("POST", path, body, { "x-forwarded-for": address });
 const times = (count, call) => Promise.all(Array.from({ length: count }, (_, turn) => call(turn)));
@@ -39,6 +39,30 @@ test("someone who locked themself out can sign in as soon as their password is r
 test("right passwords are never counted", async () => {
   const { measurer } = await server.newTeam();
   for (let turn = 0; turn < 12; turn++) accepted(await from("192.0.2.3")("/auth/login", rightPassword(measurer)));
+});
+
+test("twenty right sign-ins at once all get in, also after nine wrong ones", async () => {
+  const { measurer } = await server.newTeam();
+  const yard = from("192.0.2.7");
+  await times(9, () => yard("/auth/login", wrongPassword(measurer)));
+  assert.equal(countOf(200, await times(20, () => yard("/auth/login", rightPassword(measurer)))), 20);
+});
+
+test("right passwords of a deactivated user do not lock them out", async () => {
+  const { supervisor, measurer } = await server.newTeam();
+  const yard = from("192.0.2.8");
+  accepted(await supervisor.post(`/team/users/${measurer.user.id}/deactivate`));
+  for (const reply of await times(12, () => yard("/auth/login", rightPassword(measurer)))) {
+    assertRefused(reply, 401, "user_deactivated");
+  }
+  accepted(await supervisor.post(`/team/users/${measurer.user.id}/reactivate`));
+  accepted(await yard("/auth/login", rightPassword(measurer)));
+});
+
+test("guesses at a reset code are cut off", async () => {
+  const { measurer } = await server.newTeam();
+  const guess = { ...rightPassword(measurer), code: "AAAAAAAA" };
+  assert.equal(countOf(429, await times(13, () => from("192.0.2.9")("/auth/reset", guess))), 3);
 });
 
 test("guesses at one user from many addresses are cut off", async () => {

@@ -77,6 +77,7 @@ test("a key is shown once, stored hashed, and ends when it is replaced or revoke
   assert.deepEqual(accepted(await supervisor.get("/integration")), {
     hasKey: false,
     keyCreatedAt: null,
+    keyKnownTo: [],
     webhook: null,
   });
 });

@@ -52,6 +52,17 @@ for (const release of releases) {
     );
   });
 
+  test(`the team of release ${release} has its joins in the log, and its open invite`, async (t) => {
+    const { server, expected } = await openRelease(t, release);
+    const supervisor = new Client(server, expected);
+    const { events } = accepted(await supervisor.get("/team/log"));
+    const arrivals = events.filter(({ kind }) => ["founded", "joined"].includes(kind));
+    assert.deepEqual(arrivals.map(({ toUser }) => toUser).sort(), expected.users.map(({ id }) => id).sort());
+    assert.deepEqual(accepted(await supervisor.get("/integration")).keyKnownTo, []);
+    const invites = await server.app.db.selectFrom("invites").select("code").where("usedBy", "is", null).execute();
+    assert.equal(invites[0]?.code, expected.inviteCode);
+  });
+
   test(`work can go on with the data of release ${release}`, async (t) => {
     const { server, expected } = await openRelease(t, release);
     const measurer = await signIn(server, expected.email, expected.password);

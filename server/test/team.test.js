@@ -175,7 +175,7 @@ describe("races", () => {
 
   test("a transfer to someone who is being deactivated is refused", async () => {
     const { supervisor, measurer } = await server.newTeam();
-    const winner = (trx) => deactivate(trx, measurer.user.accountId, measurer.user.id);
+    const winner = (trx) => deactivate(trx, supervisor.user, measurer.user.id);
     const [reply] = await raceAtTheLock(server, supervisor, [() => transfer(supervisor, measurer)], winner);
     assertRefused(reply, 409, "user_inactive");
     assert.equal(await roleOf(supervisor), "supervisor");
@@ -183,7 +183,7 @@ describe("races", () => {
 
   test("deactivating someone who is being made the supervisor is refused", async () => {
     const { supervisor, measurer } = await server.newTeam();
-    const winner = (trx) => transferSupervision(trx, measurer.user.accountId, measurer.user.id);
+    const winner = (trx) => transferSupervision(trx, supervisor.user, measurer.user.id);
     const [reply] = await raceAtTheLock(
       server,
       supervisor,
@@ -196,7 +196,7 @@ describe("races", () => {
 
   test("a change that was under way when its user was deactivated is not made", async () => {
     const { supervisor, measurer } = await server.newTeam();
-    const winner = (trx) => deactivate(trx, measurer.user.accountId, measurer.user.id);
+    const winner = (trx) => deactivate(trx, supervisor.user, measurer.user.id);
     const [reply] = await raceAtTheLock(server, supervisor, [() => measurer.upload()], winner);
     assertRefused(reply, 401, "user_deactivated");
     assert.deepEqual((await supervisor.sync()).measurements, []);

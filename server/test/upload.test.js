@@ -57,12 +57,31 @@ describe("an upload", () => {
     assert.deepEqual([uploaded.status, uploaded.volumeM3, uploaded.accountId], ["analysing", 0, client.user.accountId]);
   });
 
-  test("is dated when its photo was taken, but never in the future", async () => {
+  const HOUR_MS = 60 * 60 * 1000;
+  const iso = (ms) => new Date(ms).toISOString();
+  const hoursAgo = ({ createdAt }) => Math.round((Date.now() - Date.parse(createdAt)) / HOUR_MS);
+
+  async function supervisorSince(createdAt) {
     const client = await newSupervisor(server);
-    const late = accepted(await client.upload({ createdAt: "2024-03-01T08:00:00+02:00" }));
+    await server.db.updateTable("accounts").set({ createdAt }).where("id", "=", client.user.accountId).execute();
+    return client;
+  }
+
+  test("is dated when its photo was taken, but neither in the future nor before its account", async () => {
+    const client = await supervisorSince("2024-01-01T00:00:00.000Z");
+    const late = accepted(await client.upload({ createdAt: "2024-03-01T08:00:00+02:00", sentAt: iso(Date.now()) }));
     assert.equal(late.createdAt, "2024-03-01T06:00:00.000Z");
-    const early = accepted(await client.upload({ createdAt: "2999-01-01T00:00:00Z" }));
-    assert.ok(early.createdAt <= early.updatedAt);
+    for (const createdAt of ["2999-01-01T00:00:00Z", "1970-01-01T00:00:00Z", "2016-05-05T00:00:00Z"]) {
+      assert.equal(hoursAgo(accepted(await client.upload({ createdAt }))), 0);
+    }
+  });
+
+  test("is dated by the server's clock, whatever the phone's says", async () => {
+    const client = await supervisorSince("2024-01-01T00:00:00.000Z");
+    for (const phoneMs of [0, Date.UTC(2016, 4, 5), Date.UTC(2099, 0, 1)]) {
+      const times = { createdAt: iso(phoneMs), sentAt: iso(phoneMs + 5 * HOUR_MS) };
+      assert.equal(hoursAgo(accepted(await client.upload(times))), 5);
+    }
   });
 
   test("sent by a colleague stays its maker's, and the history names the sender", async () => {

@@ -6,6 +6,7 @@ import { readFile, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import sharp from "sharp";
 import { createBackup } from "../../backup/backup.js";
+import { openDatabase } from "../../database/open.js";
 import { startServer } from "../../server.js";
 import { accepted, newSupervisor, PASSWORD } from "../support/client.js";
 import { createStorage } from "../support/storage.js";
@@ -75,6 +76,10 @@ const server = await startServer({ ...storage, port: 0, allowPrivateWebhooks: tr
 try {
   const expected = await workADay(server);
   await createBackup(storage, join(target, "data"));
+  // The folder stands for a live one, so it gets back the row by which a restored one is told apart.
+  const copy = await openDatabase({ dataDir: join(target, "data") });
+  await copy.insertInto("timeline").values({ onlyRow: 1, name: "" }).execute();
+  await copy.destroy();
   await writeFile(join(target, "expected.json"), JSON.stringify(expected));
 } finally {
   await server.close();

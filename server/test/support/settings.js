@@ -6,5 +6,6 @@ export const TEST_SETTINGS = {
   workers: 1,
   analyserModule: fileURLToPath(new URL("./stand-in-analyser.js", import.meta.url)),
   passwordCost: 4,
+  reserveBytes: 64 * 1024,
   logLevel: process.env.TEST_LOG_LEVEL ?? "silent",
 };
