@@ -2,6 +2,7 @@ import { I18nextProvider } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { TapShield } from "./src/components/TapShield";
 import { useStoredState } from "./src/hooks/useStoredState";
 import { i18n } from "./src/i18n";
 import { RootNavigator } from "./src/navigation/RootNavigator";
@@ -14,6 +15,7 @@ export function App() {
       <SafeAreaProvider>
         <I18nextProvider i18n={i18n}>{ready && <RootNavigator />}</I18nextProvider>
       </SafeAreaProvider>
+      <TapShield />
     </GestureHandlerRootView>
   );
 }

@@ -226,7 +226,7 @@ test.describe("keeping edits", () => {
 
     await page.context().setOffline(false);
     await expect(bundleRows(page)).toContainText("19 pieces");
-    expect((await stored()).boardCount).toBe(19);
+    await expect.poll(async () => (await stored()).boardCount).toBe(19);
   });
 
   test("after a conflict they are applied again on the colleague's version", async ({ team, openDraft }) => {

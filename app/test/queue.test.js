@@ -90,7 +90,7 @@ test("a refused item is parked while the rest go on, and is sent once it is corr
   await flushQueue();
   await flushQueue();
   expect(queue()).toMatchObject([{ attempts: 1, refusal: { code: "bundle_code_taken" } }]);
-  await resend(queue()[0], { ...FORM, bundleCode: "1b" });
+  await resend(queue()[0], { payload: { ...FORM, bundleCode: "1b" } });
   await flushQueue();
   expect(uploadedCodes()).toEqual(["2", "1b"]);
 });

@@ -6,11 +6,12 @@ import { AccountScreen } from "../src/screens/AccountScreen";
 import { DetailScreen } from "../src/screens/DetailScreen";
 import { SignInScreen } from "../src/screens/SignInScreen";
 import { TeamScreen } from "../src/screens/TeamScreen";
-import { NO_HISTORY } from "../src/editing/history";
+import { NO_HISTORY, startHistory } from "../src/editing/history";
 import { keepHistory } from "../src/state/editsStore";
 import { endSession, setServerAddress } from "../src/state/sessionStore";
 import { freshPhone, measurementOf, MEASURER, signInAs, SUPERVISOR } from "./support/phone";
 import { renderScreen } from "./support/renderScreen";
+import { twelveBoards } from "./support/sheets";
 import { refusal } from "./support/standInServer";
 
 // The browser tests cover what these screens do. Here they are drawn with the phone's components and modules.
@@ -86,10 +87,11 @@ describe("a question inside a sheet", () => {
 });
 
 test("files and tags wait until the phone's corrections are saved", async () => {
-  const { id, photoId, boards } = await openDetail({ status: "submitted" });
+  const bundle = await openDetail({ ...twelveBoards(), status: "submitted" });
+  const { id, boards } = bundle;
   const tools = () => ["Export", "Share", "Print tag"].map((name) => screen.getByRole("button", { name }));
   const done = [{ type: "delete", ids: [boards[0].id] }];
-  await act(() => keepHistory(SUPERVISOR.id, id, { photoId, baseVersion: 1, done, undone: [] }));
+  await act(() => keepHistory(SUPERVISOR.id, id, startHistory(bundle, done)));
   for (const tool of tools()) expect(tool).toBeDisabled();
   await act(() => keepHistory(SUPERVISOR.id, id, NO_HISTORY));
   for (const tool of tools()) expect(tool).toBeEnabled();

@@ -1,4 +1,4 @@
-import { beginSession, currentUser, endSession, refreshSession, useSessionStore } from "../state/sessionStore";
+import { beginSession, currentUser, endSession, refreshSession } from "../state/sessionStore";
 import { changeSettings, useSettingsStore } from "../state/settingsStore";
 import { currentWork } from "../state/workStore";
 import { api, unreachable } from "./client";
@@ -6,20 +6,33 @@ import { api, unreachable } from "./client";
 async function authenticate(path, fields) {
   const session = await api.post(path, fields);
   if (!session?.token) throw unreachable();
-  if (session.user.language !== "device") changeSettings({ language: session.user.language });
   beginSession(session);
+  changeSettings({ language: currentWork().unsentLanguage ?? session.user.language });
 }
 
 export const signIn = (credentials) => authenticate("/auth/login", credentials);
 
-export function createAccount(fields) {
-  const { language, units } = useSettingsStore.getState();
-  return authenticate("/auth/signup", { ...fields, language, defaultUnits: units });
+// Addresses whose enrolment got no reply, and so may have a user already.
+const unanswered = new Set();
+
+/** Makes a user and signs them in. If a lost reply hid that they had been made, it only signs them in. */
+async function enrol(path, fields) {
+  const { email, password } = fields;
+  try {
+    await authenticate(path, fields);
+  } catch (error) {
+    if (error.status === 0) unanswered.add(email);
+    if (!unanswered.has(email)) throw error;
+    await signIn({ email, password }).catch(() => Promise.reject(error));
+  }
+  unanswered.delete(email);
 }
 
-export function joinAccount(fields) {
-  return authenticate("/auth/join", { ...fields, language: useSettingsStore.getState().language });
+export function createAccount(fields) {
+  return enrol("/auth/signup", { ...fields, defaultUnits: useSettingsStore.getState().units });
 }
+
+export const joinAccount = (fields) => enrol("/auth/join", fields);
 
 /** Signs out at once, also offline; the server revokes the token if it can be reached. */
 export function signOut() {
@@ -35,9 +48,9 @@ export async function fetchProfile() {
 
 export async function fetchAccount() {
   const account = await api.get("/account");
-  // Someone new to this phone starts in the company's units, and from their first bundle on keeps their own.
-  const isNewcomer = useSessionStore.getState().account === null && currentWork().lastForm === null;
-  if (isNewcomer) changeSettings({ units: account.defaultUnits });
+  // A phone starts in the company's units. From then on only Settings changes them.
+  const isNewPhone = !useSettingsStore.getState().hasUnits && currentWork().lastForm === null;
+  if (isNewPhone) changeSettings({ units: account.defaultUnits });
   return refreshSession("account", account);
 }
 

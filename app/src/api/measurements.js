@@ -1,6 +1,7 @@
 import { statusAfter } from "../../../core/rights.js";
 import { expectChanges, saveList } from "../state/measurementsStore";
-import { api, unreachable } from "./client";
+import { currentUser } from "../state/sessionStore";
+import { api, isStale, unreachable } from "./client";
 
 // The server holds the truth, so a phone too full to keep a copy must not turn a success into a failure.
 const store = (applied) => applied.then(saveList).catch((error) => console.warn("The copy was not stored", error));
@@ -30,8 +31,7 @@ export const saveMeasurement = (id, changes) => requestMeasurement(id, () => api
 
 const ACTIONS_WITH_OWN_ROUTE = ["restore", "retry"];
 
-/** Carries out one of core's ACTIONS on the version that the user saw. Resolves to the measurement; after delete, null. */
-export async function performAction(action, measurement, { comment } = {}) {
+async function sendAction(action, measurement, comment) {
   const { id, version } = measurement;
   const path = `/measurements/${id}`;
   if (action === "delete") {
@@ -44,4 +44,28 @@ export async function performAction(action, measurement, { comment } = {}) {
   }
   const toStatus = statusAfter(action, measurement);
   return requestMeasurement(id, () => api.post(`${path}/status`, { toStatus, comment, version }));
+}
+
+/** Whether `now` is `before` after this user's action, and nothing else. */
+function showsAction(action, before, now) {
+  const event = now.statusEvents.at(-1);
+  const isOwnMove = event?.byUser === currentUser().id && event.toStatus === statusAfter(action, before);
+  return isOwnMove && now.version === before.version + 1;
+}
+
+/**
+ * Carries out one of core's ACTIONS on the version that the user saw. Resolves to the measurement; after delete, null.
+ * If this reply is lost, or an earlier one was, it looks at the bundle before it calls the action a failure.
+ */
+export async function performAction(action, measurement, { comment } = {}) {
+  try {
+    return await sendAction(action, measurement, comment);
+  } catch (error) {
+    if (error.status !== 0 && !isStale(error)) throw error;
+    const now = await fetchMeasurement(measurement.id).catch(({ code }) =>
+      code === "not_found" ? null : Promise.reject(error),
+    );
+    if (action === "delete" ? now === null : now && showsAction(action, measurement, now)) return now;
+    throw error;
+  }
 }

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { Dialog } from "../device/Dialog";
 import { colors, radius, shadow, space } from "../theme";
 import { Button } from "./Button";
+import { TapShield } from "./TapShield";
 import { Text } from "./Text";
 
 /** Asks before a step that cannot be taken back. */
@@ -22,6 +23,7 @@ export function ConfirmModal({ visible, title, text, confirmLabel, cancelLabel, 
           </View>
         </View>
       </ScrollView>
+      <TapShield />
     </Dialog>
   );
 }

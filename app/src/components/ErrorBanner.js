@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
+import { isStale } from "../api/client";
 import { errorText } from "../api/errorText";
 import { Banner } from "./Banner";
-
-const STALE_STATUSES = [403, 404, 409];
 
 /**
  * Says why something failed; shows nothing while `error` is null. `onReload` is offered when the refusal means that the
@@ -11,8 +10,7 @@ const STALE_STATUSES = [403, 404, 409];
 export function ErrorBanner({ error, onRetry, onReload, style }) {
   const { t } = useTranslation();
   if (!error) return null;
-  const [onAction, labelKey] =
-    onReload && STALE_STATUSES.includes(error.status) ? [onReload, "common.reload"] : [onRetry, "common.retry"];
+  const [onAction, labelKey] = onReload && isStale(error) ? [onReload, "common.reload"] : [onRetry, "common.retry"];
   return (
     <Banner
       tone="danger"

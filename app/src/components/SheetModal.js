@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Dialog } from "../device/Dialog";
 import { colors, column, sheet, space } from "../theme";
 import { IconButton } from "./IconButton";
+import { shieldSpotOf, TapShield } from "./TapShield";
 import { Text } from "./Text";
 
 const RISE = { distance: 48, duration: 140 };
@@ -26,10 +27,16 @@ function Rising({ style, children }) {
 export function SheetModal({ visible, title, onClose, footer, scroll = true, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+
+  function closeByBackdrop(event) {
+    shieldSpotOf(event);
+    onClose();
+  }
+
   return (
     <Dialog visible={visible} label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top + space.xl }]}>
-        <Pressable style={StyleSheet.absoluteFill} onPress={onClose} aria-hidden tabIndex={-1} />
+        <Pressable style={StyleSheet.absoluteFill} onPress={closeByBackdrop} aria-hidden tabIndex={-1} />
         <Rising style={[styles.sheet, { paddingBottom: insets.bottom + space.lg }]}>
           <View style={styles.header}>
             <Text variant="title" role="heading" style={styles.title}>
@@ -47,6 +54,7 @@ export function SheetModal({ visible, title, onClose, footer, scroll = true, chi
           {footer && <View style={styles.footer}>{footer}</View>}
         </Rising>
       </KeyboardAvoidingView>
+      <TapShield />
     </Dialog>
   );
 }

@@ -105,13 +105,11 @@ export function formChanges(before, after) {
   return Object.fromEntries(Object.entries(after).filter(differs));
 }
 
-const contentOf = ({ form, boards }) => [
+/** What a save sends of a tally. It replaces all that an edit can change, so that it can also take an edit back. */
+export const savedFieldsOf = ({ form, boards }) => ({ ...form, boards });
+
+/** All that an edit can change in a tally, in a shape that is the same before a save and after it. */
+export const contentOf = ({ form, boards }) => [
   form,
   boards.map((board) => [board.id, board.polygon, board.widthMm, board.lengthMm, board.doubtful, board.deleted]),
 ];
-
-/** Whether the measurement already shows these edits, as it does when a save arrived but its reply was lost. */
-export function isAlreadySaved(measurement, edits) {
-  const [before, after] = [[], edits].map((list) => JSON.stringify(contentOf(tallyAfter(measurement, list))));
-  return before === after;
-}

@@ -1,69 +1,62 @@
-import { useEffect, useMemo } from "react";
+import { useEffect, useLayoutEffect, useMemo, useState } from "react";
 import { can } from "../../../core/rights.js";
 import { liveBoards } from "../../../core/tally.js";
-import { isAlreadySaved, tallyAfter } from "../editing/edits";
-import { historyFor, NO_HISTORY, record, redo, startHistory, undo } from "../editing/history";
-import { beginEditing, keepHistory, sendEdits, useStoredEdits } from "../state/editsStore";
+import { tallyAfter } from "../editing/edits";
+import { fateOf, isHeld, reconcile } from "../editing/fate";
+import { NO_HISTORY, record, redo, undo } from "../editing/history";
+import { changeHistory, forgetSavedHistories, useStoredEdits } from "../state/editsStore";
 import { useUser } from "../state/sessionStore";
-
-const NO_EDITS = [];
+import { sendEdits } from "../sync/pushEdits";
 
 /**
  * A measurement with this phone's corrections on top.
  *
- * `tally` is what `tallyAfter` gives, with `live` (the boards that count). `isOutdated` says that the edits were made
- * on an older version: they then wait, unapplied, for `reapply` or `discard`. `send` resolves to the saved measurement.
+ * `tally` is what `tallyAfter` gives, with `live` (the boards that count). While the corrections are held (see
+ * editing/fate.js) it is the server's. `send` saves them, and resolves to the measurement with its new version.
  */
 export function useEditor(measurement) {
   const user = useUser();
-  const { id, version } = measurement;
+  const { id } = measurement;
   const entry = useStoredEdits(user.id, id);
-  const stored = entry?.history ?? NO_HISTORY;
-  const isSending = Boolean(entry?.sending);
-  const keep = (history) => keepHistory(user.id, id, history);
+  const stored = entry?.history;
+  const [isSending, setIsSending] = useState(false);
+  const change = (step) => changeHistory(user.id, id, step);
 
-  useEffect(() => beginEditing(id), [id]);
+  const history = useMemo(() => reconcile(stored ?? NO_HISTORY, measurement), [stored, measurement]);
+  useLayoutEffect(() => {
+    if (stored) changeHistory(user.id, id, (current) => (current === stored ? history : current));
+  }, [user.id, id, stored, history]);
+  useEffect(() => forgetSavedHistories(user.id, id), [user.id, id]);
 
-  const history = useMemo(() => {
-    const kept = historyFor(measurement, stored);
-    const hasArrived = kept.baseVersion !== measurement.version && isAlreadySaved(measurement, kept.done);
-    return hasArrived ? startHistory(measurement, []) : kept;
-  }, [measurement, stored]);
-
-  const isOutdated = history.baseVersion !== version && !isSending;
+  const fate = fateOf(history, measurement, user);
   const mayEdit = can("edit", user, measurement);
-  const edits = isOutdated || !mayEdit ? NO_EDITS : history.done;
+  const { base, done, undone } = isHeld(fate) ? { ...NO_HISTORY, base: measurement } : history;
 
   const tally = useMemo(() => {
-    const derived = tallyAfter(measurement, edits);
+    const derived = tallyAfter(base, done);
     return { ...derived, live: liveBoards(derived.boards) };
-  }, [measurement, edits]);
+  }, [base, done]);
 
-  const isObsolete = stored.done.length > 0 && history.done.length === 0;
-  useEffect(() => {
-    if (isObsolete) keepHistory(user.id, id, NO_HISTORY);
-  }, [isObsolete, user.id, id]);
+  async function send() {
+    setIsSending(true);
+    const version = await sendEdits(user, id).finally(() => setIsSending(false));
+    return { ...measurement, version };
+  }
 
   return {
     tally,
     isLoaded: entry !== undefined,
     mayEdit,
-    isEditable: mayEdit && !isOutdated && !isSending,
-    isOutdated,
-    isSending,
+    isEditable: mayEdit && !isHeld(fate) && !isSending,
+    isHeld: isHeld(fate),
+    hasUnsent: fate !== null,
     isUnstored: Boolean(entry?.isUnstored),
-    editCount: history.done.length,
-    redoCount: history.undone.length,
-    apply: (edit) => keep(record(history, edit)),
-    undo: () => keep(undo(history)),
-    redo: () => keep(redo(history)),
-    discard: () => keep(NO_HISTORY),
-    /** Moves the edits onto the current version, and gives the number that no longer fit. */
-    reapply() {
-      const { applied } = tallyAfter(measurement, history.done);
-      keep(startHistory(measurement, applied));
-      return history.done.length - applied.length;
-    },
-    send: async () => (edits.length > 0 ? sendEdits(user.id, measurement, edits) : measurement),
+    refusal: history.refusal,
+    editCount: done.length,
+    redoCount: undone.length,
+    apply: (edit) => change((current) => record(current, edit)),
+    undo: () => change(undo),
+    redo: () => change(redo),
+    send,
   };
 }

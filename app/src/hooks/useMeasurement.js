@@ -10,7 +10,7 @@ const POLL_INTERVAL_MS = 3000;
 const EARLY_POLLS_MS = [1000, 2000];
 
 /**
- * One bundle as {measurement, error, reload}: the phone's copy at once, then the server's, and polled while it is
+ * One bundle as {id, measurement, error, reload}: the phone's copy at once, then the server's, and polled while it is
  * analysed. `measurement` lacks `boards` until they are loaded, and is null when the bundle is unknown or deleted.
  */
 export function useMeasurement(id) {
@@ -20,11 +20,12 @@ export function useMeasurement(id) {
   const item = useOwnQueue().find(({ measurementId }) => measurementId === id);
   const [error, setError] = useState(null);
 
-  const stored = detail && detail.version === summary?.version ? detail : summary;
+  // An open screen keeps its boards, and with them its sheets and what is typed there, while a newer version loads.
+  const stored = detail && detail.photoId === summary?.photoId ? detail : summary;
   const measurement = useMemo(() => withUpload(stored, item), [stored, item]);
   const isQueued = measurement?.status === "queued";
   const isAnalysing = measurement?.status === "analysing";
-  const isComplete = Boolean(stored?.boards);
+  const missingVersion = detail?.version === summary?.version ? null : summary?.version;
   const isKnown = Boolean(summary);
 
   const reload = useCallback(async () => {
@@ -42,7 +43,7 @@ export function useMeasurement(id) {
 
   useEffect(() => {
     if (!isQueued) loadStoredDetail(id).then(reload, reload);
-  }, [id, isQueued, isKnown, isComplete, reconnections, reload]);
+  }, [id, isQueued, isKnown, missingVersion, reconnections, reload]);
 
   useEffect(() => {
     if (!isAnalysing) return undefined;
@@ -54,5 +55,5 @@ export function useMeasurement(id) {
     };
   }, [isAnalysing, reload]);
 
-  return { measurement, error, reload };
+  return { id, measurement, error, reload };
 }

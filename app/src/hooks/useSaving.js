@@ -1,17 +1,20 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useEffectEvent } from "react";
-import { isOffered, refusalOf } from "../../../core/rights.js";
+import { useEffect, useEffectEvent, useRef } from "react";
+import { can, refusalOf } from "../../../core/rights.js";
+import { isStale } from "../api/client";
 import { performAction } from "../api/measurements";
-import { useOnline } from "../state/connectionStore";
+import { leadsToSubmit } from "../editing/fate";
+import { isOnline, useOnline } from "../state/connectionStore";
 import { useUser } from "../state/sessionStore";
+import { pushEdits } from "../sync/pushEdits";
 import { haptics } from "../utils/haptics";
 import { useAction } from "./useAction";
 
-// These mean that the bundle moved on while it was being edited.
-const OVERTAKEN_CODES = ["version_conflict", "wrong_status", "locked", "forbidden"];
+// So that Home and colleagues see a draft's totals at once. If this fails, the next sync sends them.
+const sendDrafts = () => isOnline() && pushEdits().catch(() => {});
 
 /**
- * The Results screen's main action: `kind` is "submit" for a draft, and "save" for a bundle that is past that.
+ * The Results screen's main action: `kind` is "submit" for a draft or one's own redo, and otherwise "save".
  * `finish` sends the edits and leads to Detail. `isOvertaken` asks for `reload`; any other failure is in `error`.
  */
 export function useSaving(measurement, editor, reloadMeasurement) {
@@ -19,40 +22,50 @@ export function useSaving(measurement, editor, reloadMeasurement) {
   const user = useUser();
   const online = useOnline();
   const { run, busy, error, clearError } = useAction();
-  const submits = isOffered("submit", user, measurement);
-  const isRefused = submits && refusalOf("submit", user, { ...measurement, boardCount: editor.tally.boardCount });
+  const lastTry = useRef(null);
+  const submits = leadsToSubmit(user, measurement);
+  const asDraft = { ...measurement, status: "draft", boardCount: editor.tally.boardCount };
+  const isRefused = submits && refusalOf("submit", user, asDraft);
 
-  // A draft is saved on the way out, so that Home and colleagues see its totals. If that fails, the edits stay on the
-  // phone for the next sync. A submitted tally changes only by the Save button.
-  const saveDraft = useEffectEvent(() => {
-    if (submits && online && editor.isEditable) editor.send().catch(() => {});
-  });
   useEffect(() => {
-    const stops = ["blur", "beforeRemove"].map((event) => navigation.addListener(event, () => saveDraft()));
+    const stops = ["blur", "beforeRemove"].map((event) => navigation.addListener(event, sendDrafts));
     return () => stops.forEach((stop) => stop());
   }, [navigation]);
 
+  function goOn() {
+    haptics.commit();
+    navigation.popTo("Detail", { id: measurement.id });
+  }
+
   const finish = () =>
     run(async () => {
-      const saved = await editor.send();
+      lastTry.current = { submits };
+      let saved = await editor.send();
+      if (submits && can("reopen", user, saved)) saved = await performAction("reopen", saved);
       if (submits) await performAction("submit", saved);
-      haptics.commit();
-      navigation.popTo("Detail", { id: measurement.id });
+      goOn();
     });
+
+  // When no reply came, a later sync may show that it had worked after all.
+  const goOnIfDone = useEffectEvent(() => {
+    const isDone = error?.status === 0 && !editor.hasUnsent && !(lastTry.current.submits && submits);
+    if (isDone && navigation.isFocused()) goOn();
+  });
+  useEffect(() => void goOnIfDone(), [measurement.version, error]);
 
   async function reload() {
     if (await reloadMeasurement()) clearError();
   }
 
-  const isOvertaken = OVERTAKEN_CODES.includes(error?.code);
+  const isOvertaken = Boolean(error) && isStale(error);
   return {
     kind: submits ? "submit" : "save",
-    isPossible: online && !isRefused && editor.isEditable && (submits || editor.editCount > 0),
+    isPossible: online && !isRefused && editor.isEditable && (submits || editor.hasUnsent),
     busy,
     finish,
     isOvertaken,
     reload,
-    error: isOvertaken ? null : error,
+    error: isOvertaken ? null : (error ?? editor.refusal),
     clearError,
   };
 }

@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+import { loadUnsentHistories } from "../state/editsStore";
 import { openCache, useMeasurementsStore } from "../state/measurementsStore";
 import { loadQueue } from "../state/queueStore";
 import { useSessionStore, useUser } from "../state/sessionStore";
@@ -21,6 +22,7 @@ export function useStoredState() {
 
   useEffect(() => {
     openCache(userId);
+    if (userId) loadUnsentHistories(userId);
   }, [userId]);
 
   useEffect(() => (loaded && userId && isCacheOpen ? keepInSync() : undefined), [loaded, userId, isCacheOpen]);

@@ -14,6 +14,7 @@ import { Screen } from "../components/Screen";
 import { useOwnQueue } from "../hooks/useOwnQueue";
 import { useServerAddress } from "../hooks/useServerAddress";
 import { useOnline } from "../state/connectionStore";
+import { useUnsentCount } from "../state/editsStore";
 import { useAccount, useUser } from "../state/sessionStore";
 
 export function AccountScreen() {
@@ -23,6 +24,7 @@ export function AccountScreen() {
   const online = useOnline();
   const address = useServerAddress();
   const unsentCount = useOwnQueue().length;
+  const unsentEditCount = useUnsentCount(user.id);
   const [dialog, setDialog] = useState(null);
   const [passwordChanged, setPasswordChanged] = useState(false);
   const close = () => setDialog(null);
@@ -31,6 +33,7 @@ export function AccountScreen() {
 
   const signOutCautions = [
     unsentCount > 0 && t("account.unsentStay", { count: unsentCount }),
+    unsentEditCount > 0 && t("unsent.atSignOut", { count: unsentEditCount }),
     !online && t("account.offlineSignOut"),
   ].filter(Boolean);
   const startSignOut = () => (signOutCautions.length > 0 ? setDialog("signOut") : signOut());

@@ -25,7 +25,12 @@ function findSubject(parkedId) {
   if (parkedId) {
     const item = useQueueStore.getState().items.find(({ localId }) => localId === parkedId);
     if (!item?.refusal) return null;
-    return { id: parkedId, photoPath: item.photoPath, initial: item.payload, send: (form) => resend(item, form) };
+    return {
+      id: parkedId,
+      photoPath: item.photoPath,
+      initial: item.payload,
+      send: (form) => resend(item, { payload: form }),
+    };
   }
   const work = currentWork();
   const capture = captureFor(work, null);

@@ -18,8 +18,7 @@ import { AwaitingResults } from "../components/progress/AwaitingResults";
 import { ShareActions } from "../components/sharing/ShareActions";
 import { Text } from "../components/Text";
 import { useMeasurement } from "../hooks/useMeasurement";
-import { useHasUnsentEdits } from "../state/editsStore";
-import { useUser } from "../state/sessionStore";
+import { useUnsentEdits } from "../hooks/useUnsentEdits";
 import { colors, column, sheet, space } from "../theme";
 
 // A bundle can have a hundred widths, which would bury the history.
@@ -46,8 +45,9 @@ export function DetailScreen({ route }) {
   const insets = useSafeAreaInsets();
   const [isScrolled, setIsScrolled] = useState(false);
   const loaded = useMeasurement(route.params.id);
-  const hasUnsentEdits = useHasUnsentEdits(useUser().id, route.params.id);
   const { measurement, reload } = loaded;
+  const { fate } = useUnsentEdits(route.params.id, measurement);
+  const hasUnsentEdits = fate !== null;
   if (!measurement || measurement.upload) return <AwaitingResults {...loaded} />;
 
   return (
@@ -62,7 +62,7 @@ export function DetailScreen({ route }) {
         <PhotoHeader measurement={measurement} />
         <View style={[styles.sheet, { paddingBottom: insets.bottom + space.lg }]}>
           <Summary measurement={measurement} />
-          <Notices measurement={measurement} hasUnsentEdits={hasUnsentEdits} />
+          <Notices measurement={measurement} fate={fate} />
           <ShareActions measurement={measurement} hasUnsentEdits={hasUnsentEdits} />
           <Tally {...loaded} />
           <Facts measurement={measurement} />

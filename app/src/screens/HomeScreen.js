@@ -1,4 +1,4 @@
-import { useFocusEffect } from "@react-navigation/native";
+import { useFocusEffect, useIsFocused } from "@react-navigation/native";
 import { useCallback, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -14,26 +14,23 @@ import { MenuModal } from "../components/home/MenuModal";
 import { NoBundles } from "../components/home/NoBundles";
 import { SyncBanners } from "../components/home/SyncBanners";
 import { TaskBanners } from "../components/home/TaskBanners";
-import { useOwnQueue } from "../hooks/useOwnQueue";
+import { useBundles } from "../components/home/useBundles";
 import { openBundle } from "../navigation/shortcuts";
-import { useMeasurementsStore } from "../state/measurementsStore";
 import { useUser } from "../state/sessionStore";
 import { syncNow } from "../sync/sync";
 import { colors, sheet } from "../theme";
-import { filterBundles, isFiltered, listBundles, NO_FILTER, totalsOfBundles } from "../utils/bundleList";
+import { filterBundles, isFiltered, NO_FILTER, totalsOfBundles } from "../utils/bundleList";
 
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const user = useUser();
-  const summaries = useMeasurementsStore((cache) => cache.summaries);
-  const queue = useOwnQueue();
+  const { bundles, unsent } = useBundles(useIsFocused());
   const [filter, setFilter] = useState(NO_FILTER);
   const [menuOpen, setMenuOpen] = useState(false);
 
   // The list follows the search box a moment later, so that typing never waits for it.
   const listFilter = useDeferredValue(filter);
-  const bundles = useMemo(() => listBundles(summaries, queue), [summaries, queue]);
   const listed = useMemo(() => filterBundles(bundles, listFilter, user.id), [bundles, listFilter, user.id]);
   const totals = useMemo(() => totalsOfBundles(listed), [listed]);
   const open = useCallback((bundle) => openBundle(navigation, user, bundle), [navigation, user]);
@@ -45,7 +42,7 @@ export function HomeScreen({ navigation }) {
   const header = (
     <>
       <SyncBanners />
-      <TaskBanners bundles={bundles} onOpen={open} onShowStatus={showStatus} />
+      <TaskBanners bundles={bundles} unsent={unsent} onOpen={open} onShowStatus={showStatus} />
       {bundles.length > 0 && (
         <FilterBar filter={filter} bundles={bundles} onChange={(changes) => setFilter({ ...filter, ...changes })} />
       )}

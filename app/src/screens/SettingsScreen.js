@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { LANGUAGE_NAMES, LANGUAGES } from "../../../core/languages.js";
 import { REFERENCE_TYPES, UNIT_SYSTEMS } from "../../../core/limits.js";
-import { updateAccount, updateProfile } from "../api/account";
+import { updateAccount } from "../api/account";
 import { Card } from "../components/Card";
 import { Chip, ChipGroup } from "../components/Chip";
 import { Screen } from "../components/Screen";
@@ -11,14 +11,9 @@ import { Text } from "../components/Text";
 import { useOnline } from "../state/connectionStore";
 import { useAccount, useUser } from "../state/sessionStore";
 import { changeSettings, useSettingsStore } from "../state/settingsStore";
+import { chooseLanguage } from "../sync/language";
 
 const LANGUAGE_CHOICES = ["device", ...LANGUAGES];
-
-function chooseLanguage(language) {
-  changeSettings({ language });
-  // The server's copy only sets the language of the user's next phone, so this one need not wait for it.
-  updateProfile({ language }).catch(() => {});
-}
 
 export function SettingsScreen() {
   const { t } = useTranslation();

@@ -1,99 +1,83 @@
-// Corrections that the server does not have yet. Each is written to the phone as it is made.
+// Each bundle's history of corrections. One that holds anything unsent is written to the phone at every change.
 import { useEffect } from "react";
 import { create } from "zustand";
-import { useShallow } from "zustand/react/shallow";
-import { saveMeasurement } from "../api/measurements";
-import { tallyAfter } from "../editing/edits";
-import { NO_HISTORY } from "../editing/history";
+import { hasUnsent, NO_HISTORY } from "../editing/history";
+import { inTurn } from "../utils/concurrency";
+import { detailFiles } from "./measurementFiles";
 import { userFiles } from "./userFiles";
 
-const FORMAT = 1;
+const FORMAT = 2;
 
-/** By user and measurement: {history, sending (the save under way), isUnstored}. */
-const useEditsStore = create(() => ({}));
+/** By user id, then by measurement id: {history, isUnstored}. */
+export const useEditsStore = create(() => ({}));
 
-const keyOf = (userId, measurementId) => `${userId}/${measurementId}`;
-const entryOf = (userId, measurementId) => useEditsStore.getState()[keyOf(userId, measurementId)];
 const filesOf = (userId) => userFiles(userId, "edits");
+const entriesOf = (userId) => useEditsStore.getState()[userId] ?? {};
+const takeTurn = inTurn();
 
-function update(userId, measurementId, changes) {
-  const key = keyOf(userId, measurementId);
-  useEditsStore.setState((entries) => ({ [key]: { ...entries[key], ...changes } }));
+function update(userId, id, changes) {
+  const entries = entriesOf(userId);
+  useEditsStore.setState({ [userId]: { ...entries, [id]: { ...entries[id], ...changes } } });
 }
+
+async function readHistory(userId, id) {
+  const stored = await filesOf(userId).read(id);
+  if (stored?.format !== 1) return stored?.history ?? NO_HISTORY;
+  // Format 1 held no `base`, but the phone's copy of the bundle may still be the version that was edited.
+  const copy = await detailFiles(userId).read(id);
+  return { ...NO_HISTORY, ...stored.history, base: copy?.version === stored.history.baseVersion ? copy : null };
+}
+
+/** A measurement's history, once it has been loaded. */
+export const currentHistory = (userId, id) => entriesOf(userId)[id]?.history ?? NO_HISTORY;
 
 /** Resolves to a measurement's history as it now stands. */
-export async function loadHistory(userId, measurementId) {
-  const stored = entryOf(userId, measurementId) ? null : await filesOf(userId).read(measurementId);
-  if (!entryOf(userId, measurementId)) update(userId, measurementId, { history: stored?.history ?? NO_HISTORY });
-  return entryOf(userId, measurementId).history;
+export async function loadHistory(userId, id) {
+  const history = entriesOf(userId)[id] ? null : await readHistory(userId, id);
+  if (!entriesOf(userId)[id]) update(userId, id, { history });
+  return currentHistory(userId, id);
 }
 
-/** Resolves to the ids of the measurements that have corrections on this phone. */
-export const editedIds = (userId) => filesOf(userId).keys();
-
-const openEditors = new Set();
-
-/** Marks a measurement as being edited until the returned function is called. A save would end its undo history. */
-export function beginEditing(measurementId) {
-  const editor = { measurementId };
-  openEditors.add(editor);
-  return () => openEditors.delete(editor);
+/** Loads every history that holds something unsent, and resolves to the ids of their measurements. */
+export async function loadUnsentHistories(userId) {
+  await Promise.all((await filesOf(userId).keys()).map((id) => loadHistory(userId, id)));
+  return Object.keys(entriesOf(userId)).filter((id) => hasUnsent(currentHistory(userId, id)));
 }
-
-export const isBeingEdited = (id) => [...openEditors].some(({ measurementId }) => measurementId === id);
 
 /** A measurement's entry, or undefined while it is read from the phone. */
-export function useStoredEdits(userId, measurementId) {
+export function useStoredEdits(userId, id) {
   useEffect(() => {
-    loadHistory(userId, measurementId);
-  }, [userId, measurementId]);
-  return useEditsStore((entries) => entries[keyOf(userId, measurementId)]);
+    loadHistory(userId, id);
+  }, [userId, id]);
+  return useEditsStore((byUser) => byUser[userId]?.[id]);
 }
 
-/** Whether the phone holds corrections that the server lacks. */
-export function useHasUnsentEdits(userId, measurementId) {
-  return (useStoredEdits(userId, measurementId)?.history.done.length ?? 0) > 0;
-}
-
-/** The ids of the measurements whose corrections wait on this phone, as far as they have been read. */
-export function useWaitingEditIds(userId) {
-  const prefix = keyOf(userId, "");
-  const isWaiting = ([key, { history, sending }]) => key.startsWith(prefix) && history.done.length > 0 && !sending;
+/** The number of bundles of which the user has unsent corrections. */
+export function useUnsentCount(userId) {
   return useEditsStore(
-    useShallow((entries) =>
-      Object.entries(entries)
-        .filter(isWaiting)
-        .map(([key]) => key.slice(prefix.length)),
-    ),
+    (byUser) => Object.values(byUser[userId] ?? {}).filter(({ history }) => hasUnsent(history)).length,
   );
 }
 
-/** Shows the history at once and stores it. A file exists only while there is something to send. */
-export async function keepHistory(userId, measurementId, history) {
-  update(userId, measurementId, { history });
+/** Shows the history at once, and stores it. */
+export async function keepHistory(userId, id, history) {
+  if (history === entriesOf(userId)[id]?.history) return;
+  update(userId, id, { history });
   const files = filesOf(userId);
-  const storing =
-    history.done.length > 0 ? files.write(measurementId, { format: FORMAT, history }) : files.remove(measurementId);
-  const isUnstored = await storing.then(
+  const store = () => (hasUnsent(history) ? files.write(id, { format: FORMAT, history }) : files.remove(id));
+  const isUnstored = await takeTurn(store).then(
     () => false,
     () => true,
   );
-  if (isUnstored || entryOf(userId, measurementId).isUnstored) update(userId, measurementId, { isUnstored });
+  if (isUnstored || entriesOf(userId)[id].isUnstored) update(userId, id, { isUnstored });
 }
 
-async function save(userId, measurement, edits) {
-  const { form, boards } = tallyAfter(measurement, edits);
-  const saved = await saveMeasurement(measurement.id, { ...form, boards, version: measurement.version });
-  await keepHistory(userId, measurement.id, NO_HISTORY);
-  return saved;
-}
+/** Keeps what `change` makes of a loaded history. The user and the sync both change it, each from where it stands. */
+export const changeHistory = (userId, id, change) => keepHistory(userId, id, change(currentHistory(userId, id)));
 
-/** Sends the edits and resolves to the saved measurement. They leave the phone only once the server has them. */
-export function sendEdits(userId, measurement, edits) {
-  const { id } = measurement;
-  if (!entryOf(userId, id).sending) {
-    const sending = save(userId, measurement, edits).finally(() => update(userId, id, { sending: null }));
-    update(userId, id, { sending });
+/** Frees the memory of the histories that serve only for undo, but for that of `keptId`. */
+export function forgetSavedHistories(userId, keptId) {
+  for (const [id, { history }] of Object.entries(entriesOf(userId))) {
+    if (id !== keptId && history !== NO_HISTORY && !hasUnsent(history)) update(userId, id, { history: NO_HISTORY });
   }
-  return entryOf(userId, id).sending;
 }

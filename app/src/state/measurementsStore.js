@@ -23,7 +23,18 @@ const watcherCounts = new Map();
 const changedShards = new Set();
 const takeTurn = inTurn();
 
-const summaryOf = ({ boards, statusEvents, survey, plane, ...summary }) => summary;
+const summaryOf = ({
+  boards,
+  leftOut,
+  statusEvents,
+  survey,
+  plane,
+  chosenStacks,
+  answers,
+  tape,
+  emptyGaps,
+  ...summary
+}) => summary;
 
 /** Switches the store to the bundles stored for a user, or empties it when `userId` is null. */
 export async function openCache(userId) {
@@ -73,7 +84,8 @@ async function applyChanges(measurements, deletedIds) {
 // An unchanged measurement keeps its object, so that a screen does not redraw its 500 outlines for nothing.
 function keepDetail(details, measurement) {
   const current = details.get(measurement.id);
-  const unchanged = current && JSON.stringify(summaryOf(current)) === JSON.stringify(summaryOf(measurement));
+  const textOf = (detail) => JSON.stringify([summaryOf(detail), detail.statusEvents]);
+  const unchanged = current && textOf(current) === textOf(measurement);
   if (!unchanged) details.set(measurement.id, measurement);
 }
 

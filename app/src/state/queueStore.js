@@ -9,7 +9,9 @@ const FORMAT_VERSION = 1;
 /**
  * Every upload that waits on this phone, oldest first, whoever made it. An item is
  * {localId, kind: "new" | "retake", measurementId, accountId, senderId, createdBy, createdByName, createdAt,
- *  payload (the form), photoPath, attempts, lastError, refusal}. One with a `refusal` is parked until it is corrected.
+ *  payload (the form), markerSideMm, photoPath, attempts, lastError, refusal}. A `refusal` parks it until it is mended.
+ * A retake's payload holds only the fields that change. It also has the whole `form`, by which it is known if its bundle
+ * is deleted, and a `basis` (see editing/fate.js), without which it replaces whatever is there.
  */
 export const useQueueStore = create(() => ({ items: [] }));
 

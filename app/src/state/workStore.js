@@ -1,3 +1,4 @@
+import { useShallow } from "zustand/react/shallow";
 import { persistedStore } from "./persistedStore";
 import { currentUser, useUser } from "./sessionStore";
 
@@ -13,14 +14,29 @@ function fromOneCapture({ byUser }) {
  */
 export const useWorkStore = persistedStore("work", { byUser: {} }, { version: 2, migrate: fromOneCapture });
 
-const NO_WORK = { lastForm: null, numbers: [], captures: [] };
+const NO_WORK = {
+  lastForm: null,
+  lastId: null,
+  // Whether the last bundle's code was typed, and not one of `numbers`.
+  isOwnCode: false,
+  // What has been typed into the form of the next bundle.
+  entry: null,
+  numbers: [],
+  captures: [],
+  // [{measurementId, photoId}] of the latest uploads that were discarded.
+  discarded: [],
+  // A choice of language that the server has not heard of.
+  unsentLanguage: null,
+};
+
+const workIn = ({ byUser }, user) => ({ ...NO_WORK, ...byUser[user?.id] });
 
 export function useWork() {
   const user = useUser();
-  return useWorkStore((work) => work.byUser[user?.id] ?? NO_WORK);
+  return useWorkStore(useShallow((state) => workIn(state, user)));
 }
 
-export const currentWork = () => useWorkStore.getState().byUser[currentUser().id] ?? NO_WORK;
+export const currentWork = () => workIn(useWorkStore.getState(), currentUser());
 
 /** (work, the id of the bundle that is retaken or null for a new one) -> its capture, if there is one. */
 export const captureFor = ({ captures }, retakeId) => captures.find((capture) => capture.retakeId === retakeId);

@@ -1,43 +1,79 @@
-import { isOffered } from "../../../core/rights.js";
-import { isRefusal } from "../api/client";
-import { fetchMeasurement } from "../api/measurements";
-import { isAlreadySaved } from "../editing/edits";
-import { NO_HISTORY } from "../editing/history";
-import { editedIds, isBeingEdited, keepHistory, loadHistory, sendEdits } from "../state/editsStore";
-import { useMeasurementsStore } from "../state/measurementsStore";
+import { isRefusal, isStale } from "../api/client";
+import { fetchMeasurement, saveMeasurement } from "../api/measurements";
+import { savedFieldsOf, tallyAfter } from "../editing/edits";
+import { fateOf, reconcile } from "../editing/fate";
+import { areSameEdits, confirmed, hasUnsent } from "../editing/history";
+import { currentBundle } from "../state/currentBundle";
+import { changeHistory, currentHistory, loadUnsentHistories } from "../state/editsStore";
 import { currentUser } from "../state/sessionStore";
+import { inTurn } from "../utils/concurrency";
 
-// Histories that wait for the user, with the bundle's version when that was found. They rest until one of the two changes.
-const heldAtVersion = new WeakMap();
+const takeTurn = inTurn();
 
-const versionOf = (id) => useMeasurementsStore.getState().summaries.get(id)?.version;
+// The version with which each history was last compared, so that one which waits for its author costs no requests.
+const comparedAt = new WeakMap();
 
-function isObsolete(history, measurement) {
-  if (measurement?.photoId !== history.photoId) return true;
-  return measurement.version !== history.baseVersion && isAlreadySaved(measurement, history.done);
-}
+const fateNow = (user, id) => fateOf(currentHistory(user.id, id), currentBundle(id), user);
 
-async function pushEditsOf(user, id) {
-  const history = await loadHistory(user.id, id);
-  const isHeld = heldAtVersion.has(history) && heldAtVersion.get(history) === versionOf(id);
-  if (isHeld || isBeingEdited(id) || history.done.length === 0) return;
+async function compareWithServer(user, id) {
   const measurement = await fetchMeasurement(id).catch((error) =>
     error.code === "not_found" ? null : Promise.reject(error),
   );
-  // The user may have opened the bundle meanwhile, or signed out.
-  if (history !== (await loadHistory(user.id, id)) || isBeingEdited(id) || currentUser()?.id !== user.id) return;
-  if (isObsolete(history, measurement)) return keepHistory(user.id, id, NO_HISTORY);
-
-  // A submitted tally changes only by the Save button, and edits of an older version wait for the user's choice.
-  if (measurement.version === history.baseVersion && isOffered("submit", user, measurement))
-    await sendEdits(user.id, measurement, history.done).catch((error) => isRefusal(error) || Promise.reject(error));
-  heldAtVersion.set(history, measurement.version);
+  if (!measurement) return;
+  await changeHistory(user.id, id, (history) => reconcile(history, measurement));
+  comparedAt.set(currentHistory(user.id, id), measurement.version);
 }
 
-/** Sends the corrections of drafts that were left without a connection. Home points to those that stay on the phone. */
+async function save(user, id) {
+  const before = currentHistory(user.id, id);
+  if (!hasUnsent(before)) return;
+  const { base, done, baseVersion: version, unconfirmed } = before;
+  // The author may discard the edits, or start afresh, while they are under way.
+  const change = (step) => changeHistory(user.id, id, (history) => (history.base === base ? step(history) : history));
+
+  // Stored first: if the reply is lost, this is how the phone knows its own save from a colleague's.
+  const others = unconfirmed.filter((edits) => !areSameEdits(edits, done));
+  await change((history) => ({ ...history, unconfirmed: [...others, done] }));
+  try {
+    const saved = await saveMeasurement(id, { ...savedFieldsOf(tallyAfter(base, done)), version });
+    await change((history) => confirmed(history, done, saved.version));
+  } catch (error) {
+    if (!isRefusal(error)) throw error;
+    const refusal = isStale(error) ? null : { code: error.code, message: error.message };
+    await change((history) => ({ ...history, unconfirmed, refusal: history.done === done ? refusal : null }));
+    throw error;
+  }
+}
+
+/** Saves a bundle's edits at the user's word. Resolves to the version that holds them. */
+export function sendEdits(user, id) {
+  return takeTurn(async () => {
+    try {
+      await save(user, id);
+    } catch (error) {
+      if (!isStale(error)) throw error;
+      await compareWithServer(user, id);
+      if (![null, "due", "unsaved"].includes(fateNow(user, id))) throw error;
+      await save(user, id);
+    }
+    return currentHistory(user.id, id).baseVersion;
+  });
+}
+
+async function pushEditsOf(user, id) {
+  const [history, bundle] = [currentHistory(user.id, id), currentBundle(id)];
+  if (currentUser()?.id !== user.id || !bundle || [null, "waiting"].includes(fateNow(user, id))) return;
+  const isLevel = history.base && history.baseVersion === bundle.version;
+  if (!isLevel && comparedAt.get(history) !== bundle.version) await compareWithServer(user, id);
+  if (fateNow(user, id) === "due") await save(user, id).catch((error) => isRefusal(error) || Promise.reject(error));
+}
+
+/** Sends the corrections that are due. One bundle's failure holds back no other. */
 export async function pushEdits() {
   const user = currentUser();
   const failures = [];
-  for (const id of await editedIds(user.id)) await pushEditsOf(user, id).catch((error) => failures.push(error));
+  for (const id of await loadUnsentHistories(user.id)) {
+    await takeTurn(() => pushEditsOf(user, id)).catch((error) => failures.push(error));
+  }
   if (failures.length > 0) throw failures[0];
 }

@@ -6,6 +6,7 @@ import { useMeasurementsStore } from "../state/measurementsStore";
 import { currentUser } from "../state/sessionStore";
 import { singleFlight } from "../utils/concurrency";
 import { topUpBundleNumbers } from "./bundleNumbers";
+import { pushLanguage } from "./language";
 import { pullChanges } from "./pullChanges";
 import { pushEdits } from "./pushEdits";
 import { tidyStorage } from "./tidyStorage";
@@ -28,7 +29,7 @@ export const syncNow = singleFlight(async () => {
     // A day's queue takes many minutes to send, and the list must not wait for it.
     flushQueue().catch(warn);
     // A server that cannot write, as with a full disk, can still send the list.
-    await Promise.all([fetchAccount(), topUpBundleNumbers().catch(warn)]);
+    await Promise.all([fetchAccount(), topUpBundleNumbers().catch(warn), pushLanguage().catch(warn)]);
     await pullChanges();
     await pushEdits();
   } catch (error) {
@@ -53,7 +54,8 @@ export function keepInSync() {
   const timers = [setInterval(tick, TICK_MS), setInterval(tidy, TIDY_INTERVAL_MS)];
   const subscriptions = [
     addNetworkStateListener(({ isConnected }) => (isConnected ? syncNow() : setOnline(false))),
-    AppState.addEventListener("change", (state) => state === "active" && syncNow()),
+    // Also on the way into a pocket, so that corrections do not wait there.
+    AppState.addEventListener("change", syncNow),
   ];
   syncNow();
   tidy();

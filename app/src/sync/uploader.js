@@ -1,7 +1,10 @@
 import { api, ApiError, isRefusal } from "../api/client";
-import { requestMeasurement } from "../api/measurements";
+import { fetchMeasurement, requestMeasurement } from "../api/measurements";
 import { documents } from "../device/files";
+import { isReplacedBy, mayReplace } from "../editing/fate";
+import { NO_HISTORY } from "../editing/history";
 import { useConnectionStore } from "../state/connectionStore";
+import { keepHistory, loadHistory } from "../state/editsStore";
 import { changeQueueItem, loadQueue, removeFromQueue } from "../state/queueStore";
 import { currentUser } from "../state/sessionStore";
 import { singleFlight } from "../utils/concurrency";
@@ -17,9 +20,6 @@ const LONGEST_REST_MS = 600_000;
 const UPLOAD_GRACE_MS = 30_000;
 const SLOW_BYTES_PER_MS = 90;
 
-// How the server says that the supervisor has deleted the bundle, which leaves nothing to send.
-const DELETED_CODES = { new: "measurement_deleted", retake: "not_found" };
-
 const restingUntil = new Map();
 const isResting = (item) => restingUntil.get(item.localId) > Date.now();
 useConnectionStore.subscribe(({ online }) => online && restingUntil.clear());
@@ -28,26 +28,41 @@ async function postPhoto(item, path, fields) {
   const photo = await documents.formPart(item.photoPath);
   if (!photo) throw new ApiError(422, { code: "photo_missing" });
   const formData = new FormData();
-  for (const [name, value] of Object.entries(fields)) {
-    if (value !== null) formData.append(name, Array.isArray(value) ? JSON.stringify(value) : String(value));
+  for (const [name, value] of Object.entries({ ...fields, markerSideMm: item.markerSideMm })) {
+    if (value != null) formData.append(name, Array.isArray(value) ? JSON.stringify(value) : String(value));
   }
   formData.append("photo", photo);
   return api.upload(path, formData, (UPLOAD_GRACE_MS + photo.size / SLOW_BYTES_PER_MS) * (1 + item.attempts));
 }
 
 // Both requests carry an id made on the phone, so sending one again after a lost reply changes nothing.
-function upload(item) {
-  const { kind, localId, measurementId: id, payload, createdAt, createdBy } = item;
-  if (kind === "retake") return postPhoto(item, `/measurements/${id}/retake`, { photoId: localId });
-  return postPhoto(item, "/measurements", { ...payload, id, createdAt, createdBy });
+function uploadNew(item) {
+  const { measurementId: id, payload, createdAt, createdBy } = item;
+  // `sentAt` lets the server take this phone's clock error out of `createdAt`.
+  const fields = { ...payload, id, createdAt, createdBy, sentAt: new Date().toISOString() };
+  return requestMeasurement(id, () => postPhoto(item, "/measurements", fields));
+}
+
+async function uploadRetake(item) {
+  const { measurementId: id, localId: photoId, payload, basis, createdBy } = item;
+  const current = await fetchMeasurement(id);
+  if (current.photoId !== photoId) {
+    if (basis && !mayReplace(basis, current)) throw new ApiError(409, { code: "version_conflict" });
+    // In a multipart form, empty text clears a field.
+    const changes = Object.fromEntries(Object.entries(payload).map(([name, value]) => [name, value ?? ""]));
+    const fields = { ...changes, photoId, version: current.version };
+    await requestMeasurement(id, () => postPhoto(item, `/measurements/${id}/retake`, fields));
+  }
+  if (basis && isReplacedBy(basis, await loadHistory(createdBy, id))) await keepHistory(createdBy, id, NO_HISTORY);
 }
 
 /** Sends one item, and resolves to whether the next may follow. */
 async function send(item) {
   try {
-    await requestMeasurement(item.measurementId, () => upload(item));
+    await (item.kind === "retake" ? uploadRetake(item) : uploadNew(item));
   } catch (error) {
-    if (error.code !== DELETED_CODES[item.kind]) return recordFailure(item, error);
+    // This one had arrived before, and the supervisor has since deleted it.
+    if (error.code !== "measurement_deleted") return recordFailure(item, error);
   }
   await removeFromQueue(item);
   return true;

@@ -1,27 +1,20 @@
 import { useTranslation } from "react-i18next";
+import { isHeld } from "../../editing/fate";
 import { Banner } from "../Banner";
 import { OfflineBanner } from "../OfflineBanner";
+import { RedoNote } from "../RedoNote";
+import { HeldEdits } from "../unsent/HeldEdits";
 import { Warnings } from "./Warnings";
 
-const isRedoRequest = ({ toStatus, fromStatus }) => toStatus === "redo_requested" && fromStatus === "submitted";
-
-/** What a reader must know before trusting the figures, or before acting on them. */
-export function Notices({ measurement, hasUnsentEdits }) {
+/** What a reader must know before trusting the figures, or before acting on them. `fate` is that of their own edits. */
+export function Notices({ measurement, fate }) {
   const { t } = useTranslation();
-  const { status, statusEvents = [], warnings } = measurement;
-  const redo = status === "redo_requested" && statusEvents.findLast(isRedoRequest);
   return (
     <>
-      {redo && (
-        <Banner
-          tone="warning"
-          icon="chatbubble-ellipses-outline"
-          title={t("detail.redoBy", { name: redo.byUserName })}
-          text={redo.comment}
-        />
-      )}
-      {hasUnsentEdits && <Banner icon="create-outline" text={t("detail.unsavedEdits")} />}
-      <Warnings codes={warnings} />
+      <RedoNote measurement={measurement} />
+      <HeldEdits id={measurement.id} measurement={measurement} />
+      {fate && !isHeld(fate) && <Banner icon="create-outline" text={t("detail.unsavedEdits")} />}
+      <Warnings codes={measurement.warnings} />
       <OfflineBanner text={t("detail.offline")} />
     </>
   );

@@ -55,6 +55,7 @@ export const BundleRow = memo(function BundleRow({ bundle, height, onOpen }) {
           ) : (
             <StatusChip status={bundle.status} />
           )}
+          {bundle.isUnsent && <Pill tone="warning" icon="phone-portrait-outline" label={t("unsent.mark")} />}
           <Text variant="caption" numberOfLines={1} style={styles.origin}>
             {isOwn ? when : `${when} · ${bundle.createdByName}`}
           </Text>

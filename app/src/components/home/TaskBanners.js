@@ -1,20 +1,26 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { can } from "../../../../core/rights.js";
-import { useWaitingEditIds } from "../../state/editsStore";
 import { useUser } from "../../state/sessionStore";
-import { useWork } from "../../state/workStore";
+import { changeWork, useWork } from "../../state/workStore";
 import { Banner } from "../Banner";
 
 /** What waits for this user's hand. One bundle is opened; several are listed by `onShowStatus(status)`. */
-export function TaskBanners({ bundles, onOpen, onShowStatus }) {
+export function TaskBanners({ bundles, unsent, onOpen, onShowStatus }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useUser();
-  const { captures } = useWork();
-  const editedIds = useWaitingEditIds(user.id);
-  const unsent = bundles.find((bundle) => editedIds.includes(bundle.id) && can("edit", user, bundle));
+  const { captures, discarded } = useWork();
   const retakenBy = ({ retakeId }) => bundles.find(({ id }) => id === retakeId);
+
+  const arrivals = discarded.flatMap(({ measurementId, photoId }) =>
+    bundles.filter((bundle) => bundle.id === measurementId && bundle.photoId === photoId),
+  );
+
+  function showArrival(bundle) {
+    changeWork({ discarded: discarded.filter(({ photoId }) => photoId !== bundle.photoId) });
+    onOpen(bundle);
+  }
 
   const tasks = [
     { key: "refused", tone: "danger", bundles: bundles.filter((bundle) => bundle.upload?.refusal) },
@@ -45,15 +51,29 @@ export function TaskBanners({ bundles, onOpen, onShowStatus }) {
             onAction={() => show(due)}
           />
         ))}
-      {unsent && (
+      {unsent
+        .filter(({ fate }) => !["due", "waiting"].includes(fate))
+        .map(({ id, fate, bundleCode, status }) => (
+          <Banner
+            key={id}
+            tone="warning"
+            icon="create-outline"
+            title={bundleCode ? t("unsent.titleOf", { code: bundleCode }) : t("unsent.title")}
+            text={t(`unsent.fates.${fate}`, { status: status && t(`trade.statuses.${status}`) })}
+            actionLabel={t("home.show")}
+            onAction={() => navigation.navigate("Results", { id })}
+          />
+        ))}
+      {arrivals.map((bundle) => (
         <Banner
-          icon="create-outline"
-          title={unsent.bundleCode}
-          text={t("detail.unsavedEdits")}
+          key={bundle.id}
+          tone="warning"
+          title={t("detail.title", { code: bundle.bundleCode })}
+          text={t("home.arrivedAnyway")}
           actionLabel={t("home.show")}
-          onAction={() => navigation.navigate("Results", { id: unsent.id })}
+          onAction={() => showArrival(bundle)}
         />
-      )}
+      ))}
       {captures
         .filter((capture) => !capture.retakeId || retakenBy(capture))
         .map((capture) => (
@@ -63,7 +83,7 @@ export function TaskBanners({ bundles, onOpen, onShowStatus }) {
             title={retakenBy(capture)?.bundleCode}
             text={t("home.unusedPhoto")}
             actionLabel={t("home.continue")}
-            onAction={() => navigation.navigate("Camera", { retakeId: capture.retakeId })}
+            onAction={() => navigation.navigate("Camera", { retakeId: capture.retakeId, basis: capture.basis })}
           />
         ))}
     </>

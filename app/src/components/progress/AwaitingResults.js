@@ -9,7 +9,9 @@ import { BackButton } from "../BackButton";
 import { FocusedStatusBar } from "../FocusedStatusBar";
 import { Glass } from "../Glass";
 import { NextBundleButton } from "../NextBundleButton";
+import { RedoNote } from "../RedoNote";
 import { Text } from "../Text";
+import { HeldEdits } from "../unsent/HeldEdits";
 import { Analysing } from "./Analysing";
 import { Failed } from "./Failed";
 import { NotLoaded } from "./NotLoaded";
@@ -28,7 +30,7 @@ function Stage({ measurement, error, reload }) {
 }
 
 /** A bundle on its way from the shutter to its boards. Takes what useMeasurement gives. */
-export function AwaitingResults({ measurement, error, reload }) {
+export function AwaitingResults({ id, measurement, error, reload }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const uri = usePhotoUri(measurement, "preview");
@@ -52,6 +54,8 @@ export function AwaitingResults({ measurement, error, reload }) {
         <Glass style={styles.panel}>
           <ScrollView contentContainerStyle={styles.content}>
             <Stage measurement={measurement} error={error} reload={reload} />
+            {measurement && <RedoNote measurement={measurement} />}
+            {(measurement || error) && <HeldEdits id={id} measurement={measurement} />}
           </ScrollView>
         </Glass>
       </View>

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAction } from "../../hooks/useAction";
-import { removeFromQueue } from "../../state/queueStore";
+import { discardUpload } from "../../sync/outbox";
 import { Button } from "../Button";
 import { ConfirmModal } from "../ConfirmModal";
 import { ErrorBanner } from "../ErrorBanner";
@@ -13,10 +13,11 @@ export function DiscardUpload({ item }) {
   const navigation = useNavigation();
   const [confirming, setConfirming] = useState(false);
   const { run, error } = useAction();
+  const mayHaveArrived = item.attempts > 0 && !item.refusal;
 
   function discard() {
     setConfirming(false);
-    run(() => removeFromQueue(item).then(() => navigation.popToTop()));
+    run(() => discardUpload(item).then(() => navigation.popToTop()));
   }
 
   return (
@@ -26,7 +27,7 @@ export function DiscardUpload({ item }) {
       <ConfirmModal
         visible={confirming}
         title={t("progress.discardTitle")}
-        text={t("progress.discardText")}
+        text={t(mayHaveArrived ? "progress.mayHaveArrived" : "progress.discardText")}
         confirmLabel={t("common.discard")}
         danger
         onConfirm={discard}

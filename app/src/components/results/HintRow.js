@@ -59,14 +59,20 @@ function UndoButtons() {
   };
   return (
     <>
-      <Touchable label={t("results.undo")} disabled={editCount === 0} onPress={step(editor.undo)} style={styles.undo}>
+      <Touchable
+        repeatable
+        label={t("results.undo")}
+        disabled={editCount === 0}
+        onPress={step(editor.undo)}
+        style={styles.undo}
+      >
         <Icon name="arrow-undo" color={colors.onDark} />
         <Text variant="strong" color={colors.onDark}>
           {editCount}
         </Text>
       </Touchable>
       {redoCount > 0 && (
-        <IconButton icon="arrow-redo" kind="onDark" label={t("results.redo")} onPress={step(editor.redo)} />
+        <IconButton repeatable icon="arrow-redo" kind="onDark" label={t("results.redo")} onPress={step(editor.redo)} />
       )}
     </>
   );

@@ -14,6 +14,7 @@ import settings from "./settings.json";
 import sharing from "./sharing.json";
 import signIn from "./signIn.json";
 import team from "./team.json";
+import unsent from "./unsent.json";
 
 const TOPICS = {
   account,
@@ -31,6 +32,7 @@ const TOPICS = {
   sharing,
   signIn,
   team,
+  unsent,
 };
 
 const textsIn = (language) =>

@@ -12,8 +12,20 @@ const StepButtons = memo(function StepButtons({ commands }) {
   const { t } = useTranslation();
   return (
     <>
-      <IconButton icon="chevron-back" kind="fill" label={t("results.previous")} onPress={() => commands.step(-1)} />
-      <IconButton icon="chevron-forward" kind="fill" label={t("results.next")} onPress={() => commands.step(1)} />
+      <IconButton
+        repeatable
+        icon="chevron-back"
+        kind="fill"
+        label={t("results.previous")}
+        onPress={() => commands.step(-1)}
+      />
+      <IconButton
+        repeatable
+        icon="chevron-forward"
+        kind="fill"
+        label={t("results.next")}
+        onPress={() => commands.step(1)}
+      />
     </>
   );
 });

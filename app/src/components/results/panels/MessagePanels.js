@@ -1,13 +1,12 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { warningText } from "../../../../../core/warnings.js";
 import { colors, space } from "../../../theme";
 import { Button } from "../../Button";
-import { ConfirmModal } from "../../ConfirmModal";
 import { IconBadge } from "../../IconBadge";
 import { OfflineBanner } from "../../OfflineBanner";
 import { Text } from "../../Text";
+import { HeldEdits } from "../../unsent/HeldEdits";
 import { useResults } from "../ResultsContext";
 
 function Message({ icon, title, text }) {
@@ -45,44 +44,17 @@ export function ConflictPanel() {
   const { editor, saving } = useResults();
   return (
     <>
-      <Message
-        icon="people-outline"
-        title={t("errors.version_conflict")}
-        text={editor.editCount > 0 && t("results.conflict.kept", { count: editor.editCount })}
-      />
+      <Message icon="people-outline" title={t("errors.version_conflict")} text={editor.hasUnsent && t("unsent.kept")} />
       <OfflineBanner />
       <Button size="large" icon="refresh" label={t("common.reload")} onPress={saving.reload} />
     </>
   );
 }
 
-/** The newer version is on screen, and this phone's edits wait for the user's word. */
-export function ReapplyPanel() {
-  const { t } = useTranslation();
-  const { editor, commands } = useResults();
-  const [isAsking, setIsAsking] = useState(false);
-  const count = editor.editCount;
-
-  function reapply() {
-    const skipped = editor.reapply();
-    commands.announce(skipped > 0 ? { key: "editsSkipped", count: skipped } : { key: "editsApplied" });
-  }
-
-  return (
-    <>
-      <Message icon="people-outline" title={t("results.conflict.newer")} text={t("results.conflict.kept", { count })} />
-      <Button label={t("results.conflict.reapply")} onPress={reapply} />
-      <Button kind="secondary" label={t("results.conflict.discard")} onPress={() => setIsAsking(true)} />
-      <ConfirmModal
-        visible={isAsking}
-        danger
-        title={t("results.conflict.discardQuestion")}
-        confirmLabel={t("results.conflict.discard")}
-        onConfirm={editor.discard}
-        onCancel={() => setIsAsking(false)}
-      />
-    </>
-  );
+/** The server's version is on screen, and this phone's edits wait for the user's word. */
+export function HeldPanel() {
+  const { measurement } = useResults();
+  return <HeldEdits id={measurement.id} measurement={measurement} />;
 }
 
 const styles = StyleSheet.create({

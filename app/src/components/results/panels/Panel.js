@@ -6,7 +6,7 @@ import { useResults } from "../ResultsContext";
 import { BoardGrid } from "./BoardGrid";
 import { BoardControls, BoardHeader } from "./BoardPanel";
 import { ClusterControls, ClusterHeader } from "./ClusterPanel";
-import { ConflictPanel, NoBoardsPanel, ReapplyPanel } from "./MessagePanels";
+import { ConflictPanel, HeldPanel, NoBoardsPanel } from "./MessagePanels";
 import { AddPanel, MergePanel, SplitPanel } from "./OutlinePanels";
 import { TallyControls, TallyHeader } from "./TallyPanel";
 import { WidthGrid } from "./WidthGrid";
@@ -23,14 +23,14 @@ const PLAIN_PANELS = {
   split: SplitPanel,
   merge: MergePanel,
   conflict: ConflictPanel,
-  reapply: ReapplyPanel,
+  held: HeldPanel,
   noBoards: NoBoardsPanel,
 };
 
 /** Whatever must be settled first, or else the present mode. */
 function panelName({ editor, saving, tally, mode }) {
   if (saving.isOvertaken) return "conflict";
-  if (editor.isOutdated && editor.mayEdit) return "reapply";
+  if (editor.isHeld) return "held";
   return tally.boardCount === 0 && mode.name === "browse" ? "noBoards" : mode.name;
 }
 

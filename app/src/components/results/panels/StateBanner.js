@@ -3,16 +3,18 @@ import { warningText } from "../../../../../core/warnings.js";
 import { errorText } from "../../../api/errorText";
 import { useOnline } from "../../../state/connectionStore";
 import { Banner } from "../../Banner";
+import { RedoNote } from "../../RedoNote";
 import { useResults } from "../ResultsContext";
 
 /** What the user must know before submitting. Warnings are never pushed aside by a passing state. */
 export function StateBanner() {
   const { t } = useTranslation();
   const online = useOnline();
-  const { tally, editor, saving, format, openSheet } = useResults();
+  const { measurement, tally, editor, saving, format, openSheet } = useResults();
   const [warning, ...others] = tally.warnings;
   return (
     <>
+      <RedoNote measurement={measurement} />
       {warning && (
         <Banner
           tone="warning"

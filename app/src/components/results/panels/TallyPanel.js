@@ -44,8 +44,7 @@ function Actions() {
   // Submitting ends the right to edit a moment before the screen is left.
   if (!editor.mayEdit && !saving.busy) {
     const status = t(`trade.statuses.${measurement.status}`);
-    const key = editor.editCount > 0 ? "results.readOnlyWithEdits" : "results.readOnly";
-    return <Banner icon="lock-closed-outline" text={t(key, { status })} />;
+    return <Banner icon="lock-closed-outline" text={t("results.readOnly", { status })} />;
   }
   const tool = { grows: false, disabled: !isEditable };
   return (
