@@ -29,9 +29,21 @@ export function varied(random, colour, brightness, hue = brightness / 4) {
 export const weatheredColour = (random) => varied(random, random.pick(WEATHERED), 0.2, 0.08);
 export const woodColour = (random) =>
   random.chance(0.14) ? weatheredColour(random) : varied(random, random.pick(WOODS), 0.12, 0.1);
+export const softwoodColour = (random) => varied(random, WOODS[random.pick([0, 0, 1, 2, 3, 4, 5, 9, 10])], 0.12, 0.1);
 export const barkColour = (random) => varied(random, linear(85, 66, 50), 0.5, 0.15);
 export const greyColour = (random) => varied(random, Array(3).fill(random.scale(0.02, 0.8)), 0, 0.15);
 export const vividColour = (random) => [0, 1, 2].map(() => 0.02 + 0.8 * random.next() ** 2.5);
+/** A strong colour of any hue, and often the blue, red or green that yards favour. */
+export function paintColour(random) {
+  const hue = random.chance(0.5)
+    ? random.between(0, 6)
+    : random.pick([3.7, 3.7, 3.7, 0, 0.2, 2.2]) + random.normal(0.12) + 6;
+  const [value, grey] = [random.scale(0.15, 0.8), random.scale(0.004, 0.2)];
+  return [5, 3, 1].map((offset) => {
+    const turn = (offset + hue) % 6;
+    return value * (grey + (1 - grey) * (1 - Math.max(0, Math.min(turn, 4 - turn, 1))) ** 1.5);
+  });
+}
 export const anyColour = (random) => random.pick([woodColour, greyColour, greyColour, vividColour])(random);
 
 export function setColour(out, colour, gain = 1) {

@@ -3,6 +3,8 @@ import { boundsOf, toWorld } from "./solids.js";
 
 // A person cannot judge an end of which less than this shows.
 const LEAST_SHOWN_SHARE = 1 / 3;
+// Nor one whose mean level, of 255, is below this.
+const DARKEST_LEVEL = 12;
 
 const shared = (low, high, otherLow, otherHigh) =>
   (Math.min(high, otherHigh) - Math.max(low, otherLow)) / Math.min(high - low, otherHigh - otherLow);
@@ -73,4 +75,12 @@ export function labelBoards(groups, camera, ends) {
   const shownPx = new Uint32Array(2 ** 16);
   for (let at = 0; at < ends.length; at++) shownPx[ends[at]]++;
   return groups.flatMap((group, bundle) => labelGroup(group, bundle, camera, shownPx));
+}
+
+/** (boards, RGB bytes, ends) -> the boards, with those that are too dark for anyone to judge marked `glancing`. */
+export function withDarkEndsIgnored(boards, pixels, ends) {
+  const excess = new Float32Array(2 ** 16);
+  for (let at = 0; at < ends.length; at++)
+    excess[ends[at]] += Math.max(pixels[3 * at], pixels[3 * at + 1], pixels[3 * at + 2]) - DARKEST_LEVEL;
+  return boards.map((board) => (excess[board.number] < 0 ? { ...board, glancing: true } : board));
 }

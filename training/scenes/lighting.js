@@ -29,21 +29,24 @@ function drawOutsideShadow(random, { width, height }) {
 }
 
 /**
- * (random, yard) -> {sample(point, normal, pattern, out), colourOf(light, out)}. `sample` gives the three
+ * (random, yard, mood: any | open | deep | lamp) -> {sample(point, normal, pattern, out), colourOf(light, out)}. `sample` gives the three
  * amounts of light at a point; neighbouring pixels pass other `pattern`s (0..15), so that their mean is smooth.
  */
-export function createLighting(random, { subject, near }) {
-  const sun = unit([random.normal(0.7), random.between(0, 1.2), random.chance(0.88) ? -random.between(0.3, 1.2) : 0.5]);
+export function createLighting(random, { subject, near }, mood) {
+  const toSun = [random.normal(0.7), random.between(0, 1.2), random.chance(0.88) ? -random.between(0.3, 1.2) : 0.5];
+  // A lamp or flash stands near the camera, and leaves only thin shadows.
+  const sun = unit(mood === "lamp" ? [toSun[0] / 3, toSun[1] / 3, -1] : toSun);
   const sunColour = varied(random, [0.9, 0.86, 0.8], 0, 0.06);
-  const sunStrength = random.chance(0.48) ? random.scale(0.4, 4) : 0;
+  const sunStrength = random.chance({ lamp: 1, open: 0.15 }[mood] ?? 0.48) ? random.scale(0.4, 4) : 0;
   const skyColour = varied(random, [0.85, 0.88, 0.92], 0, 0.08);
   const brightest = Math.max(...subject.colour);
   const bounceColour = subject.colour.map((value) => (value / brightest) ** 0.7);
   // Snow, a pale floor or a lamp by the camera lights the gaps nearly as well as the face.
-  const fillsGaps = random.chance(0.3);
-  const [bounce, reachMm] = [random.scale(fillsGaps ? 0.75 : 0.1, fillsGaps ? 1.25 : 0.9), random.scale(15, 400)];
+  const fillsGaps = random.chance({ open: 0.8, deep: 0 }[mood] ?? 0.3);
+  const bounces = fillsGaps ? [0.75, 1.25] : [0.1, mood === "deep" ? 0.3 : 0.9];
+  const [bounce, reachMm] = [random.scale(...bounces), random.scale(15, 400)];
   const narrowShare = random.scale(fillsGaps ? 0.6 : 0.1, fillsGaps ? 1 : 0.8);
-  const skyPull = [random.normal(0.3), random.between(0, 0.7), -random.between(0, 0.7)];
+  const skyPull = [random.normal(0.3), random.between(0, mood === "deep" ? 1.4 : 0.7), -random.between(0, 0.7)];
   const skyDirections = Array.from({ length: SKY_DIRECTIONS }, (_, i) => {
     const y = 1 - (2 * ((i * 13) % SKY_DIRECTIONS) + 1) / SKY_DIRECTIONS;
     const [radius, angle] = [Math.sqrt(1 - y * y), 2.39996 * ((i * 13) % SKY_DIRECTIONS)];

@@ -1,9 +1,22 @@
-// Stacks that could be taken for board ends, and are not. Each maker returns {prisms, width, height}.
-import { anyColour, barkColour, blendColour, greyColour, varied, woodColour } from "./colour.js";
+// Things that could be taken for board ends, and are not. Each maker returns {prisms, width, height}.
+import { buildBundle } from "./bundle.js";
+import {
+  anyColour,
+  barkColour,
+  blendColour,
+  greyColour,
+  paintColour,
+  setColour,
+  varied,
+  woodColour,
+} from "./colour.js";
 import { createEndGrain, drawWoodLook } from "./end-grain.js";
+import { drawWord, lettering } from "./lettering.js";
+import { PATTERNS, clayColour } from "./patterns.js";
 import { edgedProfile } from "./profiles.js";
 import { createPrism, placed, rectangle } from "./solids.js";
-import { bark, clutter, coated, longGrain, mottled, printed, stripes } from "./surfaces.js";
+import { drawStyledPlan } from "./styles.js";
+import { bark, coated, foliage, longGrain, mottled, printed } from "./surfaces.js";
 
 function fillRows({ width, height }, stepX, stepY, shiftShare, makePrism) {
   const prisms = [];
@@ -15,7 +28,7 @@ function fillRows({ width, height }, stepX, stepY, shiftShare, makePrism) {
 }
 
 function logs(random, size, unitMm) {
-  const diameter = unitMm * random.scale(1.5, 7);
+  const diameter = unitMm * random.scale(1.2, 7);
   const look = { ...drawWoodLook(random, unitMm), bark: barkColour(random), stamp: null };
   return fillRows(size, diameter, 0.87 * diameter, 0.5, (left, bottom) => {
     const [radius, squash] = [diameter * random.between(0.36, 0.55), random.between(0.85, 1.1)];
@@ -44,21 +57,22 @@ function logs(random, size, unitMm) {
   });
 }
 
-function blocks(random, size, unitMm) {
-  const isCarton = random.chance(0.5);
+function blocks(random, size, unitMm, isCarton) {
   const height = unitMm * random.scale(0.8, 3);
-  const width = height * random.between(0.8, 2.3);
+  const width = height * random.between(0.8, isCarton ? 2.3 : 3.4);
   const colour = isCarton
     ? varied(random, [0.4, 0.27, 0.15], 0.3)
-    : random.pick([varied(random, [0.36, 0.16, 0.12], 0.4), greyColour(random)]);
+    : random.pick([clayColour, clayColour, greyColour])(random);
   const [label, tape, gap] = [printed(random, height / 14), anyColour(random), height * random.scale(0.015, 0.1)];
+  const holes = isCarton ? 0 : random.pick([0, 0, 0, 2, 3]);
   const [labelAt, depth] = [random.between(0.05, 0.6), height * random.scale(0.005, 0.08)];
   return fillRows(size, width + gap, height + gap / 2, random.pick([0, 0, 0.5]), (left, bottom) => {
     const base = mottled(random, varied(random, colour, isCarton ? 0.06 : 0.2), height / (isCarton ? 300 : 70));
     const paint = (x, y, out) => {
       base(x, y, out);
-      if (!isCarton) return;
       const [u, v] = [(x - left) / width, (y - bottom) / height];
+      if (holes && Math.abs(v - 0.5) < 0.2 && Math.abs(((u * holes) % 1) - 0.5) < 0.25) setColour(out, out, 0.12);
+      if (!isCarton) return;
       if (Math.abs(u - 0.5) < 0.08 && Math.abs(v - 0.5) > 0.22) blendColour(out, tape, 0.6);
       if (u > labelAt && u < labelAt + 0.35 && v > 0.7 && v < 0.9) label(x, y, out);
     };
@@ -93,15 +107,173 @@ function planks(random, size, unitMm) {
   });
 }
 
-function wall(random, { width, height }, unitMm) {
-  const paint = random.chance(0.4) ? stripes(random, anyColour(random), unitMm / 30) : clutter(random, unitMm / 30);
-  return {
-    prisms: [createPrism({ outline: rectangle(0, 0, width, height), front: 0, back: 900, ...coated(paint) })],
-    width,
-    height,
-  };
+function slab(left, bottom, width, height, front, back, paint) {
+  return createPrism({ outline: rectangle(left, bottom, width, height), front, back, ...coated(paint) });
 }
 
-/** (random, {width, height}, unitMm) -> logs, cartons, bricks, planks or a wall, in sizes near `unitMm`. */
-export const buildLookalike = (random, size, unitMm) =>
-  random.pick([logs, blocks, blocks, blocks, planks, planks, planks, planks, wall, wall])(random, size, unitMm);
+function lying(random, colour) {
+  const grain = longGrain(random, varied(random, colour, 0.15));
+  return (x, y, out) => grain(y, x, out);
+}
+
+// Pressed sawdust: the colour of wood, with round corners and a maker's name, but no grain.
+function briquettes(random, size, unitMm) {
+  const short = unitMm * random.scale(1, 2.5);
+  const [width, height] = random.chance(0.5) ? [short, 2.3 * short] : [short * random.between(1.4, 2.4), short];
+  const [colour, name] = [varied(random, [0.5, 0.36, 0.2], 0.25), drawWord(random, 3)];
+  const stack = fillRows(size, 1.03 * width, 1.02 * height, 0, (left, bottom) => {
+    const [x, y, base] = [
+      left + width / 2,
+      bottom + height / 2,
+      mottled(random, varied(random, colour, 0.07), short / 60),
+    ];
+    const dent = { x, y, heightMm: 0.5 * short, angle: width < height ? Math.PI / 2 : 0, ink: 0.5 };
+    const brand = lettering(random, name, { ...dent, colour: colour.map((value) => value / 2) });
+    return createPrism({
+      outline: placed(edgedProfile(random, width, height, { easedMm: 0.12 * short }).shape, random.normal(0.015), x, y),
+      front: random.normal(short / 25),
+      back: 900,
+      ...coated(base),
+      paintEnd(atX, atY, mmPerPx, out) {
+        base(atX, atY, out);
+        brand(atX, atY, mmPerPx, out);
+      },
+    });
+  });
+  return { ...stack, film: random.chance(0.75) };
+}
+
+function shelving(random, { width, height }, unitMm) {
+  const [pitch, board, wood] = [unitMm * random.between(4, 9), unitMm * random.between(0.3, 0.9), woodColour(random)];
+  const prisms = [slab(0, 0, width, height, 250, 260, mottled(random, greyColour(random)))];
+  for (let x = 0; x < width; x += pitch * random.between(2, 3))
+    prisms.push(slab(x, 0, board, height, -2, 250, longGrain(random, wood)));
+  for (let y = 0; y < height; y += pitch) {
+    prisms.push(slab(0, y, width, board, 0, 250, lying(random, wood)));
+    const drawers = random.chance(0.2);
+    for (let x = 0; x < width;) {
+      const [wide, high] = drawers
+        ? [1.5 * pitch, pitch - 1.2 * board]
+        : [unitMm * random.scale(0.3, 1.5), pitch * random.between(0.5, 0.8)];
+      const paint = drawers ? lying(random, wood) : printed(random, unitMm / 2, anyColour(random));
+      prisms.push(slab(x, y + board, wide, high, random.between(5, drawers ? 6 : 40), 240, paint));
+      x += wide + (random.chance(0.1) ? pitch * random.between(0.3, 2) : 2);
+    }
+  }
+  return { prisms, width, height };
+}
+
+// One pallet from above: slats on runners, all of it long grain.
+function pallet(random, _size, unitMm) {
+  const [slat, count, wood] = [unitMm * random.between(1.5, 3), random.whole(5, 8), woodColour(random)];
+  const pitch = slat * random.between(1.15, 2);
+  const [width, height] = [pitch * (count - 1) + slat, pitch * count * random.between(0.7, 1.2)];
+  const slats = Array.from({ length: count }, (_, i) =>
+    slab(i * pitch, 0, slat, height, -slat, -0.8 * slat, longGrain(random, varied(random, wood, 0.12))),
+  );
+  const runners = [0, 0.5, 1].map((at) =>
+    slab(0, at * (height - slat / 2), width, slat / 2, -0.8 * slat, 70, lying(random, wood)),
+  );
+  return { prisms: [...slats, ...runners], width, height };
+}
+
+function forest(random, { width, height }, unitMm) {
+  const colour = random.chance(0.3) ? [0.5, 0.48, 0.42] : barkColour(random);
+  const trunks = Array.from({ length: random.whole(25, 70) }, () => {
+    const [thick, front, isBranch] = [unitMm * random.scale(0.2, 3), random.between(0, 3000), random.chance(0.3)];
+    const shape = rectangle(0, 0, isBranch ? thick / 4 : thick, (isBranch ? 0.5 : 2) * height);
+    const outline = placed(
+      shape,
+      random.normal(isBranch ? 0.8 : 0.05),
+      random.between(-0.5, 1.5) * width,
+      isBranch ? random.between(0, height) : -100,
+    );
+    return createPrism({ outline, front, back: front + thick, ...coated(bark(random, varied(random, colour, 0.4))) });
+  });
+  const leaves = slab(-width, -100, 3 * width, 2 * height, 3200, 3210, foliage(random, unitMm / 15));
+  return { prisms: [...trunks, leaves], width, height };
+}
+
+// A real bundle, turned so that only its long side shows.
+function longSide(random, { height }, unitMm) {
+  const plan = drawStyledPlan(
+    random,
+    random.pick(["softwood", "stickered", "stickered", "battens", "weathered", "unedged"]),
+  );
+  const layers = Math.ceil((0.7 * height) / unitMm);
+  const bundle = buildBundle(random, { ...plan, widthMm: 2.5 * (plan.habits.widthMm ?? 150), layers });
+  const placement = { yaw: Math.PI / 2, origin: [0, 0, bundle.width] };
+  return { ...bundle, width: bundle.lengthMm, placement, unitMm: plan.thicknessMm, squareOn: true };
+}
+
+// A load under a printed plastic cover.
+function covered(random, { width, height }) {
+  const sheet = mottled(random, random.chance(0.6) ? [0.75, 0.77, 0.8] : paintColour(random), 3);
+  const style = { x: width / 2, y: 0.6 * height, heightMm: width / 7, colour: paintColour(random), patchy: 0 };
+  const brand = lettering(random, drawWord(random, 6), style);
+  const paint = (x, y, out) => {
+    sheet(x, y, out);
+    brand(x, y, 3, out);
+  };
+  return { prisms: [slab(0, -70, width, height, 0, 3000, paint)], width, height };
+}
+
+const flat =
+  (pattern) =>
+  (random, { width, height }, unitMm) => ({
+    prisms: [slab(0, 0, width, height, 0, 900, pattern(random, unitMm * random.scale(0.8, 1.8)))],
+    width,
+    height,
+  });
+
+// How often each is met, and the share of them that lie on the ground.
+const LOOKALIKES = {
+  brickwork: { build: flat(PATTERNS.brickwork), weight: 5, lies: 0.15 },
+  tiles: { build: flat(PATTERNS.tiles), weight: 1.5, lies: 0.4 },
+  shingles: { build: flat(PATTERNS.shingles), weight: 2, lies: 0.5 },
+  panes: { build: flat(PATTERNS.panes), weight: 2 },
+  table: { build: flat(PATTERNS.table), weight: 2 },
+  parquet: { build: flat(PATTERNS.parquet), weight: 1, lies: 0.8 },
+  wall: { build: flat(PATTERNS.wall), weight: 1 },
+  blocks: { build: blocks, weight: 3 },
+  paving: { build: blocks, weight: 2, lies: 1 },
+  cartons: { build: (...given) => blocks(...given, true), weight: 2 },
+  briquettes: { build: briquettes, weight: 1.5 },
+  shelving: { build: shelving, weight: 1.5 },
+  pallet: { build: pallet, weight: 1, lies: 1 },
+  planks: { build: planks, weight: 2.5, lies: 0.4 },
+  logs: { build: logs, weight: 2.5 },
+  forest: { build: forest, weight: 1 },
+  "long-side": { build: longSide, weight: 3.5 },
+};
+
+export const LOOKALIKE_KINDS = Object.keys(LOOKALIKES);
+const WEIGHTS = Object.fromEntries(LOOKALIKE_KINDS.map((kind) => [kind, LOOKALIKES[kind].weight]));
+
+/**
+ * (random, {lookalike: true or a kind, thicknessMm}) -> {prisms, width, height, unitMm, placement, isLying, squareOn, film}:
+ * a subject whose parts are about `unitMm` in size.
+ */
+export function buildLookalike(random, { lookalike, thicknessMm }) {
+  const { build, lies = 0 } = LOOKALIKES[lookalike === true ? random.weighted(WEIGHTS) : lookalike];
+  const size = { width: thicknessMm * random.between(35, 65), height: thicknessMm * random.between(25, 45) };
+  const built = { unitMm: thicknessMm, ...build(random, size, thicknessMm) };
+  return random.chance(lies) ? { ...built, isLying: true, placement: { pitch: -Math.PI / 2 } } : built;
+}
+
+/** (random, {width, height}, unitMm) -> {prisms, width, height} of something other than lumber that stands in a yard. */
+export function buildObstacle(random, size, unitMm) {
+  const kind = random.pick([
+    "covered",
+    "covered",
+    "wall",
+    "wall",
+    "brickwork",
+    "panes",
+    "blocks",
+    "cartons",
+    "planks",
+    "logs",
+  ]);
+  return (kind === "covered" ? covered : LOOKALIKES[kind].build)(random, size, unitMm);
+}

@@ -43,6 +43,22 @@ export function edgedProfile(random, width, height, { waneShare = 0, skew = 0, e
   return profileOf(leftSide, rightSide, width, (a, b) => Math.abs(a[0] - b[0]) > 0.19 * height);
 }
 
+/** (random, widthMm, heightMm) -> a beam from a log too small for it, so that most of its corners are waney. */
+export function cantProfile(random, width, height) {
+  const wane = random.between(0.08, 0.26);
+  const [leftSide, rightSide] = [-1, 1].map((side) =>
+    [-1, 1].flatMap((face) => {
+      const [x, y, cut] = [(side * width) / 2, (face * height) / 2, wane * random.between(0.15, 1.3)];
+      const corner = [
+        [x * (1 - 2 * cut * random.between(0.7, 1.2)), y],
+        [x, y * (1 - 2 * cut)],
+      ];
+      return face < 0 ? corner : corner.reverse();
+    }),
+  );
+  return profileOf(leftSide, rightSide, width, (a, b) => a[0] !== b[0]);
+}
+
 /** (spanAt(share of height) -> [left, right], heightMm) -> a slab whose two sides follow the log. */
 function slabProfile(spanAt, height) {
   const levels = [0, 1 / 3, 2 / 3, 1];

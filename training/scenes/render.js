@@ -76,7 +76,7 @@ function neighbourOn(surface, surfaces, at, width) {
  * (groups, camera, lighting, raggedPx) -> {radiance, ends}: linear RGB for each pixel, and the `number` of the board
  * whose end it shows (0 for none). Numbers the prisms from 1.
  */
-export function render(groups, camera, lighting, raggedPx) {
+export function render(groups, camera, lighting, { raggedPx }) {
   groups.flatMap((group) => group.prisms).forEach((prism, i) => (prism.number = i + 1));
   const { width, height } = camera;
   const probe = createProbe(groups, camera, raggedPx);

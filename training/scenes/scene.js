@@ -1,76 +1,77 @@
-import { createCamera } from "./camera.js";
-import { addTornFibres } from "./fibres.js";
-import { labelBoards } from "./labels.js";
-import { createLighting } from "./lighting.js";
+import { clamp } from "../../core/statistics.js";
 import { createRandom } from "./random.js";
-import { render } from "./render.js";
-import { buildYard, drawBundlePlan } from "./yard.js";
+import { shoot } from "./shoot.js";
+import { drawBundlePlan, drawStyledPlan } from "./styles.js";
+import { aboveGround, drawTurn, pointOn } from "./viewpoints.js";
+import { buildYard, CROWDED_SETTINGS, drawMarkerPlaces } from "./yard.js";
 
-// Exposes for the boards, as a phone would, and rolls off the highlights.
-function develop(random, radiance, ends, brightness) {
-  let [sum, count] = [0, 0];
-  ends.forEach((end, at) => {
-    const weight = end ? 1 : 0.1;
-    sum += (weight * (radiance[3 * at] + radiance[3 * at + 1])) / 2;
-    count += weight;
-  });
-  const [shoulder, contrast] = [random.between(0, 1), random.between(1, 1.45)];
-  // Indexed by the square root of the light, as a share of the mean, so that the shadows keep their steps.
-  const curve = Uint8ClampedArray.from({ length: 4096 }, (_, step) => {
-    const exposed = brightness * (step / 800) ** (2 * contrast);
-    return 255 * ((exposed * (1 + shoulder / 2)) / (1 + shoulder * exposed)) ** (1 / 2.2);
-  });
-  const pixels = new Uint8ClampedArray(radiance.length);
-  for (let i = 0; i < pixels.length; i++)
-    pixels[i] = curve[Math.min(4095, 800 * Math.sqrt((radiance[i] * count) / sum)) | 0];
-  return pixels;
+const [WIDTH, HEIGHT] = [640, 512];
+// No lens is wider than this, in pixels of focal length.
+const LEAST_FOCAL_PX = 480;
+
+/** (width, height) of a photo -> the focal length in pixels of a phone's usual 26 mm lens. */
+export const phoneFocalPx = (width, height) => (26 / 43.27) * Math.hypot(width, height);
+
+// A close look falls anywhere on the face, and more often on the edge beyond which the top or a side shows.
+function drawCloseAim(random, { view, lookalike }, yaw) {
+  const [across, up] = [random.between(0.08, 0.92), random.between(0.12, 0.9)];
+  if (lookalike) return [0.3 + 0.4 * across, 0.3 + 0.4 * up];
+  if (view === "corner" && random.chance(0.7)) return [0.5 - Math.sign(yaw) * random.between(0.25, 0.58), up];
+  return [across, view === "above" && random.chance(0.6) ? random.between(0.6, 1) : up];
 }
 
-function shoot(random, yard, view, { brightness, raggedPx }) {
-  const groups = [...yard.near, ...yard.far];
-  const camera = createCamera(view);
-  const { width, height } = view;
-  const { radiance, ends } = render(groups, camera, createLighting(random, yard), raggedPx);
-  const boards = labelBoards(groups, camera, ends);
-  addTornFibres(random, { radiance, ends, width, height }, boards);
-  return { width, height, pixels: develop(random, radiance, ends, brightness), ends, boards };
-}
-
-// From above more often than from below, and never from under the ground.
-function drawViewpoint(random, target, distanceMm, spread) {
-  const pitch = Math.min(
-    random.normal(spread) - spread / 2,
-    Math.asin(Math.min(1, Math.max(0, target[1]) / distanceMm)),
-  );
-  return { target, distanceMm, yaw: random.normal(spread), pitch, roll: random.normal(0.03) };
+function drawTrainingView(random, plan, { subject, floor }) {
+  const look = random.weighted({ close: 72, first: 23, large: 5 });
+  const turn = drawTurn(random, plan.view, subject);
+  const unitMm = subject.unitMm ?? plan.thicknessMm;
+  const wholePx = unitMm * Math.min(WIDTH / subject.width, HEIGHT / subject.height);
+  const thicknessPx = {
+    close: random.between(20, 36),
+    first: clamp(
+      wholePx * random.between(0.4, plan.lookalike ? 1.6 : 0.95),
+      random.between(7, 9),
+      random.between(16, 20),
+    ),
+    large: random.scale(36, 70),
+  }[look];
+  // Seen from above, the ends are foreshortened.
+  const pxPerMm = thicknessPx / unitMm / (subject.isLying ? 1 : Math.cos(turn.pitch));
+  const aim =
+    look === "first" ? [0.5 + random.normal(0.12), 0.5 + random.normal(0.12)] : drawCloseAim(random, plan, turn.yaw);
+  const target = pointOn(subject, ...aim);
+  const distanceMm = Math.max(Math.min(subject.width, 1800) * random.scale(0.8, 2.6), LEAST_FOCAL_PX / pxPerMm);
+  const pitch = aboveGround(turn.pitch, target[1] - floor, distanceMm);
+  return { thicknessPx, view: { width: WIDTH, height: HEIGHT, pxPerMm, target, distanceMm, ...turn, pitch } };
 }
 
 /**
- * (seed, overrides of the bundle's plan) -> {width, height, pixels (RGB), ends (a board's number for each pixel), boards}: part of a yard, mostly at
- * the scale of a board's strip, and sometimes far off or close up, as in a first look.
+ * (seed, {style, ...overrides of the bundle's plan}, shrink) -> {width, height, pixels (RGB), ends (a board's number for
+ * each pixel), boards}: part of a yard, mostly in a close look, and sometimes as in a first look at a whole photo.
+ * `shrink` gives the same scene with that many times fewer pixels each way.
  */
-export function trainingScene(seed, overrides = {}) {
+export function trainingScene(seed, { style, ...overrides } = {}, shrink = 1) {
   const random = createRandom(seed);
-  const plan = drawBundlePlan(random, {
-    markers: random.chance(0.25) ? 2 : 0,
-    lookalike: random.chance(0.12),
+  const setting = random.chance(0.42) ? random.pick(CROWDED_SETTINGS) : "apart";
+  const lookalike = !style && random.chance(0.12);
+  const plan = {
+    ...drawStyledPlan(random, style),
+    lookalike,
+    setting,
+    markers: !lookalike && random.chance(0.25) ? 2 : 0,
+    markersAt: random.chance(0.3) ? "face" : drawMarkerPlaces(random, setting),
+    markersTurned: true,
     ...overrides,
-  });
-  const yard = buildYard(random, plan);
-  const thicknessPx = { close: random.between(20, 36), small: random.scale(7, 20), large: random.scale(36, 70) }[
-    random.weighted({ close: 72, small: 23, large: 5 })
-  ];
-  const target = [random.between(0.15, 0.85) * yard.subject.width, random.between(0.2, 0.85) * yard.subject.height, 0];
-  const distanceMm = yard.subject.width * random.scale(0.9, 2.6);
-  const view = {
-    width: 640,
-    height: 512,
-    pxPerMm: thicknessPx / plan.thicknessMm,
-    ...drawViewpoint(random, target, distanceMm, plan.lookalike ? 0.35 : 0.22),
   };
+  const yard = buildYard(random, plan);
+  const { view, thicknessPx } = drawTrainingView(random, plan, yard);
+  for (const size of ["width", "height", "pxPerMm"]) view[size] /= shrink;
   return shoot(random, yard, view, {
-    brightness: random.scale(0.1, 0.9),
+    brightness: plan.brightness ?? random.scale(0.11, 0.6),
+    contrasts: [0.85, 1.35],
     raggedPx: (random.scale(0.04, 0.9) * thicknessPx) / 27,
+    light: plan.light,
+    film: plan.lookalike ? yard.subject.film : plan.film,
+    draft: true,
   });
 }
 
@@ -80,14 +81,21 @@ export function trainingScene(seed, overrides = {}) {
  */
 export function photoScene(seed, { width = 1600, height = 1200, bundle, view } = {}) {
   const random = createRandom(seed);
-  const plan = drawBundlePlan(random, { markers: 2, apart: true, ...bundle });
+  const plan = drawBundlePlan(random, { markers: 2, ...bundle });
   const yard = buildYard(random, plan);
   const [wide, high] = [yard.subject.width + 200, yard.subject.height + 180];
   const pxPerMm = 0.8 * Math.min(width / wide, height / high);
-  const focalPx = (26 / 43.27) * Math.hypot(width, height);
-  const viewpoint = drawViewpoint(random, [wide / 2 - 30, high / 2 - 20, 0], focalPx / pxPerMm, 0.13);
-  return {
-    ...shoot(random, yard, { width, height, pxPerMm, ...viewpoint, ...view }, { brightness: 0.36, raggedPx: 0.2 }),
-    plan,
+  const [target, distanceMm] = [[wide / 2 - 30, high / 2 - 20, 0], phoneFocalPx(width, height) / pxPerMm];
+  const pitch = aboveGround(random.normal(0.13) - 0.065, target[1], distanceMm);
+  const camera = {
+    width,
+    height,
+    pxPerMm,
+    target,
+    distanceMm,
+    pitch,
+    yaw: random.normal(0.13),
+    roll: random.normal(0.03),
   };
+  return { ...shoot(random, yard, { ...camera, ...view }, { brightness: 0.36, raggedPx: 0.2 }), plan };
 }

@@ -1,6 +1,8 @@
 // Where the boards of a bundle lie. A layout is {places, spacers, width, height}: `places` are profiles with an `x`,
 // `y`, `angle` and `front`; `spacers` are the stickers between layers, as {bottom, height}.
-import { bouleProfile, edgedProfile, unedgedProfile } from "./profiles.js";
+import { cellNoise } from "./noise.js";
+import { bouleProfile, cantProfile, edgedProfile, unedgedProfile } from "./profiles.js";
+import { createRandom } from "./random.js";
 
 const SKYLINE_STEP_MM = 4;
 
@@ -28,6 +30,11 @@ function drawHabits(random, kind, thicknessMm) {
     stickerMm: thicknessMm * (random.chance(0.25) ? random.between(0.9, 1.15) : random.between(0.25, 0.9)),
     onEdgeShare: kind !== "unedged" && random.chance(0.09) ? random.between(0.1, 0.3) : 0,
     unedgedShare: kind === "unedged" ? random.pick([1, 1, 0.6]) : 0,
+    // How the ends stand in depth: each layer at its own, each further back than the last, or each column at its own.
+    layerDepthMm: 0,
+    stepMm: 0,
+    columnDepthMm: 0,
+    edgeFromLayer: Infinity,
     edging: {
       waneShare: random.chance(0.45) ? random.scale(0.03, 0.35) : 0,
       skew: random.scale(0.003, 0.06),
@@ -54,8 +61,8 @@ const machineHabits = (random, { unitMm }) => ({
   edging: { easedMm: random.chance(0.3) ? 2 : 0 },
 });
 
-function drawLayer(random, habits, thicknessMm, widthMm) {
-  const onEdge = random.chance(habits.onEdgeShare) && habits.widthMm < 4.5 * thicknessMm;
+function drawLayer(random, habits, thicknessMm, widthMm, mustStand) {
+  const onEdge = (random.chance(habits.onEdgeShare) && habits.widthMm < 4.5 * thicknessMm) || mustStand;
   const layer = [];
   let x = random.normal(habits.raggedMm);
   for (;;) {
@@ -66,7 +73,8 @@ function drawLayer(random, habits, thicknessMm, widthMm) {
       width = Math.max(thicknessMm, room + random.normal(habits.raggedMm));
     const height = thicknessMm * (1 + random.normal(habits.thicknessSpread));
     let profile;
-    if (onEdge) profile = { ...edgedProfile(random, height, habits.widthMm), widthMm: habits.widthMm };
+    if (onEdge) profile = { ...edgedProfile(random, height, habits.widthMm), widthMm: habits.widthMm, onEdge };
+    else if (habits.cantShare && random.chance(habits.cantShare)) profile = cantProfile(random, width, height);
     else if (random.chance(habits.unedgedShare))
       profile = unedgedProfile(random, Math.max(width, 2.5 * height), height);
     else profile = edgedProfile(random, width, height, habits.edging);
@@ -96,7 +104,7 @@ function settle(random, habits, place, skyline, floor) {
     Math.max(...steps.map((x) => heightAt(x) - angle * (x - place.x))) +
     habits.bedMm * (1 + habits.unevenness * random.between(-1.4, 0.6));
   for (const x of steps) skyline.set(Math.round(x / SKYLINE_STEP_MM), bottom + place.height + angle * (x - place.x));
-  return { ...place, angle, y: bottom + place.height / 2, front: drawFront(random, habits) };
+  return { ...place, angle, y: bottom + place.height / 2, front: place.front + drawFront(random, habits) };
 }
 
 function stackLayers(random, habits, { thicknessMm, widthMm, layers }) {
@@ -106,7 +114,10 @@ function stackLayers(random, habits, { thicknessMm, widthMm, layers }) {
   let floor = 0;
   for (let level = 1; level <= layers; level++) {
     const partial = level === layers && level > 1 && random.chance(0.4 * Math.sign(habits.looseShare));
-    const layer = drawLayer(random, habits, thicknessMm, widthMm)
+    const mustStand = level >= habits.edgeFromLayer && !(habits.flatTop && level === layers);
+    const setBack = habits.stepMm * (level - layers / 2) + habits.layerDepthMm * cellNoise(level, widthMm);
+    const layer = drawLayer(random, habits, thicknessMm, widthMm, mustStand)
+      .map((place, column) => ({ ...place, front: setBack + habits.columnDepthMm * cellNoise(column, widthMm) }))
       .filter((_, i) => !partial || i === 0 || random.chance(0.6))
       .map((place) => settle(random, habits, place, skyline, floor));
     places.push(...layer);
@@ -157,8 +168,9 @@ function stackBoules(random, habits, { thicknessMm, widthMm }) {
 
 /** (random, {kind: random | uniform | machined | unedged | boules, thicknessMm, widthMm, layers, habits}) -> layout */
 export function stackBoards(random, plan) {
-  const usual = drawHabits(random, plan.kind === "machined" ? "uniform" : plan.kind, plan.thicknessMm);
-  const habits = { ...usual, ...(plan.kind === "machined" && machineHabits(random, usual)), ...plan.habits };
+  const lot = plan.lotSeed ? createRandom(plan.lotSeed) : random;
+  const usual = drawHabits(lot, plan.kind === "machined" ? "uniform" : plan.kind, plan.thicknessMm);
+  const habits = { ...usual, ...(plan.kind === "machined" && machineHabits(lot, usual)), ...plan.habits };
   const { places, spacers } = (plan.kind === "boules" ? stackBoules : stackLayers)(random, habits, plan);
   return {
     places,

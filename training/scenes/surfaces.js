@@ -46,9 +46,31 @@ export function mottled(random, colour, sizeMm = 1) {
     );
 }
 
+/** Grass, leaves or fallen litter. */
+export function foliage(random, sizeMm) {
+  const colour = varied(
+    random,
+    random.pick([
+      [0.08, 0.15, 0.03],
+      [0.04, 0.08, 0.03],
+      [0.25, 0.15, 0.08],
+    ]),
+    0.3,
+  );
+  const [dry, seed] = [varied(random, [0.3, 0.27, 0.14], 0.4), random.between(0, 250)];
+  return (x, y, out) => {
+    const clump = cloudNoise(x / (120 * sizeMm) + seed, y / (120 * sizeMm));
+    const leaf = cloudNoise(x / (9 * sizeMm), y / (12 * sizeMm) + seed);
+    setColour(out, colour, Math.max(0.08, 1 + clump + 1.6 * leaf));
+    blendColour(out, dry, saturate(3 * (leaf - clump) - 1.2));
+  };
+}
+
+const paperColour = (random) =>
+  random.chance(0.7) ? varied(random, [0.85, 0.85, 0.85], 0.08, 0.05) : anyColour(random);
+
 /** Lines of print on paper. */
-export function printed(random, lineMm) {
-  const paper = random.chance(0.7) ? varied(random, [0.85, 0.85, 0.85], 0.08, 0.05) : anyColour(random);
+export function printed(random, lineMm, paper = paperColour(random)) {
   const [ink, seed, inkedShare] = [[0.03, 0.03, 0.04], random.between(0, 250), random.between(-0.8, 0.6)];
   return (x, y, out) => {
     setColour(out, paper);

@@ -1,183 +1,152 @@
-import { markerCells } from "../../vision/markers/pattern.js";
-import { BEARER_MM, buildBundle } from "./bundle.js";
-import { anyColour, setColour, vividColour } from "./colour.js";
-import { buildLookalike } from "./lookalikes.js";
-import { saturate } from "./noise.js";
-import { createGroup, createPrism, placed, rectangle } from "./solids.js";
-import { clutter, coated, mottled } from "./surfaces.js";
+import { beams, groundAndWall, sign } from "./backdrop.js";
+import { buildBundle } from "./bundle.js";
+import { anyColour, greyColour, paintColour } from "./colour.js";
+import { BEARER_MM } from "./fittings.js";
+import { buildLookalike, buildObstacle } from "./lookalikes.js";
+import { markerCards } from "./marker-cards.js";
+import { boundsOf, createGroup, createPrism, rectangle } from "./solids.js";
+import { drawStyledPlan } from "./styles.js";
+import { coated, stripes } from "./surfaces.js";
 
-const MARKER_MM = 100;
-const SHEET_MM = 150;
-const WHITE = [1, 1, 1];
+// Groups that stand further back than this cast no shadows.
+const NEAR_MM = 2000;
 
-/** (random, overrides) -> a plan for `buildBundle`. */
-export function drawBundlePlan(random, overrides = {}) {
-  const thicknessMm = overrides.thicknessMm ?? (random.chance(0.85) ? random.between(19, 54) : random.scale(50, 150));
-  const size = Math.sqrt(thicknessMm / 30);
-  return {
-    kind: random.weighted({ random: 44, uniform: 20, machined: 7, unedged: 21, boules: 8 }),
-    thicknessMm,
-    widthMm: size * random.between(600, 1150),
-    layers: Math.round((size * random.between(300, 900)) / thicknessMm),
-    ...overrides,
-  };
-}
-
-function markerSheet(random, id, x, y) {
-  const cells = markerCells(id);
-  const cellMm = MARKER_MM / cells.length;
-  const whiteAt = (column, row) => cells[row]?.[column] ?? 1;
-  // Averaged over the pixel, since the scale of a whole scene rests on these edges.
-  const paintEnd = (u, v, mmPerPx, out) => {
-    const [[column, across], [row, down]] = [u, -v].map((mm) => {
-      const border = Math.round(mm / cellMm);
-      return [border + cells.length / 2, saturate(0.5 + (mm - border * cellMm) / mmPerPx)];
-    });
-    const inRow = (at) => whiteAt(column - 1, at) * (1 - across) + whiteAt(column, at) * across;
-    const white = inRow(row - 1) * (1 - down) + inRow(row) * down;
-    setColour(out, WHITE, (0.19 + 0.74 * white) ** 2.2);
-  };
-  const outline = rectangle(-SHEET_MM / 2, -SHEET_MM / 2, SHEET_MM, SHEET_MM);
-  const sheet = createPrism({
-    outline,
-    front: 0,
-    back: 3,
-    ...coated((_x, _y, out) => setColour(out, WHITE, 0.8)),
-    paintEnd,
-  });
-  return createGroup([sheet], {
-    origin: [x, y, 0],
-    yaw: random.normal(0.02),
-    pitch: random.normal(0.02),
-    roll: random.normal(0.03),
-  });
-}
-
-function markerSheets(random, { width, height }, count) {
-  const above = height + SHEET_MM / 2 + 4;
-  const second = random.chance(0.5) ? [width - SHEET_MM / 2, above] : [width + SHEET_MM / 2 + 20, SHEET_MM / 2];
-  return [[SHEET_MM / 2, above], second].slice(0, count).map(([x, y], id) => markerSheet(random, id, x, y));
-}
-
-function box(random, width, height, depth) {
-  return {
-    prisms: [
-      createPrism({
-        outline: rectangle(0, -BEARER_MM, width, height),
-        front: 0,
-        back: depth,
-        ...coated(clutter(random, random.scale(0.5, 2))),
-      }),
-    ],
-    width,
-    height,
-  };
+// A bundle that stands with the subject is as often as not of the same lot.
+function companion(random, plan, sameWidth) {
+  const lot = random.chance(0.5) ? plan : drawStyledPlan(random);
+  const widthMm = sameWidth ? plan.widthMm * random.between(0.92, 1.08) : lot.widthMm;
+  const layers = Math.max(2, Math.round(lot.layers * random.between(0.6, 1.3)));
+  return buildBundle(random, { ...lot, widthMm, layers, bearerShare: 1 });
 }
 
 function anyStack(random, plan) {
+  if (random.chance(0.55) && !plan.lookalike) return companion(random, plan);
   const size = { width: random.between(700, 2500), height: random.between(500, 2000) };
-  const kind = random.weighted({ bundle: 4, lookalike: 3, box: 2 });
-  if (kind === "box") return box(random, size.width, size.height, 1500);
-  if (kind === "lookalike") return buildLookalike(random, size, plan.thicknessMm * 1.5);
-  return buildBundle(random, drawBundlePlan(random, { thicknessMm: plan.thicknessMm * random.scale(0.75, 1.4) }));
+  return buildObstacle(random, size, plan.thicknessMm * 1.5);
 }
 
-function neighbours(random, subject, plan) {
+const extentOf = ({ prisms }) => boundsOf(prisms.flatMap((prism) => (prism.board ? prism.outline : [])));
+
+// Markers stand in the plane of the subject's face, so with them no neighbour is far in front of it.
+const drawSetBack = (random, plan, spreadMm) =>
+  plan.markers ? Math.abs(random.normal(spreadMm)) : random.normal(spreadMm);
+
+function stacked(random, subject, plan, { below, above }) {
   const groups = [];
-  for (const side of [-1, 1]) {
-    if (random.chance(0.55)) continue;
-    const stack = anyStack(random, plan);
-    const gap = random.scale(plan.apart ? 350 : 40, 700);
-    const origin = [
-      side < 0 ? -gap - stack.width : subject.width + gap,
-      0,
-      plan.apart ? random.between(300, 1200) : random.between(-500, 1200),
-    ];
-    groups.push(createGroup(stack.prisms, { origin, yaw: side * Math.abs(random.normal(0.08)) }));
-  }
-  if (!plan.apart && random.chance(0.15)) {
-    const stack = buildBundle(
-      random,
-      drawBundlePlan(random, { thicknessMm: plan.thicknessMm, widthMm: subject.width }),
-    );
-    groups.push(
-      createGroup(stack.prisms, { origin: [random.normal(50), subject.height + BEARER_MM, random.normal(250)] }),
-    );
-  }
-  for (let count = random.whole(0, 2); count > 0; count--) {
-    const origin = [random.between(-3000, 3000), random.pick([0, 0, 900]), random.between(4600, 7000)];
-    groups.push(createGroup(anyStack(random, plan).prisms, { origin, yaw: random.between(-1.6, 1.6) }));
+  const place = (stack, y) =>
+    groups.push(createGroup(stack.prisms, { origin: [random.normal(35), y, drawSetBack(random, plan, 90)] }));
+  if (above) place(companion(random, plan, true), subject.height + BEARER_MM);
+  if (below) {
+    const stack = companion(random, plan, true);
+    place(stack, -stack.height - BEARER_MM);
   }
   return groups;
 }
 
-// Roof trusses, posts and railings.
-function beams(random) {
-  const paint = coated(mottled(random, anyColour(random)));
-  const prisms = Array.from({ length: random.whole(4, 30) }, () => {
-    const outline = placed(
-      rectangle(0, 0, random.scale(600, 5000), random.scale(25, 200)),
-      random.pick([0, Math.PI / 2, random.between(0, 3)]),
-      random.between(-5000, 4000),
-      random.between(0, 3500),
-    );
-    const front = random.between(0, 900);
-    return createPrism({ outline, front, back: front + 80, ...paint });
+function beside(random, subject, plan, { sides, gapMm, floor = 0 }) {
+  const own = extentOf(subject);
+  return sides.map((side) => {
+    const stack = companion(random, plan);
+    const [other, gap] = [extentOf(stack), random.scale(...gapMm)];
+    const x = side < 0 ? own.left - gap - other.right : own.right + gap - other.left;
+    return createGroup(stack.prisms, { origin: [x, floor + random.between(0, 25), drawSetBack(random, plan, 130)] });
   });
-  return createGroup(prisms, { origin: [0, 0, 6500], yaw: random.normal(0.2) });
 }
 
-// A sign or clipboard that stands on the bundle.
-function sign(random, { width, height }) {
-  const size = random.between(120, 380);
-  const [x, frame] = [random.between(0, width - size), random.between(0.05, 0.16) * size];
-  const sheet = (inset, front, colour) =>
-    createPrism({
-      outline: rectangle(inset, inset, size - 2 * inset, 0.8 * size - 2 * inset),
-      front,
-      back: 10,
-      ...coated(mottled(random, colour, 0.2)),
+function behind(random, subject, plan) {
+  return Array.from({ length: random.whole(1, 2) }, (_, i) => {
+    const stack = companion(random, { ...plan, layers: plan.layers * 1.7 });
+    // It stands beside the subject's length, or beyond it and higher up.
+    const origin = i
+      ? [random.normal(500), random.between(0.6, 1.5) * subject.height, subject.lengthMm + 200]
+      : [random.chance(0.5) ? subject.width + 40 : -stack.width - 40, 0, random.between(350, 1500)];
+    return createGroup(stack.prisms, { origin });
+  });
+}
+
+function container(random, groups, subject) {
+  const edges = groups.flatMap(({ box, origin }) => [0, 1].map((k) => [box[k] + origin[0], box[2 + k] + origin[1]]));
+  const { left, right, bottom, top } = boundsOf([...edges, [0, -BEARER_MM], [subject.width, subject.height]]);
+  const [gap, front] = [random.between(190, 300), -random.between(0, 250)];
+  const ribs = stripes(random, random.chance(0.6) ? greyColour(random) : paintColour(random), 2.5);
+  const walls = [
+    rectangle(left - gap - 90, bottom, 90, top - bottom + gap),
+    rectangle(right + gap, bottom, 90, top - bottom + gap),
+    rectangle(left - gap - 90, top + gap, right - left + 2 * gap + 180, 90),
+  ];
+  return createGroup(walls.map((outline) => createPrism({ outline, front, back: 6000, ...coated(ribs) })));
+}
+
+// Things that stand clear of the subject, to its sides.
+function apart(random, subject, plan) {
+  return [-1, 1]
+    .filter(() => random.chance(0.4))
+    .map((side) => {
+      const [stack, gap] = [anyStack(random, plan), random.scale(350, 900)];
+      const origin = [side < 0 ? -gap - stack.width : subject.width + gap, 0, random.between(300, 1200)];
+      return createGroup(stack.prisms, { origin, yaw: side * Math.abs(random.normal(0.08)) });
     });
-  return createGroup([sheet(0, 1, vividColour(random)), sheet(frame, 0, [0.8, 0.8, 0.82])], {
-    origin: [x, height, random.between(0, 60)],
-  });
 }
 
-function groundAndWall(random, groundY, isTidy) {
-  const ground = createPrism({
-    outline: rectangle(-4e4, groundY - 10, 8e4, 10),
-    front: -2e4,
-    back: 8000,
-    ...coated(isTidy ? mottled(random, [0.2, 0.19, 0.18]) : clutter(random, random.scale(0.6, 3))),
+// Each is (random, subject, plan) -> the groups next to the subject.
+const SETTINGS = {
+  apart,
+  "on-another": (...scene) => stacked(...scene, { below: true }),
+  "under-another": (...scene) => stacked(...scene, { above: true }),
+  "between-two": (...scene) => stacked(...scene, { below: true, above: true }),
+  touching: (random, ...scene) => beside(random, ...scene, { sides: [random.sign()], gapMm: [4, 50] }),
+  "in-a-row": (...scene) => beside(...scene, { sides: [-1, 1], gapMm: [15, 250] }),
+  "before-another": behind,
+  "in-a-container"(random, subject, plan) {
+    const groups = [
+      ...stacked(random, subject, plan, { below: random.chance(0.6) }),
+      ...beside(random, subject, plan, { sides: random.pick([[], [-1], [1]]), gapMm: [20, 120] }),
+    ];
+    return [...groups, container(random, groups, subject)];
+  },
+};
+
+/** The ways in which other bundles stand next to the subject. */
+export const CROWDED_SETTINGS = Object.keys(SETTINGS).filter((setting) => setting !== "apart");
+
+/** (random, setting) -> where a worker would put the markers there. */
+export function drawMarkerPlaces(random, setting) {
+  if (["under-another", "between-two"].includes(setting)) return random.weighted({ sides: 3, face: 1 });
+  if (["touching", "in-a-row"].includes(setting)) return random.weighted({ top: 3, corners: 1, face: 1 });
+  return random.weighted({ top: 2, corners: 3, face: 1 });
+}
+
+function distantThings(random, plan, floor) {
+  const stacks = Array.from({ length: random.whole(0, 2) }, () => {
+    const origin = [random.between(-3000, 3000), floor + random.pick([0, 0, 900]), random.between(4600, 7000)];
+    return createGroup(anyStack(random, plan).prisms, { origin, yaw: random.between(-1.6, 1.6) });
   });
-  const wall = createPrism({
-    outline: rectangle(-4e4, groundY, 8e4, 4e4),
-    front: 8000,
-    back: 8010,
-    ...coated(isTidy ? mottled(random, [0.24, 0.27, 0.3], 4) : clutter(random, random.scale(1.5, 7))),
-  });
-  return [createGroup([ground]), createGroup([wall])];
+  return random.chance(0.4) ? [...stacks, beams(random)] : stacks;
 }
 
 /**
- * (random, bundle plan with {markers, lookalike, apart, tidy}) -> {subject, near, far}: the subject's size and colour, the
- * groups that cast shadows (the subject's is first), and those that do not. `apart` keeps neighbours clear of it,
- * and `tidy` leaves it alone in a plain yard.
+ * (random, bundle plan with {markers, lookalike, setting, tidy}) -> {subject, near, far, floor}: the subject's size and
+ * colour, the groups that cast shadows (the subject's is first), those that do not, and the height of the lowest stack's
+ * foot. `lookalike` is true or the name of one, and `tidy` leaves the subject alone in a plain yard.
  */
 export function buildYard(random, plan) {
   const subject = plan.lookalike
-    ? {
-        ...buildLookalike(random, { width: 1.6 * plan.widthMm, height: plan.widthMm }, plan.thicknessMm),
-        colour: anyColour(random),
-      }
+    ? { colour: anyColour(random), ...buildLookalike(random, plan) }
     : buildBundle(random, plan);
-  const near = [createGroup(subject.prisms), ...markerSheets(random, subject, plan.markers)];
-  if (!plan.markers && !plan.tidy && random.chance(0.4)) near.push(sign(random, subject));
-  const far = plan.tidy ? [] : [...neighbours(random, subject, plan), ...(random.chance(0.4) ? [beams(random)] : [])];
-  const isNear = (group) => group.origin[2] < 2000;
+  const own = createGroup(subject.prisms, subject.placement);
+  const neighbours = plan.tidy || plan.lookalike ? [] : SETTINGS[plan.setting ?? "apart"](random, subject, plan);
+  const floor = Math.min(0, ...neighbours.map((group) => group.origin[1]));
+  const near = [own, ...markerCards(random, subject, plan, [own, ...neighbours])];
+  const isClearAbove = !["under-another", "between-two"].includes(plan.setting);
+  if (!plan.markers && !plan.tidy && isClearAbove && random.chance(0.2)) near.push(sign(random, subject));
+  const others = plan.tidy || plan.lookalike ? [] : [...neighbours, ...distantThings(random, plan, floor)];
   return {
     subject,
-    near: [...near, ...far.filter(isNear)],
-    far: [...far.filter((group) => !isNear(group)), ...groundAndWall(random, -BEARER_MM, plan.tidy)],
+    floor,
+    near: [...near, ...others.filter((group) => group.origin[2] < NEAR_MM)],
+    far: [
+      ...others.filter((group) => group.origin[2] >= NEAR_MM),
+      ...groundAndWall(random, floor - BEARER_MM, plan.tidy),
+    ],
   };
 }
