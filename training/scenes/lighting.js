@@ -1,9 +1,9 @@
 import { varied } from "./colour.js";
 import { cloudNoise, saturate } from "./noise.js";
-import { createHit, trace } from "./tracer.js";
+import { createHit, SHADOW, trace } from "./tracer.js";
 
 // The sides of boards show as slivers in the joints, with few neighbours to be averaged with, so they get more rays.
-const SKY_RAYS = { end: 2, side: 6 };
+const SKY_RAYS = { end: 2, side: 6, draftSide: 2 };
 const SKY_DIRECTIONS = 32;
 const JOINT_DEPTH_MM = 25;
 
@@ -29,10 +29,10 @@ function drawOutsideShadow(random, { width, height }) {
 }
 
 /**
- * (random, yard, mood: any | open | deep | lamp) -> {sample(point, normal, pattern, out), colourOf(light, out)}. `sample` gives the three
+ * (random, yard, {light: any | open | deep | lamp, draft}) -> {sample(point, normal, pattern, out), colourOf(light, out)}. `sample` gives the three
  * amounts of light at a point; neighbouring pixels pass other `pattern`s (0..15), so that their mean is smooth.
  */
-export function createLighting(random, { subject, near }, mood) {
+export function createLighting(random, { subject, near }, { light: mood, draft }) {
   const toSun = [random.normal(0.7), random.between(0, 1.2), random.chance(0.88) ? -random.between(0.3, 1.2) : 0.5];
   // A lamp or flash stands near the camera, and leaves only thin shadows.
   const sun = unit(mood === "lamp" ? [toSun[0] / 3, toSun[1] / 3, -1] : toSun);
@@ -53,22 +53,23 @@ export function createLighting(random, { subject, near }, mood) {
     return [radius * Math.cos(angle), y, radius * Math.sin(angle)];
   });
   const outsideShadow = drawOutsideShadow(random, subject);
+  const sideRays = draft ? SKY_RAYS.draftSide : SKY_RAYS.side;
   const [ray, hit] = [new Float64Array(6), createHit()];
 
   function sample(point, normal, pattern, out) {
     for (let k = 0; k < 3; k++) ray[k] = point[k] + 0.02 * normal[k];
     let open = 0;
-    const rays = normal[2] < -0.5 || point[2] > JOINT_DEPTH_MM ? SKY_RAYS.end : SKY_RAYS.side;
+    const rays = normal[2] < -0.5 || point[2] > JOINT_DEPTH_MM ? SKY_RAYS.end : sideRays;
     for (let i = 0; i < rays; i++) {
       const direction = skyDirections[(pattern * rays + i) % SKY_DIRECTIONS];
       for (let k = 0; k < 3; k++) ray[3 + k] = 1.05 * normal[k] + direction[k] + skyPull[k];
-      if (!trace(near, ray, hit, false)) open += 1 / rays;
+      if (!trace(near, ray, hit, SHADOW)) open += 1 / rays;
     }
     const facing = Math.max(0.3, 1 + 0.8 * (normal[0] * skyPull[0] + normal[1] * skyPull[1]));
     out[0] = open * facing;
     const sunFacing = normal[0] * sun[0] + normal[1] * sun[1] + normal[2] * sun[2];
     for (let k = 0; k < 3; k++) ray[3 + k] = sun[k];
-    const sunlit = sunStrength > 0 && sunFacing > 0 && !trace(near, ray, hit, false);
+    const sunlit = sunStrength > 0 && sunFacing > 0 && !trace(near, ray, hit, SHADOW);
     out[1] = sunlit ? sunStrength * sunFacing * outsideShadow(point[0], point[1], point[2]) : 0;
     // Light that bounces between boards fades with the depth of the gap.
     out[2] = (1 - open) * bounce * (1 + sunStrength / 3) * (0.12 + 0.88 / (1 + Math.max(0, point[2]) / reachMm));

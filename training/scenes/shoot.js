@@ -34,7 +34,7 @@ export function shoot(random, yard, view, settings) {
   const groups = [...yard.near, ...yard.far];
   const camera = createCamera(view);
   const { width, height } = view;
-  const { radiance, ends } = render(groups, camera, createLighting(random, yard, settings.light), settings);
+  const { radiance, ends } = render(groups, camera, createLighting(random, yard, settings), settings);
   const boards = labelBoards(groups, camera, ends);
   addTornFibres(random, { radiance, ends, width, height }, boards);
   if (settings.film) addFilm(random, radiance, camera, yard.subject);

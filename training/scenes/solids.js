@@ -52,25 +52,51 @@ export function axesOf({ yaw = 0, pitch = 0, roll = 0 }) {
 
 /** (group, [x, y, z]) -> the point in the world. */
 export const toWorld = ({ axes, origin }, [x, y, z]) =>
-  origin.map((start, k) => start + axes[k] * x + axes[3 + k] * y + axes[6 + k] * z);
+  Array.from(origin, (start, k) => start + axes[k] * x + axes[3 + k] * y + axes[6 + k] * z);
+
+// Where each of some lists starts once they are joined, and where the last ends.
+function startsOf(lists) {
+  const starts = new Int32Array(lists.length + 1);
+  lists.forEach((list, i) => (starts[i + 1] = starts[i] + list.length));
+  return starts;
+}
 
 /** (prisms, {origin, yaw, pitch, roll}) -> a group, with a grid over its x and y that lists the prisms in each cell. */
 export function createGroup(prisms, { origin = [0, 0, 0], ...turn } = {}) {
   const { left, right, bottom, top } = boundsOf(prisms.flatMap((prism) => prism.outline));
-  const cellMm = Math.sqrt(((right - left) * (top - bottom)) / (10 * prisms.length));
+  const cellMm = Math.max(
+    Math.sqrt(((right - left) * (top - bottom)) / (6 * prisms.length)),
+    (right - left) / (4 * prisms.length),
+  );
   const columns = Math.floor((right - left) / cellMm) + 1;
   const rows = Math.floor((top - bottom) / cellMm) + 1;
   const cells = Array.from({ length: columns * rows }, () => []);
-  for (const prism of prisms) {
+  const cellFronts = new Float64Array(cells.length).fill(Infinity);
+  prisms.forEach((prism, index) => {
     const box = boundsOf(prism.outline);
     for (let row = Math.floor((box.bottom - bottom) / cellMm); row <= (box.top - bottom) / cellMm; row++) {
       for (let column = Math.floor((box.left - left) / cellMm); column <= (box.right - left) / cellMm; column++) {
-        cells[row * columns + column].push(prism);
+        const cell = row * columns + column;
+        cells[cell].push(index);
+        cellFronts[cell] = Math.min(cellFronts[cell], prism.front);
       }
     }
-  }
-  const front = Math.min(...prisms.map((prism) => prism.front));
-  const back = Math.max(...prisms.map((prism) => prism.back));
-  const box = Float64Array.of(left, right, bottom, top, front, back);
-  return { prisms, origin, axes: axesOf(turn), box, cellMm, columns, rows, cells };
+  });
+  const depths = Float64Array.from(prisms.flatMap(({ front, back }) => [front, back]));
+  const planes = prisms.map((prism) => [...prism.planes]);
+  return {
+    prisms,
+    origin: Float64Array.from(origin),
+    axes: axesOf(turn),
+    box: Float64Array.of(left, right, bottom, top, Math.min(...depths), Math.max(...depths)),
+    cellMm,
+    columns,
+    rows,
+    cellStarts: startsOf(cells),
+    cellPrisms: Int32Array.from(cells.flat()),
+    cellFronts,
+    depths,
+    planeStarts: startsOf(planes),
+    planes: Float64Array.from(planes.flat()),
+  };
 }

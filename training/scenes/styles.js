@@ -42,6 +42,8 @@ const drawWear = (random) => ({
   grime: sometimes(random, 0.25, 0.15, 0.8),
   pits: sometimes(random, 0.15, 0.05, 0.6),
   cup: sometimes(random, 0.2, 0.05, 0.16),
+  seams: sometimes(random, 0.8, 0.25, 1.1),
+  seamDepth: random.between(0.55, 0.95),
   burrs: sometimes(random, 0.35, 0.2, 0.9),
   oddShare: sometimes(random, 0.3, 0.02, 0.15),
   shading: sometimes(random, 0.5, 0.05, 0.3),
@@ -68,7 +70,7 @@ const softwoodLook = (random) => ({
   colour: softwoodColour(random),
   colourSpread: random.scale(0.05, 0.22),
   weatheredShare: 0,
-  rings: random.scale(0.12, 0.75),
+  rings: random.scale(0.07, 0.65),
   speckle: random.scale(0.05, 0.3),
   cracksPerBoard: sometimes(random, 0.6, 0.1, 1.2),
 });
@@ -100,7 +102,7 @@ const STYLES = {
       fibres: random.scale(0.3, 2.2),
     },
     wear: { grime: 0 },
-    light: random.pick(["open", "open", "any"]),
+    light: random.pick(["open", "any", "any"]),
   }),
   studs(random) {
     const mm = random.between(35, 50);
@@ -172,7 +174,7 @@ const STYLES = {
   painted: (random, mm) => ({
     kind: random.pick(["random", "uniform", "unedged"]),
     habits: { jointMm: mm * random.scale(0.03, 0.12), bedMm: mm * random.scale(0.025, 0.09) },
-    wear: { coat: paintCoat(random), grime: 0, burrs: sometimes(random, 0.5, 0.3, 1) },
+    wear: { coat: paintCoat(random), grime: 0, seams: random.between(0.4, 1.2), burrs: sometimes(random, 0.5, 0.3, 1) },
     lettered: random.chance(0.25),
   }),
   waxed(random) {

@@ -18,7 +18,7 @@ function coatEnd(random, { colour, relief, cover, spread }, wood, unitMm) {
 }
 
 /**
- * (random, wear: {scores, grime, pits, cup, oddShare, coat}, place, wood's colour) -> paint(x, y, mmPerPx, out), which
+ * (random, wear: {scores, grime, pits, cup, seams, burrs, oddShare, coat}, place, wood's colour) -> paint(x, y, mmPerPx, out), which
  * works on the end grain already in `out`.
  */
 export function wornEnd(random, wear, { x, y, angle, width, height }, wood) {
@@ -49,6 +49,7 @@ export function wornEnd(random, wear, { x, y, angle, width, height }, wood) {
       )
     : null;
   const coat = wear.coat && random.chance(wear.coat.share) ? coatEnd(random, wear.coat, wood, unitMm) : null;
+  const seamMm = wear.seams * unitMm * random.between(0.4, 1.4);
   const burr = wear.burrs * random.between(0, 1.5);
   const burrColour = wood.map((value) => Math.min(0.9, 0.1 + 1.3 * value));
   const [burrSide, slope] = [random.sign(), random.normal(wear.shading) / height];
@@ -86,6 +87,16 @@ export function wornEnd(random, wear, { x, y, angle, width, height }, wood) {
     if (burr && burrSide * v > 0 && inset < 4 * unitMm) {
       const reach = unitMm * (1 + 3 * noise(u / (14 * unitMm) + seed, 7) + 1.5 * noise(u / (1.5 * unitMm), seed));
       blendColour(out, burrColour, saturate(burr * saturate((reach - inset) / mmPerPx)));
+    }
+    // Worn corners leave a dark seam even where two boards touch, which opens and closes along its length.
+    const edgeInset = Math.min(inset, width / 2 - Math.abs(u));
+    if (seamMm && edgeInset < 2 * seamMm + mmPerPx) {
+      const open =
+        seamMm *
+        (0.8 +
+          noise(u / (30 * unitMm) + seed, v / (12 * unitMm)) +
+          0.4 * noise(u / (3 * unitMm), v / (3 * unitMm) + seed));
+      gain *= 1 - wear.seamDepth * saturate((open - edgeInset) / mmPerPx + 0.5) * saturate((2 * open) / mmPerPx);
     }
     if (sag) gain *= 1 - 0.88 * saturate(-inset / mmPerPx + 0.3) * saturate(hollow / mmPerPx);
     setColour(out, out, Math.max(0.08, gain));
