@@ -21,7 +21,7 @@ function drawMarks(random, { width, height }, thicknessMm) {
     const [isLine, lineShare, opacity, softness] = [
       random.chance(0.8),
       (thicknessMm * random.scale(0.025, 0.3)) / reach,
-      random.between(0.5, 1),
+      random.between(0.45, 0.88),
       random.scale(1.5, 20),
     ];
     return (atX, atY, _mmPerPx, out) => {

@@ -29,7 +29,13 @@ export function varied(random, colour, brightness, hue = brightness / 4) {
 export const weatheredColour = (random) => varied(random, random.pick(WEATHERED), 0.2, 0.08);
 export const woodColour = (random) =>
   random.chance(0.14) ? weatheredColour(random) : varied(random, random.pick(WOODS), 0.12, 0.1);
-export const softwoodColour = (random) => varied(random, WOODS[random.pick([0, 0, 1, 2, 3, 4, 5, 9, 10])], 0.12, 0.1);
+/** (random, colour) -> the colour as a phone shows fresh wood, which is warmer than life. */
+export function warmed(random, [red, green, blue]) {
+  const warmth = random.between(0, 0.45) * Math.min(1, (1.3 * blue) / red);
+  return [red, green * (1 - 0.42 * warmth), blue * (1 - warmth)];
+}
+export const softwoodColour = (random) =>
+  varied(random, WOODS[random.pick([0, 0, 1, 1, 2, 3, 3, 4, 5, 9, 10])], 0.12, 0.1);
 export const barkColour = (random) => varied(random, linear(85, 66, 50), 0.5, 0.15);
 export const greyColour = (random) => varied(random, Array(3).fill(random.scale(0.02, 0.8)), 0, 0.15);
 export const vividColour = (random) => [0, 1, 2].map(() => 0.02 + 0.8 * random.next() ** 2.5);

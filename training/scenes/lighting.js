@@ -6,6 +6,18 @@ import { createHit, SHADOW, trace } from "./tracer.js";
 const SKY_RAYS = { end: 2, side: 6, draftSide: 2 };
 const SKY_DIRECTIONS = 32;
 const JOINT_DEPTH_MM = 25;
+// The range of the light that bounces into gaps, as a share of the sky's: as a rule, and when something fills the gaps.
+const BOUNCES = {
+  plain: [
+    [0.1, 0.9],
+    [0.75, 1.25],
+  ],
+  usual: [
+    [0.15, 0.6],
+    [0.5, 0.95],
+  ],
+  deep: [[0.12, 0.35]],
+};
 
 function unit(vector) {
   const length = Math.hypot(...vector);
@@ -38,12 +50,14 @@ export function createLighting(random, { subject, near }, { light: mood, draft }
   const sun = unit(mood === "lamp" ? [toSun[0] / 3, toSun[1] / 3, -1] : toSun);
   const sunColour = varied(random, [0.9, 0.86, 0.8], 0, 0.06);
   const sunStrength = random.chance({ lamp: 1, open: 0.15 }[mood] ?? 0.48) ? random.scale(0.4, 4) : 0;
-  const skyColour = varied(random, [0.85, 0.88, 0.92], 0, 0.08);
+  const skyColour = varied(random, mood ? [0.93, 0.87, 0.87] : [0.85, 0.88, 0.92], 0, 0.08);
+  // Light that has bounced many times takes on the colour of the wood.
+  const bounceWarmth = mood ? random.between(0.6, 1.5) : 0.7;
   const brightest = Math.max(...subject.colour);
-  const bounceColour = subject.colour.map((value) => (value / brightest) ** 0.7);
+  const bounceColour = subject.colour.map((value) => (value / brightest) ** bounceWarmth);
   // Snow, a pale floor or a lamp by the camera lights the gaps nearly as well as the face.
-  const fillsGaps = random.chance({ open: 0.8, deep: 0 }[mood] ?? 0.3);
-  const bounces = fillsGaps ? [0.75, 1.25] : [0.1, mood === "deep" ? 0.3 : 0.9];
+  const fillsGaps = random.chance({ open: 0.7, any: 0.12, lamp: 0.12, deep: 0 }[mood] ?? 0.3);
+  const bounces = (mood ? BOUNCES[mood === "deep" ? "deep" : "usual"] : BOUNCES.plain)[Number(fillsGaps)];
   const [bounce, reachMm] = [random.scale(...bounces), random.scale(15, 400)];
   const narrowShare = random.scale(fillsGaps ? 0.6 : 0.1, fillsGaps ? 1 : 0.8);
   const skyPull = [random.normal(0.3), random.between(0, mood === "deep" ? 1.4 : 0.7), -random.between(0, 0.7)];
@@ -54,6 +68,7 @@ export function createLighting(random, { subject, near }, { light: mood, draft }
   });
   const outsideShadow = drawOutsideShadow(random, subject);
   const sideRays = draft ? SKY_RAYS.draftSide : SKY_RAYS.side;
+  const sunBounce = 1 + (mood ? Math.max(0, -sun[2]) : 1) * (sunStrength / 3);
   const [ray, hit] = [new Float64Array(6), createHit()];
 
   function sample(point, normal, pattern, out) {
@@ -72,7 +87,7 @@ export function createLighting(random, { subject, near }, { light: mood, draft }
     const sunlit = sunStrength > 0 && sunFacing > 0 && !trace(near, ray, hit, SHADOW);
     out[1] = sunlit ? sunStrength * sunFacing * outsideShadow(point[0], point[1], point[2]) : 0;
     // Light that bounces between boards fades with the depth of the gap.
-    out[2] = (1 - open) * bounce * (1 + sunStrength / 3) * (0.12 + 0.88 / (1 + Math.max(0, point[2]) / reachMm));
+    out[2] = (1 - open) * bounce * sunBounce * (0.12 + 0.88 / (1 + Math.max(0, point[2]) / reachMm));
   }
 
   function colourOf(light, out) {

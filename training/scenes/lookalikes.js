@@ -63,7 +63,7 @@ function blocks(random, size, unitMm, isCarton) {
   const colour = isCarton
     ? varied(random, [0.4, 0.27, 0.15], 0.3)
     : random.pick([clayColour, clayColour, greyColour])(random);
-  const [label, tape, gap] = [printed(random, height / 14), anyColour(random), height * random.scale(0.015, 0.1)];
+  const [label, tape, gap] = [printed(random, height / 14), anyColour(random), height * random.scale(0.025, 0.12)];
   const holes = isCarton ? 0 : random.pick([0, 0, 0, 2, 3]);
   const [labelAt, depth] = [random.between(0.05, 0.6), height * random.scale(0.005, 0.08)];
   return fillRows(size, width + gap, height + gap / 2, random.pick([0, 0, 0.5]), (left, bottom) => {
@@ -191,7 +191,8 @@ function forest(random, { width, height }, unitMm) {
     return createPrism({ outline, front, back: front + thick, ...coated(bark(random, varied(random, colour, 0.4))) });
   });
   const leaves = slab(-width, -100, 3 * width, 2 * height, 3200, 3210, foliage(random, unitMm / 15));
-  return { prisms: [...trunks, leaves], width, height };
+  const litter = slab(-width, -100, 3 * width, 50, -2000, 3200, foliage(random, unitMm / 25));
+  return { prisms: [...trunks, leaves, litter], width, height, squareOn: true };
 }
 
 // A real bundle, turned so that only its long side shows.
@@ -232,7 +233,7 @@ const LOOKALIKES = {
   tiles: { build: flat(PATTERNS.tiles), weight: 1.5, lies: 0.4 },
   shingles: { build: flat(PATTERNS.shingles), weight: 2, lies: 0.5 },
   panes: { build: flat(PATTERNS.panes), weight: 2 },
-  table: { build: flat(PATTERNS.table), weight: 2 },
+  table: { build: flat(PATTERNS.table), weight: 2, brightness: 0.85 },
   parquet: { build: flat(PATTERNS.parquet), weight: 1, lies: 0.8 },
   wall: { build: flat(PATTERNS.wall), weight: 1 },
   blocks: { build: blocks, weight: 3 },
@@ -251,13 +252,13 @@ export const LOOKALIKE_KINDS = Object.keys(LOOKALIKES);
 const WEIGHTS = Object.fromEntries(LOOKALIKE_KINDS.map((kind) => [kind, LOOKALIKES[kind].weight]));
 
 /**
- * (random, {lookalike: true or a kind, thicknessMm}) -> {prisms, width, height, unitMm, placement, isLying, squareOn, film}:
+ * (random, {lookalike: true or a kind, thicknessMm}) -> {prisms, width, height, unitMm, placement, isLying, squareOn, film, brightness}:
  * a subject whose parts are about `unitMm` in size.
  */
 export function buildLookalike(random, { lookalike, thicknessMm }) {
-  const { build, lies = 0 } = LOOKALIKES[lookalike === true ? random.weighted(WEIGHTS) : lookalike];
+  const { build, lies = 0, brightness } = LOOKALIKES[lookalike === true ? random.weighted(WEIGHTS) : lookalike];
   const size = { width: thicknessMm * random.between(35, 65), height: thicknessMm * random.between(25, 45) };
-  const built = { unitMm: thicknessMm, ...build(random, size, thicknessMm) };
+  const built = { unitMm: thicknessMm, brightness, ...build(random, size, thicknessMm) };
   return random.chance(lies) ? { ...built, isLying: true, placement: { pitch: -Math.PI / 2 } } : built;
 }
 

@@ -35,7 +35,7 @@ function cells({ width, height, bond = 0, stagger = 0, wobbleMm = 0 }, paintCell
 
 function mortared(random, height, { colour, aspect, joint, mortar, spread, ...laying }) {
   const [face, grout] = [
-    mottled(random, colour, height / random.between(25, 70)),
+    mottled(random, colour, height / random.between(50, 160)),
     mottled(random, mortar, height / 60),
   ];
   const [other, otherShare, shadow] = [
@@ -109,8 +109,11 @@ function panes(random, unitMm) {
 function table(random, unitMm) {
   const paper = varied(random, [0.88, 0.88, 0.86], 0.04, 0.04);
   const [rule, band] = [random.pick([[0.03, 0.03, 0.03], [0.4, 0.4, 0.4], paintColour(random)]), paintColour(random)];
-  const [text, lineMm] = [printed(random, unitMm / random.between(1.5, 3), paper), unitMm * random.scale(0.02, 0.06)];
-  const [rows, banding, filled] = [random.whole(6, 30), random.pick([0, 0, 0.15]), random.between(-0.3, 0.7)];
+  const [text, lineMm] = [
+    printed(random, unitMm / random.between(1.5, 3), paper, 0.7),
+    unitMm * random.scale(0.02, 0.06),
+  ];
+  const [rows, banding, filled] = [random.whole(6, 30), random.pick([0, 0, 0.15]), random.between(0, 0.9)];
   const width = unitMm * random.pick([1, 3, 4, 6, 9, 200]);
   return cells({ width, height: unitMm }, (x, y, { column, row, u, v, inset }, out) => {
     setColour(out, paper);

@@ -66,7 +66,7 @@ export function trainingScene(seed, { style, ...overrides } = {}, shrink = 1) {
   const { view, thicknessPx } = drawTrainingView(random, plan, yard);
   for (const size of ["width", "height", "pxPerMm"]) view[size] /= shrink;
   return shoot(random, yard, view, {
-    brightness: plan.brightness ?? random.scale(0.11, 0.6),
+    brightness: (yard.subject.brightness ?? plan.brightness ?? 0.28) * random.scale(0.47, plan.lookalike ? 1.6 : 2.1),
     contrasts: [0.85, 1.35],
     raggedPx: (random.scale(0.04, 0.9) * thicknessPx) / 27,
     light: plan.light,

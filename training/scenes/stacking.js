@@ -21,6 +21,7 @@ function drawHabits(random, kind, thicknessMm) {
     tightShare: random.between(0.08, 0.5),
     voidShare: kind !== "uniform" && random.chance(0.6) ? random.between(0.03, 0.16) : 0,
     looseShare: random.chance(0.12) ? random.between(0.5, 1) : random.between(0, kind === "uniform" ? 0.05 : 0.2),
+    looseMost: 1.4,
     bedMm: unitMm * random.scale(0.08, 1.3),
     tilt: random.scale(0.001, 0.014),
     depthMm: unitMm * random.scale(0.6, 14),
@@ -78,11 +79,12 @@ function drawLayer(random, habits, thicknessMm, widthMm, mustStand) {
     else if (random.chance(habits.unedgedShare))
       profile = unedgedProfile(random, Math.max(width, 2.5 * height), height);
     else profile = edgedProfile(random, width, height, habits.edging);
-    if (layer.length && x + 0.7 * profile.width > widthMm) return layer;
+    const isFull = habits.perLayer && !onEdge ? layer.length === habits.perLayer : x + 0.7 * profile.width > widthMm;
+    if (layer.length && isFull) return layer;
     layer.push({ ...profile, x: x + profile.width / 2 });
     let joint = habits.jointMm * random.scale(0.3, 2.5) ** habits.unevenness;
     if (random.chance(habits.tightShare)) joint = habits.unitMm * random.between(0.05, 0.6);
-    else if (random.chance(habits.looseShare)) joint = thicknessMm * random.scale(0.12, 1.4);
+    else if (random.chance(habits.looseShare)) joint = thicknessMm * random.scale(0.12, habits.looseMost);
     if (random.chance(habits.voidShare)) joint = thicknessMm * random.between(0.6, 3);
     x += profile.width + joint;
   }
@@ -171,7 +173,11 @@ export function stackBoards(random, plan) {
   const lot = plan.lotSeed ? createRandom(plan.lotSeed) : random;
   const usual = drawHabits(lot, plan.kind === "machined" ? "uniform" : plan.kind, plan.thicknessMm);
   const habits = { ...usual, ...(plan.kind === "machined" && machineHabits(lot, usual)), ...plan.habits };
-  const { places, spacers } = (plan.kind === "boules" ? stackBoules : stackLayers)(random, habits, plan);
+  // In a lot of one width, every layer holds the same number of boards.
+  const pitchMm = habits.widthMm + habits.jointMm;
+  if (plan.lotSeed && habits.widthSpread < 0.1) habits.perLayer = Math.max(2, Math.round(plan.widthMm / pitchMm));
+  const size = { ...plan, ...(habits.perLayer && { widthMm: habits.perLayer * pitchMm }) };
+  const { places, spacers } = (plan.kind === "boules" ? stackBoules : stackLayers)(random, habits, size);
   return {
     places,
     spacers,

@@ -1,6 +1,6 @@
 // The kinds of bundle that yards hold. Each style gives a plan for `buildBundle`, with the `view` and `light` that
 // such bundles are often seen in. What a style leaves open is drawn as for any bundle.
-import { paintColour, softwoodColour, varied, weatheredColour } from "./colour.js";
+import { paintColour, softwoodColour, varied, warmed, weatheredColour, woodColour } from "./colour.js";
 import { MARKING_KINDS } from "./markings.js";
 
 const sometimes = (random, share, low, high) => (random.chance(share) ? random.scale(low, high) : 0);
@@ -40,6 +40,9 @@ const drawWear = (random) => ({
   sawScatter: random.pick([0, 0.3, 1]),
   scores: sometimes(random, 0.45, 0.12, 0.8),
   grime: sometimes(random, 0.25, 0.15, 0.8),
+  flecks: sometimes(random, 0.4, 0.15, 1),
+  sapStainShare: sometimes(random, 0.3, 0.03, 0.4),
+  glow: sometimes(random, 0.5, 0.1, 0.6),
   pits: sometimes(random, 0.15, 0.05, 0.6),
   cup: sometimes(random, 0.2, 0.05, 0.16),
   seams: sometimes(random, 0.8, 0.25, 1.1),
@@ -53,7 +56,7 @@ const drawWear = (random) => ({
 });
 
 const drawMarkingShares = (random) =>
-  Object.fromEntries(MARKING_KINDS.filter(() => random.chance(0.05)).map((kind) => [kind, random.scale(0.04, 1.2)]));
+  Object.fromEntries(MARKING_KINDS.filter(() => random.chance(0.03)).map((kind) => [kind, random.scale(0.04, 1.2)]));
 
 const tightHabits = (random, thicknessMm) => ({
   jointMm: (thicknessMm / 28) * random.scale(0.35, 1.8),
@@ -89,19 +92,30 @@ const sized = (thicknessMm, across, layers) => ({ thicknessMm, widthMm: across *
 const STYLES = {
   softwood: (random, mm) => ({
     kind: random.pick(["uniform", "uniform", "random", "machined"]),
-    habits: tightHabits(random, mm),
+    habits: {
+      ...tightHabits(random, mm),
+      ...(random.chance(0.4) && { jointMm: mm * random.scale(0.05, 0.25) }),
+      ...(random.chance(0.2) && { cantShare: random.between(0.05, 0.3) }),
+    },
     look: softwoodLook(random),
   }),
   "mixed-widths": (random, mm) => ({
     kind: "random",
-    habits: { ...tightHabits(random, mm), widthMm: mm * random.between(3, 6.5), voidShare: random.between(0.02, 0.12) },
+    habits: {
+      ...tightHabits(random, mm),
+      widthMm: mm * random.between(2.6, 6),
+      voidShare: random.between(0, 0.08),
+      looseShare: random.between(0.08, 0.45),
+      looseMost: 0.8,
+      edging: { skew: random.scale(0.015, 0.09), waneShare: sometimes(random, 0.4, 0.02, 0.15) },
+    },
     look: {
       colourSpread: random.scale(0.04, 0.22),
       weatheredShare: 0,
       rings: random.scale(0.05, 0.35),
       fibres: random.scale(0.3, 2.2),
     },
-    wear: { grime: 0 },
+    wear: { grime: 0, flecks: sometimes(random, 0.7, 0.15, 0.7) },
     light: random.pick(["open", "any", "any"]),
   }),
   studs(random) {
@@ -131,11 +145,16 @@ const STYLES = {
     kind: "uniform",
     habits: {
       ...raggedHabits(random, mm, 1.3),
+      widthMm: mm * random.between(2.5, 8),
       stepMm: 0,
       bedMm: mm * random.scale(0.02, 0.12),
       thicknessSpread: 0.06,
     },
-    look: { colourSpread: random.between(0.2, 0.45), cracksPerBoard: random.scale(0.5, 4) },
+    look: {
+      colourSpread: random.between(0.2, 0.45),
+      cracksPerBoard: random.scale(0.5, 5),
+      rings: random.scale(0.04, 0.3),
+    },
     wear: { grime: random.between(0.4, 1.1), scores: random.between(0.3, 0.9), cup: random.between(0, 0.16) },
     light: random.pick(["any", "deep"]),
   }),
@@ -143,7 +162,7 @@ const STYLES = {
     kind: edgedKind(random),
     habits: { ...tightHabits(random, mm), ...raggedHabits(random, mm, 1.2), stepMm: 0 },
     light: random.pick(["lamp", "deep"]),
-    brightness: random.scale(0.03, 0.12),
+    brightness: 0.07,
   }),
   written: (random, mm) => ({
     kind: edgedKind(random),
@@ -334,13 +353,14 @@ export function drawStyledPlan(random, style = random.weighted(STYLE_SHARES)) {
   const plan = drawBundlePlan(random, { thicknessMm, ...own });
   return {
     lettered: random.chance(0.06),
+    light: "any",
     ...plan,
     // The packs that are seen from above are the low ones.
     ...(view === "above" && !own.layers && { layers: Math.min(plan.layers, random.whole(4, 16)) }),
     style,
     view,
     lotSeed: random.whole(1, 1e9),
-    look: { paint: null, stamp: null, ...own.look },
+    look: { paint: null, stamp: null, ...own.look, colour: warmed(random, own.look?.colour ?? woodColour(random)) },
     wear: { ...drawWear(random), ...own.wear },
     markings: { ...drawMarkingShares(random), ...own.markings },
   };

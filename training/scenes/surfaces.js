@@ -70,8 +70,8 @@ const paperColour = (random) =>
   random.chance(0.7) ? varied(random, [0.85, 0.85, 0.85], 0.08, 0.05) : anyColour(random);
 
 /** Lines of print on paper. */
-export function printed(random, lineMm, paper = paperColour(random)) {
-  const [ink, seed, inkedShare] = [[0.03, 0.03, 0.04], random.between(0, 250), random.between(-0.8, 0.6)];
+export function printed(random, lineMm, paper = paperColour(random), inkedShare = random.between(-0.8, 0.6)) {
+  const [ink, seed] = [[0.03, 0.03, 0.04], random.between(0, 250)];
   return (x, y, out) => {
     setColour(out, paper);
     const line = y / lineMm;

@@ -12,13 +12,13 @@ function coatEnd(random, { colour, relief, cover, spread }, wood, unitMm) {
     const under = brightnessOf(out) / woodBrightness;
     setColour(shaded, own, (1 + relief * (under - 1)) * saturate(0.15 + 2.6 * under));
     const bare =
-      cover > 2 ? 0 : noise(x / (150 * unitMm), y / (90 * unitMm)) + noise(x / unitMm / 4, y / unitMm / 3) / 2;
+      cover > 2 ? 0 : noise(x / (150 * unitMm), y / (90 * unitMm)) + noise(x / unitMm / 4, y / unitMm / 3) / 5;
     blendColour(out, shaded, saturate(cover + bare));
   };
 }
 
 /**
- * (random, wear: {scores, grime, pits, cup, seams, burrs, oddShare, coat}, place, wood's colour) -> paint(x, y, mmPerPx, out), which
+ * (random, wear: {scores, flecks, glow, sapStainShare, grime, pits, cup, seams, burrs, oddShare, coat}, place, wood's colour) -> paint(x, y, mmPerPx, out), which
  * works on the end grain already in `out`.
  */
 export function wornEnd(random, wear, { x, y, angle, width, height }, wood) {
@@ -50,6 +50,18 @@ export function wornEnd(random, wear, { x, y, angle, width, height }, wood) {
     : null;
   const coat = wear.coat && random.chance(wear.coat.share) ? coatEnd(random, wear.coat, wood, unitMm) : null;
   const seamMm = wear.seams * unitMm * random.between(0.4, 1.4);
+  const rosiness = 1 - Math.abs(random.normal(0.06));
+  const flecks = wear.flecks * random.between(0.1, 1.5);
+  const glow = wear.glow * random.between(0.3, 1.3);
+  // Blue stain darkens the sapwood at one side of a board, and stops at a line that is no joint.
+  const sap = random.chance(wear.sapStainShare)
+    ? {
+        side: random.sign(),
+        from: width * random.between(-0.1, 0.35),
+        lean: random.normal(0.6),
+        tint: varied(random, [0.25, 0.3, 0.4], 0.4, 0.15),
+      }
+    : null;
   const burr = wear.burrs * random.between(0, 1.5);
   const burrColour = wood.map((value) => Math.min(0.9, 0.1 + 1.3 * value));
   const [burrSide, slope] = [random.sign(), random.normal(wear.shading) / height];
@@ -59,9 +71,24 @@ export function wornEnd(random, wear, { x, y, angle, width, height }, wood) {
     const v = atY - y - angle * (atX - x);
     const along = v * cos - u * sin;
     const across = u * cos + v * sin + bend * along * along;
+    out[1] *= rosiness;
     if (odd) tintColour(out, odd, 1);
+    if (sap)
+      tintColour(
+        out,
+        sap.tint,
+        saturate((sap.side * u + sap.lean * v - sap.from) / (4 * unitMm) + noise(u / (6 * unitMm), v / (3 * unitMm))),
+      );
     if (coat) coat(atX, atY, out);
     let gain = 1 + slope * v;
+    if (glow) gain += glow * noise(u / (45 * unitMm) + seed, v / (30 * unitMm) + 40);
+    if (flecks) {
+      // Torn grain catches the light in short dashes.
+      const torn =
+        noise(along / (3 * unitMm) + seed, across / (1.2 * unitMm)) +
+        0.35 * noise(u / (25 * unitMm), v / (12 * unitMm) + seed);
+      gain += flecks * (saturate(2.5 * torn - 0.7) - 0.5 * saturate(-2.5 * torn - 1));
+    }
     if (scores) {
       const tooth = noise(across / scoreMm + seed, along / (45 * unitMm));
       const depth = scores * saturate(0.6 + noise(u / (40 * unitMm) + seed, v / (18 * unitMm)));
