@@ -107,7 +107,7 @@ const STYLES = {
       voidShare: random.between(0, 0.08),
       looseShare: random.between(0.08, 0.45),
       looseMost: 0.8,
-      edging: { skew: random.scale(0.015, 0.09), waneShare: sometimes(random, 0.4, 0.02, 0.15) },
+      edging: { skew: random.scale(0.015, 0.08), waneShare: sometimes(random, 0.4, 0.02, 0.15) },
     },
     look: {
       colourSpread: random.scale(0.04, 0.22),
