@@ -1,24 +1,29 @@
-// A pose is {yaw, pitch, roll, focalPx, distance}: how the camera is turned against the end face, in radians, and how
-// far it is from that plane. The face's frame has x along the layers, y down and z away from the camera.
+// A pose is {yaw, pitch, roll, focalPx, axisPx, distance}: how the camera is turned against the end face, in radians,
+// the pixel that its lens looks straight at, and how far it is from that plane. The face's frame has x along the
+// layers, y down and z away from the camera.
+import { scalePlane } from "../../core/plane.js";
 
-/** (yaw, pitch, roll) -> a row-major rotation matrix. The roll is applied first. */
+/** (yaw, pitch, roll) -> a row-major rotation matrix. The roll is applied last, about the face's own z. */
 export function rotationOf(yaw, pitch, roll) {
-  const [cy, sy, cp, sp, cr, sr] = [yaw, pitch, roll].flatMap((angle) => [Math.cos(angle), Math.sin(angle)]);
-  const tilt = [
-    [cy, sy * sp, sy * cp],
-    [0, cp, -sp],
-    [-sy, cy * sp, cy * cp],
+  const [cy, cp, cr] = [Math.cos(yaw), Math.cos(pitch), Math.cos(roll)];
+  const [sy, sp, sr] = [Math.sin(yaw), Math.sin(pitch), Math.sin(roll)];
+  // prettier-ignore
+  return [
+    cr * cy, cr * sy * sp - sr * cp, cr * sy * cp + sr * sp,
+    sr * cy, sr * sy * sp + cr * cp, sr * sy * cp - cr * sp,
+    -sy, cy * sp, cy * cp,
   ];
-  return tilt.flatMap(([x, y, z]) => [x * cr + y * sr, y * cr - x * sr, z]);
 }
 
-/** (pose, {width, height}) -> the plane that takes pixels to the face, in the unit of the pose's distance. */
-export function planeOf({ yaw, pitch, roll, focalPx, distance }, { width, height }) {
-  const rotation = rotationOf(yaw, pitch, roll);
-  return [0, 1, 2].flatMap((row) => {
-    const [x, y, z] = rotation.slice(3 * row, 3 * row + 3).map((value) => value * (row < 2 ? distance : 1));
-    return [x / focalPx, y / focalPx, z - (x * width + y * height) / (2 * focalPx)];
-  });
+/** (pose) -> the plane that takes pixels to the face, in the unit of the pose's distance. */
+export function planeOf({ yaw, pitch, roll, focalPx, axisPx, distance }) {
+  const plane = rotationOf(yaw, pitch, roll);
+  for (let row = 0; row < 9; row += 3) {
+    plane[row] /= focalPx;
+    plane[row + 1] /= focalPx;
+    plane[row + 2] -= plane[row] * axisPx[0] + plane[row + 1] * axisPx[1];
+  }
+  return scalePlane(plane, distance);
 }
 
 /** (pose) -> the angle between the camera's axis and a square-on view, in radians. */

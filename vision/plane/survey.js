@@ -1,9 +1,9 @@
-import { distance, edgesOf } from "../../core/geometry.js";
 import { MARKER_SIDE_MM } from "../../core/limits.js";
 import { project, scalePlane } from "../../core/plane.js";
-import { mean, median } from "../../core/statistics.js";
+import { median } from "../../core/statistics.js";
 import { mapShape, sizeOf } from "../outlines/shape.js";
-import { fitToBoards, fitToMarkers } from "./fit.js";
+import { fitPoses } from "./fit.js";
+import { meanSideOf } from "./marker-terms.js";
 import { planeOf, tiltOf } from "./pose.js";
 
 // Markers whose distances from the camera differ by more than this share cannot both be flush with the face.
@@ -23,16 +23,14 @@ function markerWarnings({ pose, depthsMm }) {
  * (boards, markers, {width, height, focalShare}) -> {markerFit, boardFit, isSteep}; see `analysePhoto` for the fits.
  */
 export function surveyFace(boards, markers, frame) {
-  const boardPose = fitToBoards(boards, frame);
-  const byMarkers = markers.length > 0 ? fitToMarkers(markers, boards, boardPose, frame) : null;
-  const unscaled = planeOf(boardPose, frame);
+  const { byBoards, byMarkers } = fitPoses(boards, markers, frame);
+  const unscaled = planeOf(byBoards);
   const whole = boards.filter((board) => !board.isCut);
   const typical = whole.length > 0 ? whole : boards;
   return {
     markerFit: byMarkers && {
-      plane: planeOf(byMarkers.pose, frame),
-      scalePxPerMm:
-        mean(markers.flatMap(({ corners }) => edgesOf(corners).map((edge) => distance(...edge)))) / MARKER_SIDE_MM,
+      plane: planeOf(byMarkers.pose),
+      scalePxPerMm: meanSideOf(markers.map(({ corners }) => corners)) / MARKER_SIDE_MM,
       warnings: markerWarnings(byMarkers),
     },
     boardFit:
@@ -42,6 +40,6 @@ export function surveyFace(boards, markers, frame) {
             plane: scalePlane(unscaled, 1 / median(typical.map((board) => thicknessOn(board, unscaled)))),
             thicknessPx: median(typical.map((board) => board.thickness)),
           },
-    isSteep: tiltOf(byMarkers?.pose ?? boardPose) > STEEP_VIEW_RADIANS,
+    isSteep: tiltOf(byMarkers?.pose ?? byBoards) > STEEP_VIEW_RADIANS,
   };
 }
