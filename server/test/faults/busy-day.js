@@ -6,13 +6,13 @@ import { readFile } from "node:fs/promises";
 import { createServer } from "node:http";
 import { json } from "node:stream/consumers";
 import { test } from "node:test";
-import fc from "fast-check";
 import { accepted, newSupervisor } from "../support/client.js";
 import { filesUnder } from "../support/files.js";
 import { Killable } from "../support/killable.js";
 import { createStorage } from "../support/storage.js";
 import { until } from "../support/until.js";
 import { startLossyProxy } from "./lossy-proxy.js";
+import { onceIn } from "./once-in.js";
 import { ODD_LENGTH_MM, Phone } from "./phone.js";
 
 const PHONES = 10;
@@ -29,13 +29,6 @@ const SETTINGS = {
   webhookTimeoutSeconds: 3,
   webhookRetrySeconds: Array(30).fill(1),
 };
-
-/** Returns a function that is true once in `n` calls on average, in an order that `seed` fixes. */
-function onceIn(n, seed) {
-  const rolls = fc.sample(fc.noBias(fc.nat(n - 1)), { seed, numRuns: 1000 });
-  let turn = 0;
-  return () => rolls[turn++ % rolls.length] === 0;
-}
 
 /** An inventory system that fails now and then. Resolves to `{url, received, close()}`. */
 async function startReceiver(shouldFail) {

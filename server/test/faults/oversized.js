@@ -1,5 +1,6 @@
 // Floods a server with requests that are far too large. Reads its peak memory from /proc, so it needs Linux.
 import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { readFile } from "node:fs/promises";
 import { request as httpRequest } from "node:http";
@@ -8,7 +9,8 @@ import { json } from "node:stream/consumers";
 import { test } from "node:test";
 import { setImmediate } from "node:timers/promises";
 import { MAX_PHOTO_BYTES } from "../../../vision/node/photo.js";
-import { newSupervisor } from "../support/client.js";
+import { openDatabase } from "../../database/open.js";
+import { accepted, newSupervisor } from "../support/client.js";
 import { filesUnder } from "../support/files.js";
 import { Killable } from "../support/killable.js";
 import { createStorage } from "../support/storage.js";
@@ -20,6 +22,8 @@ const HEAP_CAP_MB = 128;
 const PROCESS_CAP_MB = 400;
 // What a sender on loopback can push out while the refusal is on its way.
 const IN_FLIGHT_BYTES = 100 * MB;
+// In one page, these would take several times the heap.
+const HUGE = { bundles: 12, boards: 1900, points: 200 };
 
 const PHOTO = {
   method: "POST",
@@ -85,4 +89,28 @@ test("oversized requests are refused as soon as they pass the limit, in bounded 
   assert.ok(peakMb <= PROCESS_CAP_MB);
   assert.deepEqual(await filesUnder(storage, "incoming"), []);
   assert.equal((await client.measure()).status, "draft");
+});
+
+test("a sync of bundles with the largest outlines fits the same memory", async (t) => {
+  const storage = await createStorage();
+  const server = await new Killable("server", storage, [`--max-old-space-size=${HEAP_CAP_MB}`]).start();
+  t.after(() => server.kill().then(storage.remove));
+  const client = await newSupervisor(server);
+  const drafts = await Promise.all(Array.from({ length: HUGE.bundles }, () => client.measure()));
+
+  const polygon = Array.from({ length: HUGE.points }, (_, n) => [100 + n, 100 + (n % 2) * 38]);
+  const boards = Array.from({ length: HUGE.boards }, () => ({ ...drafts[0].boards[0], id: randomUUID(), polygon }));
+  const db = await openDatabase(storage);
+  await db
+    .updateTable("tallies")
+    .set({ boards: JSON.stringify(boards) })
+    .execute();
+  await db.destroy();
+
+  let [cursor, count] = ["", 0];
+  while (count < HUGE.bundles) {
+    const page = accepted(await client.get(`/measurements?since=${cursor}`));
+    assert.equal(page.measurements[0].boards.length, HUGE.boards);
+    [cursor, count] = [page.cursor, count + page.measurements.length];
+  }
 });
