@@ -34,18 +34,19 @@ export async function findMarkers(pixels) {
     }
   };
 
-  const [largest, ...smaller] = shrunkCopies(pixels);
+  const factor = Math.ceil(Math.sqrt((pixels.width * pixels.height) / MAX_SEARCH_PIXELS));
+  const smaller = shrunkCopies(pixels, 2 * factor);
   const hasBothIds = () => MARKER_IDS.every((id) => markers.some((marker) => marker.id === id));
   for (const cut of [MIDDLE_CUT, LOW_CUT]) for (const copy of smaller) search(copy, cut);
   // Only tiny markers need the costliest searches. Beside a pair of larger ones, they belong to a bundle far behind.
-  for (const cut of [MIDDLE_CUT, LOW_CUT]) if (largest && !hasBothIds()) search(largest, cut);
+  const largest = !hasBothIds() && { grey: shrinkToGrey(pixels, factor), factor };
+  for (const cut of [MIDDLE_CUT, LOW_CUT]) if (!hasBothIds()) search(largest, cut);
   return markers.sort((a, b) => a.id - b.id || a.corners[0][0] - b.corners[0][0]);
 }
 
-/** Ever smaller grey copies, largest first. Large or blurred markers show best in the small ones. */
-function shrunkCopies(pixels) {
+/** Ever smaller grey copies, from `factor` times smaller on. Large or blurred markers show best in the small ones. */
+function shrunkCopies(pixels, factor) {
   const copies = [];
-  let factor = Math.ceil(Math.sqrt((pixels.width * pixels.height) / MAX_SEARCH_PIXELS));
   let grey = shrinkToGrey(pixels, factor);
   while (Math.min(grey.width, grey.height) >= 2 * MIN_SIDE_PX) {
     copies.push({ grey, factor });

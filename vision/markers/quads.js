@@ -3,7 +3,7 @@ import { area, between, distance, edgesOf } from "../../core/geometry.js";
 import { mean } from "../../core/statistics.js";
 
 // A square seen from 70° aside is a third as wide as it is high.
-const MAX_SIDE_RATIO = 3;
+export const MAX_SIDE_RATIO = 3;
 const MIN_SQUARENESS = 0.5;
 // A region's outermost pixel centres lie about this far inside its true corners, which blur rounds off.
 const CORNER_INSET_PX = 0.9;
