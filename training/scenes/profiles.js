@@ -29,8 +29,10 @@ export function edgedProfile(random, width, height, { waneShare = 0, skew = 0, e
     const corners = [-1, 1].map((face) => {
       const [x, y] = [side * (width / 2 - Math.max(0, face * lean)), (face * height) / 2];
       const waney = face === waneFace && random.chance(0.65);
-      const cutX = waney ? Math.min(0.3 * width, height * random.between(0.2, 1)) : easedMm;
+      const drawnX = waney ? Math.min(0.3 * width, height * random.between(0.2, 1)) : easedMm;
       const cutY = waney ? height * random.between(0.2, 0.75) : easedMm;
+      // The cut must slope more than what is left of a leaning side, or the end would not be convex.
+      const cutX = Math.max(drawnX, (1.2 * Math.abs(lean) * cutY) / (height - cutY));
       return cutX
         ? [
             [x - side * cutX, y],

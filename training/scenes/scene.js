@@ -2,15 +2,12 @@ import { clamp } from "../../core/statistics.js";
 import { createRandom } from "./random.js";
 import { shoot } from "./shoot.js";
 import { drawBundlePlan, drawStyledPlan } from "./styles.js";
-import { aboveGround, drawTurn, pointOn } from "./viewpoints.js";
+import { aboveGround, drawTurn, phoneFocalPx, pointOn } from "./viewpoints.js";
 import { buildYard, CROWDED_SETTINGS, drawMarkerPlaces } from "./yard.js";
 
 const [WIDTH, HEIGHT] = [640, 512];
 // No lens is wider than this, in pixels of focal length.
 const LEAST_FOCAL_PX = 480;
-
-/** (width, height) of a photo -> the focal length in pixels of a phone's usual 26 mm lens. */
-export const phoneFocalPx = (width, height) => (26 / 43.27) * Math.hypot(width, height);
 
 // A close look falls anywhere on the face, and more often on the edge beyond which the top or a side shows.
 function drawCloseAim(random, { view, lookalike }, yaw) {

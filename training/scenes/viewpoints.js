@@ -1,6 +1,9 @@
 // Where people stand to photograph a stack.
 import { clamp } from "../../core/statistics.js";
 
+/** (width, height) of a photo -> the focal length in pixels of a phone's usual 26 mm lens. */
+export const phoneFocalPx = (width, height) => (26 / 43.27) * Math.hypot(width, height);
+
 /** (pitch, height of the target above the stack's foot, distanceMm) -> the pitch of a camera that is not under the ground. */
 export const aboveGround = (pitch, heightMm, distanceMm) =>
   Math.min(pitch, Math.asin(clamp(heightMm / distanceMm, 0, 1)));

@@ -108,10 +108,12 @@ const SETTINGS = {
 
 /** The ways in which other bundles stand next to the subject. */
 export const CROWDED_SETTINGS = Object.keys(SETTINGS).filter((setting) => setting !== "apart");
+/** Those in which another lies on top of it. */
+export const ROOFED_SETTINGS = ["under-another", "between-two"];
 
 /** (random, setting) -> where a worker would put the markers there. */
 export function drawMarkerPlaces(random, setting) {
-  if (["under-another", "between-two"].includes(setting)) return random.weighted({ sides: 3, face: 1 });
+  if (ROOFED_SETTINGS.includes(setting)) return random.weighted({ sides: 3, face: 1 });
   if (["touching", "in-a-row"].includes(setting)) return random.weighted({ top: 3, corners: 1, face: 1 });
   return random.weighted({ top: 2, corners: 3, face: 1 });
 }
@@ -137,7 +139,7 @@ export function buildYard(random, plan) {
   const neighbours = plan.tidy || plan.lookalike ? [] : SETTINGS[plan.setting ?? "apart"](random, subject, plan);
   const floor = Math.min(0, ...neighbours.map((group) => group.origin[1]));
   const near = [own, ...markerCards(random, subject, plan, [own, ...neighbours])];
-  const isClearAbove = !["under-another", "between-two"].includes(plan.setting);
+  const isClearAbove = !ROOFED_SETTINGS.includes(plan.setting);
   if (!plan.markers && !plan.tidy && isClearAbove && random.chance(0.2)) near.push(sign(random, subject));
   const others = plan.tidy || plan.lookalike ? [] : [...neighbours, ...distantThings(random, plan, floor)];
   return {
