@@ -12,7 +12,7 @@ import {
 } from "./colour.js";
 import { createEndGrain, drawWoodLook } from "./end-grain.js";
 import { drawWord, lettering } from "./lettering.js";
-import { PATTERNS, clayColour } from "./patterns.js";
+import { clayColour, firedFace, PATTERNS } from "./patterns.js";
 import { edgedProfile } from "./profiles.js";
 import { createPrism, placed, rectangle } from "./solids.js";
 import { drawStyledPlan } from "./styles.js";
@@ -67,7 +67,9 @@ function blocks(random, size, unitMm, isCarton) {
   const holes = isCarton ? 0 : random.pick([0, 0, 0, 2, 3]);
   const [labelAt, depth] = [random.between(0.05, 0.6), height * random.scale(0.005, 0.08)];
   return fillRows(size, width + gap, height + gap / 2, random.pick([0, 0, 0.5]), (left, bottom) => {
-    const base = mottled(random, varied(random, colour, isCarton ? 0.06 : 0.2), height / (isCarton ? 300 : 70));
+    const base = isCarton
+      ? mottled(random, varied(random, colour, 0.06), height / 300)
+      : firedFace(random, varied(random, colour, 0.2), height);
     const paint = (x, y, out) => {
       base(x, y, out);
       const [u, v] = [(x - left) / width, (y - bottom) / height];

@@ -33,11 +33,25 @@ function cells({ width, height, bond = 0, stagger = 0, wobbleMm = 0 }, paintCell
   };
 }
 
-function mortared(random, height, { colour, aspect, joint, mortar, spread, ...laying }) {
-  const [face, grout] = [
-    mottled(random, colour, height / random.between(50, 160)),
-    mottled(random, mortar, height / 60),
+/** (random, colour, heightMm) -> the face of a brick or block, with the kiln's bands and the wire's scars. */
+export function firedFace(random, colour, height) {
+  const base = mottled(random, colour, height / random.between(50, 160));
+  const [bands, flash] = [random.between(0, 0.7), varied(random, colour, 0.4, 0.35)];
+  const [scarLevel, scarMm, stretch] = [
+    random.between(0.45, 1.1),
+    height * random.scale(0.03, 0.1),
+    random.scale(0.4, 3),
   ];
+  return (x, y, out) => {
+    base(x, y, out);
+    blendColour(out, flash, bands * saturate(2 * noise((1.5 * x) / height, (0.3 * y) / height)));
+    const scar = cloudNoise(x / (scarMm * stretch), y / scarMm) + 0.3 * noise((2 * x) / height, (2 * y) / height + 50);
+    setColour(out, out, 1 - 0.75 * saturate(6 * (scar - scarLevel)) + 0.6 * saturate(4 * (-scar - scarLevel)));
+  };
+}
+
+function mortared(random, height, { colour, aspect, joint, mortar, spread, ...laying }) {
+  const [face, grout] = [firedFace(random, colour, height), mottled(random, mortar, height / 60)];
   const [other, otherShare, shadow] = [
     varied(random, colour, 0.7, 0.2),
     random.between(0, 0.5),
@@ -61,7 +75,7 @@ const brickwork = (random, unitMm) =>
     colour: random.chance(0.8) ? clayColour(random) : greyColour(random),
     aspect: random.pick([1.5, 2, 3, 3, 3.3, 4.5]),
     joint: random.between(0.08, 0.22),
-    mortar: random.chance(0.7) ? varied(random, [0.55, 0.5, 0.42], 0.3) : greyColour(random),
+    mortar: random.chance(0.7) ? varied(random, [0.62, 0.54, 0.42], 0.3) : greyColour(random),
     spread: random.between(0.08, 0.45),
     bond: random.pick([0.5, 0.5, 0.5, 0.25, 0]),
     stagger: random.between(0, 0.12),
