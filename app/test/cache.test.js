@@ -6,6 +6,7 @@ import { detailFiles, shardOf } from "../src/state/measurementFiles";
 import { openCache, useMeasurementsStore } from "../src/state/measurementsStore";
 import { cachedPhotoUri } from "../src/state/photoCache";
 import { currentUser } from "../src/state/sessionStore";
+import { fillDetails } from "../src/sync/fillDetails";
 import { pullChanges } from "../src/sync/pullChanges";
 import { syncNow } from "../src/sync/sync";
 import { tidyStorage } from "../src/sync/tidyStorage";
@@ -38,6 +39,7 @@ async function downloadThumbnail(bundle) {
 test("the list and the boards of the last sync open without a connection", async () => {
   const bundles = Array.from({ length: 250 }, () => server.store(measurementOf()));
   await pullChanges();
+  await fillDetails();
   await restart();
   global.fetch = () => Promise.reject(new TypeError("Network request failed"));
 
@@ -50,6 +52,7 @@ test("the list and the boards of the last sync open without a connection", async
 test("a deleted bundle leaves the list, with its boards and its photo", async () => {
   const bundle = server.store(measurementOf());
   await pullChanges();
+  await fillDetails();
   await downloadThumbnail(bundle);
   server.delete(bundle.id);
   await pullChanges();
@@ -117,6 +120,7 @@ test("a change of role arrives with the next sync", async () => {
 });
 
 test("tidying keeps the list, and drops old boards and replaced photos", async () => {
+  await pullChanges();
   const old = server.store(measurementOf({ updatedAt: "2020-01-01T00:00:00.000Z" }));
   const recent = server.store(measurementOf());
   await pullChanges();

@@ -1,9 +1,14 @@
+import { subDays } from "date-fns/subDays";
 import { userFiles } from "./userFiles";
 
 // The bundles of the last sync live in files, because AsyncStorage on Android holds only 6 MB, and the queue needs it.
 // A release that changes their shape raises the version, and the phone syncs afresh.
 const FORMAT_VERSION = 1;
 const INDEX = "index";
+const DETAIL_DAYS_KEPT = 30;
+
+/** The earliest `updatedAt` of the bundles whose boards and history the phone keeps. */
+export const oldestDetailKept = () => subDays(new Date(), DETAIL_DAYS_KEPT).toISOString();
 
 /** The list is split by the first character of the id, so that one change rewrites a sixteenth of it. */
 export const shardOf = (id) => `shard-${id[0].toLowerCase()}`;

@@ -9,12 +9,13 @@ const emptyCache = (userId) => ({
   details: new Map(),
   cursor: null,
   catchingUp: false,
+  hasAllDetails: false,
   syncError: null,
 });
 
 /**
  * The signed-in user's copy of the account's bundles. `summaries` holds them all by id; `details` holds the full
- * measurements of those that a screen has open. `cursor` is null until the first sync.
+ * measurements of those that a screen has open. `cursor` is null until the whole list has come.
  */
 export const useMeasurementsStore = create(() => emptyCache(null));
 

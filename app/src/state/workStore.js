@@ -27,6 +27,9 @@ const NO_WORK = {
   discarded: [],
   // A choice of language that the server has not heard of.
   unsentLanguage: null,
+  // See losses.js.
+  isRestoring: false,
+  losses: [],
 };
 
 const workIn = ({ byUser }, user) => ({ ...NO_WORK, ...byUser[user?.id] });

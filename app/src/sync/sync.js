@@ -6,6 +6,7 @@ import { useMeasurementsStore } from "../state/measurementsStore";
 import { currentUser } from "../state/sessionStore";
 import { singleFlight } from "../utils/concurrency";
 import { topUpBundleNumbers } from "./bundleNumbers";
+import { fillDetails } from "./fillDetails";
 import { pushLanguage } from "./language";
 import { pullChanges } from "./pullChanges";
 import { pushEdits } from "./pushEdits";
@@ -31,6 +32,7 @@ export const syncNow = singleFlight(async () => {
     // A server that cannot write, as with a full disk, can still send the list.
     await Promise.all([fetchAccount(), topUpBundleNumbers().catch(warn), pushLanguage().catch(warn)]);
     await pullChanges();
+    fillDetails().catch(warn);
     await pushEdits();
   } catch (error) {
     syncError = error;

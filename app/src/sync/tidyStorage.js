@@ -1,12 +1,10 @@
-import { subDays } from "date-fns/subDays";
-import { detailFiles } from "../state/measurementFiles";
+import { detailFiles, oldestDetailKept } from "../state/measurementFiles";
 import { useMeasurementsStore } from "../state/measurementsStore";
 import { keepOnlyPhotosOf } from "../state/photoCache";
 
 // A preview is about 2 MB and a thumbnail 20 kB. What is removed here is fetched again when it is opened.
 const PREVIEWS_KEPT = 100;
 const THUMBNAILS_KEPT = 2000;
-const DETAIL_DAYS_KEPT = 30;
 
 /** Keeps the phone from filling up: only the photos and boards of recently changed bundles stay. */
 export async function tidyStorage() {
@@ -15,7 +13,7 @@ export async function tidyStorage() {
   await keepOnlyPhotosOf(userId, latestFirst.slice(0, PREVIEWS_KEPT), "preview");
   await keepOnlyPhotosOf(userId, latestFirst.slice(0, THUMBNAILS_KEPT), "thumbnail");
 
-  const oldestKept = subDays(new Date(), DETAIL_DAYS_KEPT).toISOString();
+  const oldestKept = oldestDetailKept();
   const files = detailFiles(userId);
   const stale = (await files.keys()).filter((id) => summaries.get(id)?.updatedAt < oldestKept);
   await Promise.all(stale.map(files.remove));

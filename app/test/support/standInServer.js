@@ -22,6 +22,8 @@ async function overTheWire(formData) {
 export function standInServer(user) {
   const server = { user, measurements: new Map(), uploads: [], changes: [], interceptors: [], nextNumber: 1 };
 
+  server.timeline = "";
+
   server.store = (measurement) => {
     server.measurements.set(measurement.id, measurement);
     server.changes.push(measurement.id);
@@ -50,13 +52,31 @@ export function standInServer(user) {
     return json(server.store({ ...before, photoId, status: "analysing", version: before.version + 1 }));
   }
 
+  const cursorAt = (position) => server.timeline + position;
+
+  function list(query) {
+    const [cursor = cursorAt(server.changes.length), start = 0] = query.get("page")?.split("_") ?? [];
+    const end = Number(start) + Number(query.get("limit"));
+    const rows = [...server.measurements.values()].reverse().map(({ boards, statusEvents, survey, ...row }) => row);
+    return json({
+      measurements: rows.slice(start, end),
+      cursor,
+      nextPage: end < rows.length ? `${cursor}_${end}` : null,
+    });
+  }
+
+  function details(ids) {
+    return json({ measurements: ids.flatMap((id) => server.measurements.get(id) ?? []), remainingIds: [] });
+  }
+
   function changesSince(cursor) {
-    const start = Number(cursor);
+    if (!cursor.startsWith(server.timeline)) return refusal(422, "invalid_cursor");
+    const start = Number(cursor.slice(server.timeline.length));
     const ids = server.changes.slice(start, start + PAGE_SIZE);
     return json({
       measurements: ids.flatMap((id) => server.measurements.get(id) ?? []),
       deletedIds: ids.filter((id) => !server.measurements.has(id)),
-      cursor: String(start + ids.length),
+      cursor: cursorAt(start + ids.length),
       hasMore: start + ids.length < server.changes.length,
     });
   }
@@ -70,6 +90,8 @@ export function standInServer(user) {
       return json({ numbers: Array.from({ length: JSON.parse(body).count }, () => server.nextNumber++) });
     }
     if (path === "/measurements") return method === "POST" ? upload(body) : changesSince(query.get("since"));
+    if (path === "/measurements/list") return list(query);
+    if (path === "/measurements/details") return details(query.get("ids").split(","));
     const measurement = server.measurements.get(path.split("/")[2]);
     return measurement ? json(measurement) : refusal(404, "not_found");
   }

@@ -9,6 +9,8 @@ import { syncNow } from "../../sync/sync";
 import { Banner } from "../Banner";
 import { ErrorBanner } from "../ErrorBanner";
 import { OfflineBanner } from "../OfflineBanner";
+import { LossesBanner } from "../restore/LossesBanner";
+import { UpdateBanner } from "./UpdateBanner";
 
 /** Where the phone stands with the server: what waits to go up, and whether the list is complete. */
 export function SyncBanners() {
@@ -45,6 +47,8 @@ export function SyncBanners() {
           onAction={() => run(() => sendForColleagues(ofColleagues))}
         />
       )}
+      <LossesBanner />
+      <UpdateBanner />
       {catchingUp && <Banner icon="cloud-download-outline" text={t("home.catchingUp")} />}
       <ErrorBanner error={error ?? (syncError?.status === 0 ? null : syncError)} onRetry={syncNow} />
     </>

@@ -10,6 +10,7 @@ import home from "./home.json";
 import integration from "./integration.json";
 import progress from "./progress.json";
 import results from "./results.json";
+import server from "./server.json";
 import settings from "./settings.json";
 import sharing from "./sharing.json";
 import signIn from "./signIn.json";
@@ -28,6 +29,7 @@ const TOPICS = {
   integration,
   progress,
   results,
+  server,
   settings,
   sharing,
   signIn,
