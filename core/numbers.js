@@ -12,13 +12,25 @@ function numberFormat(language, minimumFractionDigits, maximumFractionDigits, gr
   return formats.get(key);
 }
 
+/** `value` times a power of ten, by moving the point in its shortest text, which adds no binary error. */
+function shiftPoint(value, places) {
+  const [digits, exponent = 0] = String(value).split("e");
+  return Number(`${digits}e${Number(exponent) + places}`);
+}
+
+// Halves go away from zero. Left to Intl, they go to the even digit on iOS, and a phone would differ from its PDF.
+function roundTo(value, decimals) {
+  if (!Number.isFinite(value)) return value;
+  return Math.sign(value) * shiftPoint(Math.round(shiftPoint(Math.abs(value), decimals)), -decimals);
+}
+
 /** A number with exactly so many decimals, and the language's separators. */
 export const formatNumber = (value, language, decimals = 0) =>
-  numberFormat(language, decimals, decimals, true).format(value);
+  numberFormat(language, decimals, decimals, true).format(roundTo(value, decimals));
 
 /** A number with at most so many decimals. Text that is read back, as in a field, is not grouped in thousands. */
 export const formatShortNumber = (value, language, { decimals, grouped = false }) =>
-  numberFormat(language, 0, decimals, grouped).format(value);
+  numberFormat(language, 0, decimals, grouped).format(roundTo(value, decimals));
 
 /** The character that a language puts before the decimals. */
 export const decimalSeparator = (language) => formatNumber(0.5, language, 1).charAt(1);

@@ -124,9 +124,14 @@ test("an action on a bundle that has changed meanwhile asks for a reload", async
   await expectStatus(page, "Locked");
 });
 
-test("Home searches and filters, totals what it lists, and keeps archived bundles aside", async ({ openApp, team }) => {
+test("Home searches and filters, totals what it lists, and keeps archived bundles aside", async ({
+  openApp,
+  team,
+  server,
+}) => {
   const oak = await submittedBy(team.measurer, { bundleCode: "OAK-1", species: "Oak" });
   const lastMonth = new Date(Date.now() - 20 * 86_400_000).toISOString();
+  await server.app.db.updateTable("accounts").set({ createdAt: lastMonth }).where("id", "=", oak.accountId).execute();
   await team.supervisor.measure({ bundleCode: "OLD-1", createdAt: lastMonth });
   const page = await openApp(team.supervisor);
   await expect(bundleRows(page)).toHaveText([/OAK-1/, /OLD-1/]);

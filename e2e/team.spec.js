@@ -66,7 +66,10 @@ test("an invite is shared with the server's address, and is useless once revoked
   await tap(supervisor, "Share");
   await expect(text(supervisor, "The invite is copied.")).toBeVisible();
   const message = await supervisor.evaluate(() => navigator.clipboard.readText());
-  expect([message.includes(code), message.includes(server.url)]).toEqual([true, true]);
+  expect([message.includes(code), message.includes(`${server.url}/?join=${code.replace(" ", "")}`)]).toEqual([
+    true,
+    true,
+  ]);
   await tap(supervisor, "Revoke");
   await expect(supervisor.getByTestId("invite-code")).toHaveCount(0);
 

@@ -2,7 +2,6 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { File, Paths } from "expo-file-system";
 import { Accelerometer } from "expo-sensors";
 import { Linking } from "react-native";
-import { CommonResolutions } from "react-native-vision-camera";
 import { documents } from "../src/device/files";
 import { CameraScreen } from "../src/screens/CameraScreen";
 import { currentWork } from "../src/state/workStore";
@@ -30,14 +29,14 @@ async function openLiveCamera() {
   return navigator;
 }
 
-test("the shutter takes one photo at full resolution, however often it is tapped, and moves it out of the cache", async () => {
+test("the shutter takes one photo of 12 MP, however often it is tapped, and moves it out of the cache", async () => {
   await openLiveCamera();
   const shutter = button("Take photo");
   await act(async () => [1, 2].forEach(() => fireEvent.press(shutter)));
   await screen.findByText("Check the photo");
 
   expect(factory.createPhotoOutput.mock.calls[0][0]).toMatchObject({
-    targetResolution: CommonResolutions.HIGHEST_4_3,
+    targetResolution: { width: 3024, height: 4032 },
     containerFormat: "jpeg",
   });
   expect(photoOutput.capturePhotoToFile).toHaveBeenCalledTimes(1);

@@ -100,8 +100,11 @@ export const api = {
 
 /** Whether one of our servers answers at a base URL. */
 export function isOurServer(address) {
-  return fetch(`${address}/health`, { signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) })
-    .then(readJson)
-    .then((health) => health.product === "lumber-measurement")
-    .catch(() => false);
+  return (
+    fetch(`${address}/health`, { signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) })
+      .then(readJson)
+      // On a full disk the supervisor must still get in, to clear it.
+      .then((health) => health.product === "lumber-measurement" || health.code === "disk_full")
+      .catch(() => false)
+  );
 }

@@ -1,6 +1,6 @@
 import { api } from "./client";
 
-/** -> {hasKey, keyCreatedAt, webhook: null | {url, pending, lastResult}} */
+/** -> {hasKey, keyCreatedAt, keyKnownTo, webhook: null | {url, pending, lastResult}} */
 export const fetchIntegration = () => api.get("/integration");
 
 /** Replaces any old key, and resolves to the new one. The server keeps only its hash. */

@@ -7,7 +7,7 @@ import { Footer } from "./Footer";
 import { Text } from "./Text";
 
 /** A light page with a back button and a title. `actions` sit beside the title; `footer` holds the main action. */
-export function Screen({ title, actions, footer, scroll = true, children }) {
+export function Screen({ title, actions, footer, scroll = true, scrollRef, children }) {
   const insets = useSafeAreaInsets();
   const content = [styles.content, { paddingBottom: space.lg + (footer ? 0 : insets.bottom) }];
   return (
@@ -21,7 +21,7 @@ export function Screen({ title, actions, footer, scroll = true, children }) {
         {actions}
       </View>
       {scroll ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={content}>
+        <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" contentContainerStyle={content}>
           {children}
         </ScrollView>
       ) : (

@@ -4,18 +4,21 @@ import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { Button } from "../components/Button";
 import { useFormat } from "../hooks/useFormat";
+import { useStableCallback } from "../hooks/useStableCallback";
 
 /** A day, chosen with the system's calendar. `value` is a Date or null. */
 export function DateInput({ label, value, onChange }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const [open, setOpen] = useState(false);
+  // The day that the open calendar started on, or null. Android's dialog jumps back to it whenever a prop changes.
+  const [start, setStart] = useState(null);
   const shown = value ? format.date(value) : t("home.anyDate");
 
-  function choose(_event, date) {
-    setOpen(false);
+  const close = useStableCallback(() => setStart(null));
+  const choose = useStableCallback((_event, date) => {
+    close();
     onChange(date);
-  }
+  });
 
   return (
     <>
@@ -24,15 +27,15 @@ export function DateInput({ label, value, onChange }) {
         icon="calendar-outline"
         label={shown}
         aria-label={`${label}: ${shown}`}
-        onPress={() => setOpen(!open)}
+        onPress={() => setStart(start ? null : (value ?? new Date()))}
       />
-      {open && (
+      {start && (
         <DateTimePicker
           mode="date"
           display={Platform.OS === "ios" ? "inline" : "default"}
-          value={value ?? new Date()}
+          value={start}
           onValueChange={choose}
-          onDismiss={() => setOpen(false)}
+          onDismiss={close}
         />
       )}
     </>

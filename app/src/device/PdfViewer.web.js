@@ -1,6 +1,8 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Image, Pressable, StyleSheet, View } from "react-native";
+import { Button } from "../components/Button";
+import { EmptyState } from "../components/EmptyState";
 import { Pending } from "../components/Pending";
 import { useRequest } from "../hooks/useRequest";
 import { colors, radius, space } from "../theme";
@@ -29,6 +31,17 @@ async function drawPages(bytes, onPages, signal) {
   await loading.destroy();
 }
 
+/** For a browser that PDF.js does not run in, such as Safari before 18.4. Its own viewer opens in another tab. */
+function OpenElsewhere({ file }) {
+  const { t } = useTranslation();
+  const open = () => window.open(URL.createObjectURL(new Blob([file.content], { type: "application/pdf" })));
+  return (
+    <EmptyState icon="document-text-outline" title={file.name} text={t("sharing.noPreview")}>
+      <Button kind="secondary" icon="open-outline" label={t("sharing.openFile")} onPress={open} />
+    </EmptyState>
+  );
+}
+
 /** The browser's twin of PdfViewer.js. Phones' browsers show no PDF inside a page, so PDF.js draws it. A tap enlarges it. */
 export function PdfViewer({ file }) {
   const { t } = useTranslation();
@@ -37,7 +50,8 @@ export function PdfViewer({ file }) {
   useEffect(() => () => leaving.abort(), [leaving]);
   const drawing = useRequest(() => drawPages(file.content, setPages, leaving.signal));
   const [isEnlarged, setIsEnlarged] = useState(false);
-  if (pages.length === 0 || drawing.error) return <Pending {...drawing} text={t("sharing.preparing")} />;
+  if (drawing.error) return <OpenElsewhere file={file} />;
+  if (pages.length === 0) return <Pending text={t("sharing.preparing")} />;
   return (
     <View style={styles.viewer}>
       <Pressable onPress={() => setIsEnlarged(!isEnlarged)} style={[styles.pages, isEnlarged && styles.enlarged]}>

@@ -1,6 +1,9 @@
 import { createStore, del, get, promisifyRequest, set, setMany } from "idb-keyval";
 
-/** The browser's twin of files.js: each file is a string or a Blob in IndexedDB, under its path. */
+/**
+ * The browser's twin of files.js: each file is text or bytes in IndexedDB, under its path. Safari's private tabs refuse
+ * to store a Blob. Earlier releases stored them, and they read the same way as bytes.
+ */
 function fileArea(name) {
   const store = createStore(name, "files");
   const objectUrls = new Map();
@@ -10,8 +13,13 @@ function fileArea(name) {
     objectUrls.delete(path);
   }
 
+  async function readBlob(path) {
+    const content = await get(path, store);
+    return content === undefined ? null : new Blob([content]);
+  }
+
   async function write(path, content) {
-    await set(path, typeof content === "string" ? content : new Blob([content]), store);
+    await set(path, content, store);
     forgetUrl(path);
   }
 
@@ -31,12 +39,12 @@ function fileArea(name) {
     },
 
     async uri(path) {
-      const blob = objectUrls.has(path) ? null : await get(path, store);
+      const blob = objectUrls.has(path) ? null : await readBlob(path);
       if (blob && !objectUrls.has(path)) objectUrls.set(path, URL.createObjectURL(blob));
       return objectUrls.get(path) ?? null;
     },
 
-    formPart: async (path) => (await get(path, store)) ?? null,
+    formPart: readBlob,
 
     async remove(path) {
       await del(path, store);

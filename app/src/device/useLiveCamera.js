@@ -10,7 +10,8 @@ import {
 } from "react-native-vision-camera";
 
 const PHOTO_OPTIONS = {
-  targetResolution: CommonResolutions.HIGHEST_4_3,
+  // 12 MP. More measures no better, and takes several times as long to send.
+  targetResolution: CommonResolutions.UHD_4_3,
   containerFormat: "jpeg",
   qualityPrioritization: "quality",
 };

@@ -1,10 +1,8 @@
 import { useEffect, useRef, useState } from "react";
+import { openMainCamera, stopStream } from "./mainCamera";
 
-const VIDEO = { facingMode: "environment", width: { ideal: 4096 }, height: { ideal: 3072 } };
 const JPEG_QUALITY = 0.92;
 const PREVIEW_STYLE = { position: "absolute", width: "100%", height: "100%", objectFit: "contain" };
-
-const stopStream = (stream) => stream.getTracks().forEach((track) => track.stop());
 
 function currentFrame(video) {
   const canvas = Object.assign(document.createElement("canvas"), {
@@ -25,7 +23,7 @@ export function useLiveCamera({ active, torch }) {
   useEffect(() => {
     if (!active || !window.isSecureContext) return undefined;
     let wanted = true;
-    const opening = navigator.mediaDevices.getUserMedia({ video: VIDEO });
+    const opening = openMainCamera(navigator.mediaDevices);
     opening.then(
       (stream) => {
         if (!wanted) return;

@@ -1,12 +1,21 @@
 import { useEffect, useMemo, useState } from "react";
 import { fetchProfile } from "../api/account";
-import { fetchTeam } from "../api/team";
+import { fetchIntegration } from "../api/integration";
+import { fetchTeam, fetchTeamLog } from "../api/team";
 import { useReconnections } from "../state/connectionStore";
 import { singleFlight } from "../utils/concurrency";
 import { useAction } from "./useAction";
 
 // Often enough to see a colleague, who stands beside the supervisor, join.
 const REFRESH_INTERVAL_MS = 5000;
+const LATEST_EVENTS = 5;
+
+/** -> {users, invites, events, keyKnownTo} */
+async function loadTeam() {
+  const loading = [fetchTeam(), fetchTeamLog({ limit: LATEST_EVENTS }), fetchIntegration()];
+  const [team, events, { keyKnownTo }] = await Promise.all(loading);
+  return { ...team, events, keyKnownTo };
+}
 
 /** The team, kept fresh. `change(request)` sends one of api/team's requests, then loads the team and the user's role. */
 export function useTeam() {
@@ -18,7 +27,7 @@ export function useTeam() {
   const reload = useMemo(
     () =>
       singleFlight(() =>
-        fetchTeam().then(
+        loadTeam().then(
           (fresh) => setLoaded({ team: fresh, loadError: null }),
           (failure) => setLoaded((loaded) => ({ ...loaded, loadError: failure })),
         ),

@@ -8,9 +8,11 @@ import { FocusedStatusBar } from "../components/FocusedStatusBar";
 import { ListRow } from "../components/ListRow";
 import { NotPrivateBanner } from "../components/NotPrivateBanner";
 import { CredentialsForm } from "../components/signIn/CredentialsForm";
+import { OpenInApp } from "../components/signIn/OpenInApp";
 import { ServerModal } from "../components/signIn/ServerModal";
 import { UnsentBanners } from "../components/signIn/UnsentBanners";
 import { Text } from "../components/Text";
+import { defaultServerAddress } from "../device/defaultServer";
 import { useServerAddress } from "../hooks/useServerAddress";
 import { useSessionStore } from "../state/sessionStore";
 import { colors, column, sheet, space } from "../theme";
@@ -18,13 +20,22 @@ import { colors, column, sheet, space } from "../theme";
 // The picture gives way on a short screen, so that the button shows without scrolling.
 const TALL_SCREEN = 760;
 
-export function SignInScreen() {
+/** `route.params.invite` comes from a link. Each new one starts the form afresh. */
+export function SignInScreen({ route }) {
+  const invite = route.params?.invite;
+  return <SignIn key={JSON.stringify(invite)} invite={invite} />;
+}
+
+function SignIn({ invite }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const address = useServerAddress();
   const endedBy = useSessionStore((session) => session.endedBy);
-  const [changingServer, setChangingServer] = useState(address === "");
+  // Anyone can send a link, so another server than the known one is taken only once the user has seen it.
+  const offered = invite && (invite.server ?? defaultServerAddress());
+  const wanted = offered || address;
+  const [serverToConfirm, setServerToConfirm] = useState(wanted && wanted === address ? null : wanted);
   // Fixed at the start, since the keyboard changes the height.
   const [pictureWidth] = useState(height >= TALL_SCREEN ? 320 : 240);
   return (
@@ -44,17 +55,18 @@ export function SignInScreen() {
           {endedBy && <Banner tone="warning" text={t(`errors.${endedBy}`)} />}
           <UnsentBanners />
           <NotPrivateBanner />
-          <CredentialsForm />
+          <CredentialsForm inviteCode={invite?.code} />
+          {invite && <OpenInApp invite={{ code: invite.code, server: address }} />}
           <ListRow
             icon="server-outline"
             tone="neutral"
             title={t("signIn.server.title")}
             detail={address || t("signIn.server.notSet")}
-            onPress={() => setChangingServer(true)}
+            onPress={() => setServerToConfirm(address)}
           />
         </View>
       </ScrollView>
-      {changingServer && <ServerModal onClose={() => setChangingServer(false)} />}
+      {serverToConfirm !== null && <ServerModal address={serverToConfirm} onClose={() => setServerToConfirm(null)} />}
     </KeyboardAvoidingView>
   );
 }

@@ -11,5 +11,8 @@ export function parseServerAddress(text) {
   }
 }
 
+/** Whether an address leads to this device itself. */
+export const isLoopback = (address) => LOOPBACK.test(new URL(address).hostname);
+
 /** Whether others on the network could read what is sent to this address. */
-export const isExposed = (address) => address.startsWith("http:") && !LOOPBACK.test(new URL(address).hostname);
+export const isExposed = (address) => address.startsWith("http:") && !isLoopback(address);

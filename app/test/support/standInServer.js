@@ -83,6 +83,8 @@ export function standInServer(user) {
 
   function answer({ method, path, query, body }) {
     if (path.endsWith("/retake")) return retake(path.split("/")[2], body);
+    if (path === "/integration") return json({ hasKey: false, keyKnownTo: [], webhook: null });
+    if (path === "/team/log") return json({ events: [{ number: 1, kind: "founded", at: new Date().toISOString() }] });
     if (path === "/me") return json(server.user);
     if (path === "/account")
       return json({ id: user.accountId, name: "Test mill", defaultUnits: "metric", species: [] });

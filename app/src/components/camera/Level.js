@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { watchUp } from "../../device/gravity";
 import { colors, radius } from "../../theme";
 import { tiltOf } from "../../utils/tilt";
+import { Button } from "../Button";
 import { Hint } from "./Hint";
 
 const POINTS_PER_DEGREE = 2;
@@ -13,7 +14,20 @@ const MAX_SHIFT = 60;
 export function Level() {
   const { t } = useTranslation();
   const [tilt, setTilt] = useState(null);
-  useEffect(() => watchUp((up) => setTilt(tiltOf(up))), []);
+  const [permission, setPermission] = useState(null);
+  useEffect(
+    () =>
+      watchUp(
+        (up) => setTilt(tiltOf(up)),
+        (ask) => setPermission({ ask }),
+      ),
+    [],
+  );
+
+  if (permission) {
+    const allow = () => permission.ask().finally(() => setPermission(null));
+    return <Button kind="onDark" label={t("camera.showLevel")} onPress={allow} style={styles.ask} />;
+  }
   if (!tilt) return null;
 
   const shift = Math.max(-MAX_SHIFT, Math.min(MAX_SHIFT, -tilt.pitch * POINTS_PER_DEGREE));
@@ -33,6 +47,7 @@ export function Level() {
 
 const styles = StyleSheet.create({
   level: { position: "absolute", inset: 0, alignItems: "center", justifyContent: "center", pointerEvents: "none" },
+  ask: { position: "absolute", alignSelf: "center", top: "45%" },
   bar: { position: "absolute", borderRadius: radius.round, backgroundColor: colors.onDark },
   across: { width: 32, height: 2 },
   upright: { width: 2, height: 32 },

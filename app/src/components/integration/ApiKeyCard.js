@@ -11,10 +11,11 @@ import { ConfirmModal } from "../ConfirmModal";
 import { ErrorBanner } from "../ErrorBanner";
 import { ListRow } from "../ListRow";
 import { Text } from "../Text";
+import { ReplaceKeyBanner } from "./ReplaceKeyBanner";
 import { Secret } from "./Secret";
 
 /** Whether an inventory system can read the tallies. A key in use is replaced or revoked only after a question. */
-export function ApiKeyCard({ integration: { hasKey, keyCreatedAt }, reload }) {
+export function ApiKeyCard({ integration: { hasKey, keyCreatedAt, keyKnownTo }, reload }) {
   const { t } = useTranslation();
   const format = useFormat();
   const online = useOnline();
@@ -42,6 +43,7 @@ export function ApiKeyCard({ integration: { hasKey, keyCreatedAt }, reload }) {
         title={t(hasKey ? "integration.key.exists" : "integration.key.none")}
         detail={hasKey && format.dateTime(keyCreatedAt)}
       />
+      <ReplaceKeyBanner keyKnownTo={keyKnownTo} />
       {newKey && <Secret title={t("integration.key.once")} value={newKey} testID="api-key" />}
       <ErrorBanner error={error} />
       {hasKey ? (

@@ -50,6 +50,8 @@ export function WebhookCard({ webhook, reload }) {
       await reload();
     });
   const save = handleSubmit(({ url }) => change(url));
+  // Saving the same address again is how the server is told to retry.
+  const sendNow = () => run(() => setWebhook(webhook.url).then(reload));
 
   return (
     <Card title={t("integration.webhook.title")}>
@@ -69,6 +71,14 @@ export function WebhookCard({ webhook, reload }) {
       {webhook && (
         <>
           <LastResult webhook={webhook} reload={reload} />
+          {webhook.pending > 0 && (
+            <Button
+              kind="secondary"
+              label={t("integration.webhook.sendNow")}
+              disabled={!online || busy}
+              onPress={sendNow}
+            />
+          )}
           <Button
             kind="danger"
             label={t("integration.webhook.remove")}

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { emailSchema, inviteCodeSchema, nameSchema, passwordSchema } from "../../../../core/validation.js";
 import { createAccount, joinAccount, signIn } from "../../api/account";
+import { resetPassword } from "../../api/resetPassword";
 import { useAction } from "../../hooks/useAction";
 import { Button } from "../Button";
 import { ErrorBanner } from "../ErrorBanner";
@@ -19,7 +20,13 @@ const MODES = {
   signIn: { send: signIn, fields: { email: emailSchema, password: z.string() } },
   create: { send: createAccount, fields: { name: nameSchema, ...newUser } },
   join: { send: joinAccount, fields: { code: inviteCodeSchema, ...newUser } },
+  reset: {
+    send: resetPassword,
+    fields: { email: emailSchema, code: inviteCodeSchema, password: passwordSchema },
+    labels: { code: "resetCode", password: "newPassword" },
+  },
 };
+const TABS = ["signIn", "create", "join"];
 
 const INPUTS = {
   name: { autoComplete: "organization", autoCapitalize: "words" },
@@ -30,29 +37,31 @@ const INPUTS = {
 
 const BLANK = { name: "", code: "", displayName: "", email: "", password: "" };
 
-/** Sign in, create an account or join one. What was typed stays when the mode changes. */
-export function CredentialsForm() {
+/** Sign in, create an account, join one or reset a password. What was typed stays when the mode changes. */
+export function CredentialsForm({ inviteCode }) {
   const { t } = useTranslation();
-  const [mode, setMode] = useState("signIn");
-  const { send, fields } = MODES[mode];
+  const [mode, setMode] = useState(inviteCode ? "join" : "signIn");
+  const { send, fields, labels } = MODES[mode];
   const { control, handleSubmit, setFocus, reset, getValues } = useForm({
     resolver: zodResolver(z.object(fields)),
-    defaultValues: BLANK,
+    defaultValues: { ...BLANK, code: inviteCode ?? "" },
   });
   const { run, busy, error, clearError } = useAction();
   const submit = handleSubmit((values) => run(() => send(values)));
   const names = Object.keys(fields);
+  const labelOf = (name) => t(`signIn.fields.${labels?.[name] ?? name}`);
 
   function changeMode(newMode) {
     setMode(newMode);
-    reset(getValues());
+    // A password that was forgotten is no start for the new one.
+    reset({ ...getValues(), ...(newMode === "reset" && { code: "", password: "" }) });
     clearError();
   }
 
   return (
     <>
       <Segmented
-        options={Object.keys(MODES).map((value) => ({ value, label: t(`signIn.${value}.tab`) }))}
+        options={TABS.map((value) => ({ value, label: t(`signIn.${value}.tab`) }))}
         value={mode}
         onChange={changeMode}
       />
@@ -62,7 +71,7 @@ export function CredentialsForm() {
           key={name}
           control={control}
           name={name}
-          label={t(`signIn.fields.${name}`)}
+          label={labelOf(name)}
           enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={() => setFocus(names[index + 1])}
@@ -72,14 +81,14 @@ export function CredentialsForm() {
       <PasswordField
         control={control}
         name="password"
-        label={t("signIn.fields.password")}
+        label={labelOf("password")}
         isNew={mode !== "signIn"}
         enterKeyHint="go"
         onSubmitEditing={submit}
       />
       <ErrorBanner error={error} />
-      {error?.code === "wrong_credentials" && <Text variant="caption">{t("signIn.forgotten")}</Text>}
       <Button size="large" label={t(`signIn.${mode}.action`)} busy={busy} onPress={submit} />
+      {mode === "signIn" && <Button kind="plain" label={t("signIn.forgotten")} onPress={() => changeMode("reset")} />}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { isOurServer, serverAddress } from "../../api/client";
+import { isOurServer } from "../../api/client";
 import { useAction } from "../../hooks/useAction";
 import { setServerAddress } from "../../state/sessionStore";
 import { parseServerAddress } from "../../utils/serverAddress";
@@ -9,9 +9,9 @@ import { Field } from "../Field";
 import { SheetModal } from "../SheetModal";
 
 /** Changes the server's address, once one of our servers has answered there. */
-export function ServerModal({ onClose }) {
+export function ServerModal({ address: suggested, onClose }) {
   const { t } = useTranslation();
-  const [text, setText] = useState(serverAddress);
+  const [text, setText] = useState(suggested);
   const [problem, setProblem] = useState(null);
   const { run, busy } = useAction();
 

@@ -1,14 +1,18 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { deactivateUser, reactivateUser, transferSupervisor } from "../../api/team";
+import { createResetCode, deactivateUser, reactivateUser, transferSupervisor } from "../../api/team";
+import { useAction } from "../../hooks/useAction";
 import { Banner } from "../Banner";
 import { Card } from "../Card";
 import { ConfirmModal } from "../ConfirmModal";
+import { ErrorBanner } from "../ErrorBanner";
 import { ListRow } from "../ListRow";
 import { OfflineBanner } from "../OfflineBanner";
 import { SheetModal } from "../SheetModal";
+import { ResetCode } from "./ResetCode";
 
 const ACTIONS = {
+  reset: { icon: "key-outline", tone: "info" },
   transfer: { icon: "shield-checkmark-outline", tone: "accent", send: transferSupervisor, asksFirst: true },
   deactivate: { icon: "person-remove-outline", tone: "danger", send: deactivateUser, asksFirst: true },
   reactivate: { icon: "person-add-outline", tone: "success", send: reactivateUser, asksFirst: false },
@@ -18,12 +22,20 @@ const ACTIONS = {
 export function MemberModal({ member, disabled, onChange, onClose }) {
   const { t } = useTranslation();
   const [question, setQuestion] = useState(null);
+  const [reset, setReset] = useState(null);
+  const { run, error } = useAction();
   const name = member.displayName;
-  const offered = member.active ? ["transfer", "deactivate"] : ["reactivate"];
+  const offered = member.active ? ["reset", "transfer", "deactivate"] : ["reactivate"];
 
   function send(action) {
     onClose();
     onChange(() => ACTIONS[action].send(member.id));
+  }
+
+  function choose(action) {
+    if (action === "reset") run(async () => setReset(await createResetCode(member.id)));
+    else if (ACTIONS[action].asksFirst) setQuestion(action);
+    else send(action);
   }
 
   const rowOf = (action) => (
@@ -35,14 +47,17 @@ export function MemberModal({ member, disabled, onChange, onClose }) {
       detail={t(`team.${action}.about`)}
       right={null}
       disabled={disabled}
-      onPress={() => (ACTIONS[action].asksFirst ? setQuestion(action) : send(action))}
+      onPress={() => choose(action)}
     />
   );
+
+  const choices = reset ? <ResetCode member={member} reset={reset} /> : <Card>{offered.map(rowOf)}</Card>;
 
   return (
     <SheetModal visible title={name} onClose={onClose}>
       <OfflineBanner />
-      {member.role === "supervisor" ? <Banner text={t("team.selfAdvice")} /> : <Card>{offered.map(rowOf)}</Card>}
+      {member.role === "supervisor" ? <Banner text={t("team.selfAdvice")} /> : choices}
+      <ErrorBanner error={error} />
       {question && (
         <ConfirmModal
           visible
