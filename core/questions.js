@@ -1,7 +1,6 @@
 // A question is asked where the total may be far off. Its subject is what it asks about. An answer is the subject
 // that was confirmed, so it lapses by itself when that changes: keeping 47 mm says nothing about 60.
 import { MARKER_SIDE_MM } from "./limits.js";
-import { median, sum } from "./statistics.js";
 
 /** Every question, in the order of asking: each answer can settle those after it. */
 export const QUESTIONS = ["which_boards", "scale", "thickness", "lumber_type"];
@@ -11,14 +10,16 @@ const MAX_ENTRY_OVER_MEASURED = 1.06;
 const MAX_MEASURED_OVER_ENTRY = 1.15;
 // Two bundles of one product measure this much alike.
 const SAME_THICKNESS = 0.04;
-// Layers differ when this share of the wood is thicker or thinner than the rest by this factor.
-const ODD_THICKNESS = 1.25;
-const MIXED_SHARE = 0.2;
+// Layers differ when thicknesses fall in two groups, each at least this share of the boards and this many, with a step
+// of this factor between them. Perspective and rough sawing spread thicknesses too, but evenly, and leave no step.
+const GROUP = { minShare: 0.1, minBoards: 4, step: 1.15 };
+// This share of the boards may lie within the step.
+const STRAY_SHARE = 0.03;
 // Fewer boards than this show nothing plainly.
 const MIN_BOARDS = 6;
 // A board is waney when the two width rules differ by this share of its thickness.
 const WANEY = 0.2;
-const UNEDGED_MIN_WANEY_SHARE = 0.6;
+const UNEDGED_MIN_WANEY_SHARE = 0.5;
 const EDGED_MAX_WANEY_SHARE = 0.05;
 
 /** Whether an entered thickness is too far from the measured one, if there is one. */
@@ -33,11 +34,11 @@ export const coversThickness = (answer, { enteredMm, measuredMm, layersDiffer })
   (!thicknessDiffers({ enteredMm, measuredMm }) || Math.abs(answer.measuredMm / measuredMm - 1) <= SAME_THICKNESS);
 
 function layersDiffer(sizes) {
-  const typical = median(sizes.map((size) => size.thicknessMm));
-  const widthOf = (some) => sum(some.map((size) => size.widthMm));
-  const thick = sizes.filter((size) => size.thicknessMm > typical * ODD_THICKNESS);
-  const thin = sizes.filter((size) => size.thicknessMm < typical / ODD_THICKNESS);
-  return sizes.length >= MIN_BOARDS && Math.max(widthOf(thick), widthOf(thin)) > MIXED_SHARE * widthOf(sizes);
+  const sorted = sizes.map((size) => size.thicknessMm).sort((a, b) => a - b);
+  const least = Math.max(GROUP.minBoards, Math.ceil(GROUP.minShare * sorted.length));
+  const strays = Math.floor(STRAY_SHARE * sorted.length);
+  const inner = sorted.slice(least - 1, sorted.length - least + 1);
+  return inner.some((thin, i) => inner[i + strays + 1] > GROUP.step * thin);
 }
 
 /** The lumber type that the outlines plainly show, or null. */
