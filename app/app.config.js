@@ -13,7 +13,8 @@ module.exports = {
   // Of invite links; see src/utils/inviteLink.js.
   scheme: "lumber-measurement",
   platforms: ["ios", "android", "web"],
-  orientation: "portrait",
+  // Only Results turns: the navigator holds the other screens upright.
+  orientation: "default",
   userInterfaceStyle: "light",
   icon: "./assets/icon.png",
   // The server that the sign-in screen starts with. The web build falls back on the server that it came from.

@@ -42,6 +42,8 @@ const boards = listOf({
   confidence: z.number().min(0).max(1),
   doubtful: z.boolean(),
   doubt: z.enum(DOUBTS).nullable(),
+  // With `maybe_two`: a point on the likeliest joint.
+  joint: z.tuple([z.number(), z.number()]).optional(),
   stack: stackIdSchema,
 });
 

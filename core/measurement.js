@@ -31,7 +31,7 @@ export const boardsFromAnalysis = (found) => found.map((board) => ({ ...board, .
 /**
  * Works out everything that follows from a photo's survey (null before analysis), the bundle form, the outlines and
  * the user's choices. `boards` and `leftOut` are sorted anew into those of the chosen stacks and the others.
- * -> {boards, leftOut, calibration, plane, scalePxPerMm, referenceType, boardCount, volumeM3, boardFeet,
+ * -> {boards, leftOut, chosenIds, calibration, plane, scalePxPerMm, referenceType, boardCount, volumeM3, boardFeet,
  * measuredThicknessMm, warnings, questions, subjects, gaps, doubtCount, handEditCount}.
  * Boards keep their order unless a stack joins them, and their identity when nothing about them changes. In each list
  * live boards are numbered from 1, and deleted ones after them. A width or length that was typed is kept; every other
@@ -41,9 +41,8 @@ export function deriveMeasurement({ survey, form, choices = NO_CHOICES, ...outli
   const calibration = calibrate(survey, form, choices);
   const { plane, scalePxPerMm, referenceType, tapeFactor } = calibration;
   const sizeOf = boardMeasurer(calibration, form.lumberType);
-  const [boards, leftOut] = sortIntoBundle(outlines, chosenStackIds(survey, choices), plane).map((list) =>
-    numberAndSize(list, sizeOf, form),
-  );
+  const chosenIds = chosenStackIds(survey, choices);
+  const [boards, leftOut] = sortIntoBundle(outlines, chosenIds, plane).map((list) => numberAndSize(list, sizeOf, form));
 
   // Boards that were drawn by hand were drawn to the entered thickness, and so cannot check it.
   const sizes = plane ? boards.filter((board) => !board.deleted && board.source !== "manual").map(sizeOf) : [];
@@ -54,6 +53,7 @@ export function deriveMeasurement({ survey, form, choices = NO_CHOICES, ...outli
   return {
     boards,
     leftOut,
+    chosenIds,
     calibration,
     plane,
     scalePxPerMm,

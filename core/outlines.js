@@ -10,6 +10,7 @@ const MIN_SIDE_MM = LIMITS.widthMm.min;
 const SNAP_SLOPE = 0.14;
 // Parts of one board fill most of the outline around them, even with a strap between them.
 const MIN_MERGED_FILL = 0.75;
+const STACKED_THICKNESSES = 1.6;
 
 const toWholePixels = (points) => points.map((point) => point.map((value) => Math.round(value) + 0));
 
@@ -68,6 +69,10 @@ export const mergeOutlines = (polygons) => convexHull(polygons.flat());
 /** Whether outlines lie so that they could be the parts of one board. */
 export const canMergeOutlines = (polygons) =>
   polygons.length > 1 && sum(polygons.map(area)) >= MIN_MERGED_FILL * area(mergeOutlines(polygons));
+
+/** Whether an outline is so high that it holds two layers of this thickness. */
+export const spansLayers = (polygon, calibration, layerMm) =>
+  sectionOf(polygon, calibration).thickness > STACKED_THICKNESSES * layerMm;
 
 function endsOf({ faces }) {
   const middle = (key) => mean(faces.map((face) => face[key]));

@@ -1,6 +1,7 @@
 // Sizes are millimetres inside the product. They become inches and feet only here, on the way in and out.
+import { LIMITS } from "./limits.js";
 import { formatNumber, formatShortNumber, parseNumber, plainText } from "./numbers.js";
-import { roundTo } from "./statistics.js";
+import { clamp, roundTo } from "./statistics.js";
 import { TEXTS } from "./texts/index.js";
 
 const MM_PER_UNIT = { mm: 1, cm: 10, m: 1000, in: 25.4, ft: 304.8 };
@@ -129,3 +130,16 @@ export const formatVolume = (volumeM3, language) =>
 /** Such as "478.74 bf". */
 export const formatBoardFeet = (boardFeet, language) =>
   `${formatNumber(boardFeet, language, 2)} ${TEXTS[language].units.boardFeet}`;
+
+/** The nearest thickness that a person would enter: whole millimetres, or sixteenths of an inch. */
+export function plainThickness(mm, units) {
+  const step = units === "metric" ? 1 : MM_PER_UNIT.in / 16;
+  const { min, max } = LIMITS.thicknessMm;
+  return roundTo(clamp(Math.round(mm / step), Math.ceil(min / step), Math.floor(max / step)) * step, 4);
+}
+
+/** A marker's side as the sheet states it, and as a tape in inches reads it: "100 mm (3 15/16 in)". */
+export function markerSideText(mm, units, language) {
+  const metric = formatThickness(mm, "metric", language);
+  return units === "metric" ? metric : `${metric} (${formatThickness(plainThickness(mm, units), units, language)})`;
+}

@@ -27,6 +27,7 @@ test("check 3: five circled boards take 3,000 mm, and the total follows", async 
   await tap(page, "Set length");
 
   await expect(results.legend).toContainText("3,000 mm × 5");
+  await results.showTiles();
   await expect(results.tile(1)).toHaveAccessibleName(/3,000 mm long/);
   await expect(results.volume).toHaveText(formatVolume(volumeM3, "en"));
 

@@ -113,6 +113,7 @@ test("on plain HTTP the app says that it is not private, and works from sign-up 
   await tap(page, "Use photo");
   await fill(page, FIRST_BUNDLE);
   await tap(page, "Analyse");
+  await tap(page, "Yes, 100 mm");
   await tap(page, "Submit");
   await expectStatus(page, "Submitted");
 });

@@ -1,23 +1,9 @@
-// These need boards of known sizes, so the stand-in analyser finds them: five layers of four, 38 mm thick,
-// whose widths go round 100, 120, 150, 150 and 180 mm. The first tally is 20 pieces and 0.426 m³.
 import { bounds } from "../core/geometry.js";
-import { testPhoto } from "../server/test/support/photos.js";
-import { expect, test as base } from "./support/fixtures.js";
-import { centreOf, lassoAround, resultsOn } from "./support/results.js";
+import { test } from "./support/drafts.js";
+import { expect } from "./support/fixtures.js";
+import { SMALL_PHONE } from "./support/phone.js";
+import { centreOf, lassoAround, typeSize } from "./support/results.js";
 import { bundleRows, button, dialog, expectStatus, field, tap, text } from "./support/steps.js";
-
-const FORM = { thicknessMm: 38, defaultLengthMm: 4000, extraLengthsMm: "[2400]" };
-
-const test = base.extend({
-  /** `openDraft({scene, prepare, client})` measures a scene, lets `prepare` change the draft, and opens its Results. */
-  openDraft: ({ team, openApp }, use) =>
-    use(async ({ scene, prepare = (draft) => draft, client = team.measurer } = {}) => {
-      const draft = await prepare(await team.measurer.measure(FORM, await testPhoto(scene)));
-      const page = await openApp(client, { screen: "Results", id: draft.id });
-      const stored = async () => (await client.get(`/measurements/${draft.id}`)).body;
-      return { page, draft, stored, ...(await resultsOn(page, draft)) };
-    }),
-});
 
 test.use({ stackSettings: { standIn: true } });
 
@@ -42,7 +28,7 @@ test.describe("looking", () => {
 
     // Slowly, since a pinch counts only from the first move that a busy browser gets to see.
     await fingers.pinch(middle, [60, 240], { steps: 30 });
-    await expect(labels).not.toHaveCount(0);
+    await expect(labels.filter({ hasText: "10 · 180" })).toHaveCount(1);
     const zoomed = await restingBox();
     expect(zoomed.width).toBeGreaterThan(2 * whole.width);
 
@@ -58,8 +44,23 @@ test.describe("looking", () => {
     await expect.poll(restingBox).toEqual(opening);
   });
 
+  for (const viewport of [SMALL_PHONE, { width: 640, height: 360 }]) {
+    test(`at ${viewport.width} × ${viewport.height} the bundle fills the free area`, async ({ openDraft }) => {
+      const { page, draft, onScreen, tile, legend } = await openDraft({ viewport, scene: { boards: 120 } });
+      const { left, top, right, bottom } = bounds(draft.boards.flatMap((board) => board.polygon));
+      const [[x, y], [farX, farY]] = await onScreen([left, top], [right, bottom]);
+      expect(farX - x).toBeGreaterThan(260);
+      for (const control of [legend, button(page, "Submit"), page.getByRole("tablist")]) {
+        const box = await control.boundingBox();
+        expect(box.x >= farX || box.y >= farY || box.y + box.height <= y).toBe(true);
+      }
+      await expect(tile(1)).toBeHidden();
+    });
+  }
+
   test("a tap beside a board picks it, and the list, previous and next follow", async ({ openDraft }) => {
-    const { page, fingers, draft, onScreen, tile } = await openDraft();
+    const { page, fingers, draft, onScreen, showTiles, tile } = await openDraft();
+    await showTiles();
     const { left, right, top } = bounds(draft.boards[1].polygon);
     const [[x, y]] = await onScreen([(left + right) / 2, top]);
     await fingers.tap([x, y - 10]);
@@ -75,7 +76,8 @@ test.describe("looking", () => {
 
 test.describe("correcting", () => {
   test("a length takes one tap, a width is typed, and both undo and redo", async ({ openDraft }) => {
-    const { page, tapBoard, tile, totals, volume } = await openDraft();
+    const { page, tapBoard, showTiles, tile, totals, volume } = await openDraft();
+    await showTiles();
     await tapBoard(3);
     await tap(page, "2,400 mm");
     await expect(totals).toHaveText("20 pieces · 0.416 m³");
@@ -98,7 +100,8 @@ test.describe("correcting", () => {
   });
 
   test("a deleted board is drawn again by a long press and a drag", async ({ openDraft }) => {
-    const { page, fingers, draft, tapBoard, onScreen, tile, boardCount, stored } = await openDraft();
+    const { page, fingers, draft, tapBoard, onScreen, showTiles, tile, boardCount, stored } = await openDraft();
+    await showTiles();
     await tapBoard(3);
     await tap(page, "Delete");
     await expect(boardCount).toHaveText("19 pieces");
@@ -107,7 +110,7 @@ test.describe("correcting", () => {
     const ends = await onScreen([left, (top + bottom) / 2], [right, (top + bottom) / 2]);
     await fingers.holdAndDrag(ends, { beforeLift: () => expect(page.getByTestId("sketch-width")).toBeVisible() });
     await expect(heading(page, "Board 3")).toBeVisible();
-    expect(Math.abs((await widthShown(tile(3))) - 150)).toBeLessThanOrEqual(3);
+    await expect.poll(async () => Math.abs((await widthShown(tile(3))) - 150)).toBeLessThanOrEqual(3);
 
     await tap(page, "Close");
     await tap(page, "Submit");
@@ -117,7 +120,8 @@ test.describe("correcting", () => {
   });
 
   test("dragging an end changes the width", async ({ openDraft }) => {
-    const { page, fingers, draft, onScreen, tile } = await openDraft();
+    const { page, fingers, draft, onScreen, showTiles, tile } = await openDraft();
+    await showTiles();
     await tile(1).tap();
     const [[start], [thirtyMm]] = await onScreen([0, 0], [30 * draft.scalePxPerMm, 0]);
     const [x, y] = await centreOf(page.getByRole("img", { name: "Second end of the board" }));
@@ -125,12 +129,12 @@ test.describe("correcting", () => {
       [x, y],
       [x + thirtyMm - start, y + 20],
     ]);
-    await expect(button(page, "Undo")).toBeVisible();
-    expect(Math.abs((await widthShown(tile(1))) - 130)).toBeLessThanOrEqual(1);
+    await expect(tile(1)).toHaveAccessibleName(/ (129|130|131) mm wide/);
   });
 
   test("a board is split at the tapped joint, and merged again", async ({ openDraft }) => {
-    const { page, fingers, draft, onScreen, tile, totals } = await openDraft();
+    const { page, fingers, draft, onScreen, showTiles, tile, totals } = await openDraft();
+    await showTiles();
     const { left, top, bottom } = bounds(draft.boards[2].polygon);
     const pointAt = async (mm) => (await onScreen([left + mm * draft.scalePxPerMm, (top + bottom) / 2]))[0];
     await tile(3).tap();
@@ -158,21 +162,10 @@ test.describe("correcting", () => {
     await expect(button(page, "Submit")).toBeEnabled();
   });
 
-  test("Check these steps through the doubtful boards", async ({ team, openDraft }) => {
-    const prepare = (draft) => team.measurer.edit(draft, { boards: changing(draft, [6, 15], { doubtful: true }) });
-    const { page, boardCount } = await openDraft({ prepare });
-    await tap(page, "Check these (2)");
-    await expect(heading(page, "Board 6")).toBeVisible();
-    await tap(page, "Looks right · 1 more");
-    await expect(heading(page, "Board 15")).toBeVisible();
-    await tap(page, "Delete");
-    await expect(text(page, "All boards are checked")).toBeVisible();
-    await expect(boardCount).toHaveText("19 pieces");
-  });
-
-  test("a wrong thickness is warned of, and mended in the form", async ({ team, openDraft }) => {
-    const { page, volume } = await openDraft({ prepare: (draft) => team.measurer.edit(draft, { thicknessMm: 25 }) });
+  test("a wrong thickness that is kept stays warned of, and is mended in the form", async ({ openDraft }) => {
+    const { page, volume } = await openDraft({ form: { thicknessMm: 25 } });
     await expect(page.getByTestId("scale")).toContainText("Measured 38 mmEntered 25 mm");
+    await tap(page, "Keep 25 mm");
     await expect(text(page, /^The measured thickness is far/)).toBeVisible();
 
     await tap(page, "Edit bundle data");
@@ -180,6 +173,38 @@ test.describe("correcting", () => {
     await tap(page, "Done");
     await expect(volume).toHaveText("0.426 m³");
     await expect(text(page, /^The measured thickness is far/)).toBeHidden();
+  });
+
+  test("a colleague's save closes no open form, and is not put back by it", async ({ team, openDraft }) => {
+    const { page, draft, stored } = await openDraft();
+    await tap(page, "Edit bundle data");
+    await field(page, "Notes").fill("Half a");
+    await team.supervisor.edit(draft, { defaultLengthMm: 3000 });
+    await expect(page.getByText("38 mm × 3,000 mm")).toBeAttached();
+
+    await expect(field(page, "Notes")).toHaveValue("Half a");
+    await tap(page, "Done");
+    await tap(page, "Submit");
+    await expectStatus(page, "Submitted");
+    expect(await stored()).toMatchObject({ defaultLengthMm: 3000, notes: "Half a" });
+  });
+
+  test("two layers are not merged, and the parts of a typed width add up", async ({ openDraft }) => {
+    const { page, tapBoard, totals } = await openDraft();
+    await tap(page, "Cluster");
+    for (const number of [4, 8]) await tapBoard(number);
+    await tap(page, "Merge");
+    await expect(text(page, "These do not lie as parts of one board.")).toBeVisible();
+    await tap(page, "Close");
+
+    await tapBoard(3);
+    await tap(page, "Width");
+    await typeSize(page, "201");
+    await tap(page, "Set width");
+    await expect(totals).toHaveText("20 pieces · 0.433 m³");
+    await tap(page, "Split");
+    await tap(page, "Split");
+    await expect(totals).toHaveText("21 pieces · 0.433 m³");
   });
 });
 

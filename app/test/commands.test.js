@@ -1,6 +1,7 @@
 import { bounds } from "../../core/geometry.js";
 import { liveBoards } from "../../core/tally.js";
 import { BROWSING, COMMANDS, stateOf } from "../src/editing/commands";
+import { confirmationOf, doubtsOf, fixOf } from "../src/editing/doubts";
 import { tallyAfter } from "../src/editing/edits";
 import { lengthsOf } from "../src/editing/lengths";
 import { drawnOutline } from "../src/editing/newBoard";
@@ -57,12 +58,12 @@ describe("a cluster", () => {
       ["tapPhoto", [150, 110], REACH],
       ["tapPhoto", [600, 170], REACH],
     ];
-    const state = play(draft, ["startCluster"], firstColumn, ["circle", rectangle(90, 128, 320, 30)], ...taps);
+    const state = play(draft, ["start", "cluster"], firstColumn, ["circle", rectangle(90, 128, 320, 30)], ...taps);
     expect(state.chosen).toEqual([5, 6, 9, 12]);
   });
 
   test("takes one length as one step of undo, and the legend follows", () => {
-    const { edits, tally, mode } = play(draft, ["startCluster"], firstColumn, ["setLength", 2400]);
+    const { edits, tally, mode } = play(draft, ["start", "cluster"], firstColumn, ["setLength", 2400]);
     expect(edits).toHaveLength(1);
     expect(mode).toEqual(BROWSING);
     expect(lengthsOf(tally)).toMatchObject([
@@ -72,7 +73,7 @@ describe("a cluster", () => {
   });
 
   test("is not merged when its boards lie apart", () => {
-    const state = play(draft, ["startCluster"], ["pickBoard", "b1"], ["pickBoard", "b12"], ["mergeCluster"]);
+    const state = play(draft, ["start", "cluster"], ["pickBoard", "b1"], ["pickBoard", "b12"], ["mergeCluster"]);
     expect(state).toMatchObject({ edits: [], notice: { key: "notOneBoard" } });
   });
 });
@@ -91,9 +92,25 @@ describe("mending outlines", () => {
   });
 
   test("two layers taken for one board are split along it", () => {
-    const stacked = [["pickBoard", "b1"], ["startMerge"], ["pickBoard", "b5"], ["startSplit"]];
-    expect(play(draft, ...stacked).mode.direction).toBe("along");
-    expect(widthsOf(play(draft, ...stacked, ["split"]))).toEqual(widthsOf(play(draft)));
+    const boards = draft.boards.filter(({ id }) => id !== "b5");
+    const stacked = { ...draft, boards: [{ ...boards[0], polygon: rectangle(100, 100, 150, 55) }, ...boards.slice(1)] };
+    const splitting = [["pickBoard", "b1"], ["startSplit"]];
+    expect(play(stacked, ...splitting).mode.direction).toBe("along");
+    expect(widthsOf(play(stacked, ...splitting, ["split"]))).toEqual(widthsOf(play(draft)));
+  });
+
+  test.each([
+    ["of two layers", ["b1", "b5"]],
+    ["with a third between them", ["b1", "b2", "b4"]],
+  ])("boards %s are not merged", (_, ids) => {
+    const state = play(draft, ["start", "cluster"], ...ids.map((id) => ["pickBoard", id]), ["mergeCluster"]);
+    expect(state).toMatchObject({ edits: [], notice: { key: "notOneBoard" } });
+  });
+
+  test("the parts of a typed width add up to it, and merge back into it", () => {
+    const splitting = [["pickBoard", "b1"], ["setWidth", 141], ["startSplit"], ["moveCut", [160, 110]], ["split"]];
+    expect(widthsOf(play(draft, ...splitting)).slice(0, 2)).toEqual([56, 85]);
+    expect(widthsOf(play(draft, ...splitting, ["startMerge"], ["tapPhoto", [200, 110], REACH]))[0]).toBe(141);
   });
 
   test("a board is not added on top of another", () => {
@@ -111,12 +128,46 @@ describe("mending outlines", () => {
   });
 });
 
-test("checking goes through the doubtful boards, whether each is confirmed or deleted", () => {
-  const doubted = twelveBoards({ doubtful: ["b3", "b7", "b11"] });
-  expect(play(doubted, ["startChecking"], ["step", 1]).chosen).toEqual([7]);
-  expect(play(doubted, ["startChecking"], ["confirm"], ["remove"]).selection[0].id).toBe("b11");
+describe("doubts", () => {
+  const DOUBTS = { b2: ["width", 0.7], b6: ["maybe_part", 0.2], b7: ["maybe_part", 0.2], b9: ["maybe_two", 0.4] };
+  const doubting = (board, [doubt, confidence]) => ({ ...board, doubtful: true, doubt, confidence });
+  const doubted = {
+    ...draft,
+    survey: { ...draft.survey, gaps: [{ polygon: rectangle(700, 100, 80), stack: null }] },
+    boards: draft.boards.map((board) => (DOUBTS[board.id] ? doubting(board, DOUBTS[board.id]) : board)),
+  };
+  const { tally } = play(doubted);
+  const doubts = doubtsOf(tally);
 
-  const finished = play(doubted, ["startChecking"], ["confirm"], ["remove"], ["confirm"]);
-  expect(finished).toMatchObject({ mode: BROWSING, notice: { key: "allChecked" }, tally: { boardCount: 11 } });
-  expect(finished.tally.live.filter((board) => board.doubtful)).toEqual([]);
+  test("come worst first, with two parts as one", () => {
+    expect(doubts.map(({ reason, boards }) => [reason, ...boards.map(({ id }) => id)])).toEqual([
+      ["gap"],
+      ["maybe_part", "b6", "b7"],
+      ["maybe_two", "b9"],
+      ["width", "b2"],
+    ]);
+  });
+
+  test("are each settled by their fix, or all at once as they are", () => {
+    const fixed = play(doubted, ...doubts.map((doubt) => ["apply", fixOf(tally, doubt)]));
+    expect(widthsOf(fixed).slice(4, 10)).toEqual([80, 150, 300, 150, 75, 75]);
+    const confirmed = play(doubted, ["apply", confirmationOf(doubts)]);
+    expect([fixed.tally.doubtCount, confirmed.tally.doubtCount]).toEqual([0, 0]);
+    expect(confirmed.tally).toMatchObject({ volumeM3: tally.volumeM3, handEditCount: 0 });
+  });
+
+  test("of a joint outlast one width for all", () => {
+    const { tally: after } = play(doubted, ["pickBoard", "b1"], ["setWidthOfAll", 148]);
+    expect(doubtsOf(after).map(({ reason }) => reason)).toEqual(["gap", "maybe_part", "maybe_two"]);
+  });
+});
+
+test("the scale follows a taped board whose outline is then mended", () => {
+  const taping = [
+    ["pickBoard", "b1"],
+    ["tape", 120],
+    ["pickBoard", "b1"],
+  ];
+  expect(widthsOf(play(draft, ...taping)).slice(0, 2)).toEqual([120, 120]);
+  expect(widthsOf(play(draft, ...taping, ["reshape", rectangle(100, 100, 100)])).slice(0, 2)).toEqual([120, 180]);
 });

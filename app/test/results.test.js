@@ -36,6 +36,7 @@ async function openResults() {
 }
 
 async function deleteFirstBoard() {
+  await act(async () => fireEvent.press(screen.getByRole("tab", { name: /Board widths/ })));
   await press(/^Board 1,/);
   await press("Delete");
   await expectCount("11 pieces");

@@ -35,7 +35,8 @@ export async function resultsOn(page, measurement) {
     onScreen,
     middleOf,
     tapBoard: async (number) => fingers.tap(await middleOf(number)),
-    /** The list's tile for a board, whose name states its sizes. */
+    showTiles: () => page.getByRole("tab", { name: /Board widths/ }).tap(),
+    /** The unfolded list's tile for a board, whose name states its sizes. */
     tile: (number) => page.getByRole("button", { name: new RegExp(`^Board ${number},`) }),
     boardCount: visible("board-count"),
     volume: visible("volume"),
@@ -63,3 +64,6 @@ export async function centreOf(locator) {
   const { x, y, width, height } = await locator.boundingBox();
   return [x + width / 2, y + height / 2];
 }
+
+/** Types into the one field of an open sheet for a size. */
+export const typeSize = (page, size) => page.getByRole("dialog").getByRole("textbox").fill(size);

@@ -1,5 +1,6 @@
 import { readFileSync } from "node:fs";
 import { fileURLToPath } from "node:url";
+import { MARKER_SIDE_MM } from "../../core/limits.js";
 import { newSupervisor, PASSWORD } from "../../server/test/support/client.js";
 
 const sample = (name) => fileURLToPath(new URL(`../../vision/sample/${name}`, import.meta.url));
@@ -18,9 +19,10 @@ function withSamplePhoto(client) {
   });
 }
 
-/** Creates an account, and resolves to the API clients `{supervisor, measurer}`. */
+/** Creates an account that has taped its markers, and resolves to the API clients `{supervisor, measurer}`. */
 export async function newTeam(url) {
   const supervisor = await newSupervisor({ url });
+  await supervisor.put("/account/marker-side", { markerSideMm: MARKER_SIDE_MM });
   const measurer = await supervisor.addMeasurer();
   return { supervisor: withSamplePhoto(supervisor), measurer: withSamplePhoto(measurer) };
 }

@@ -11,22 +11,25 @@ const totalsFields = { boardCount: integer, volumeM3: number, boardFeet: number 
 
 const polygon = listOf(listOf(number));
 
-export const boardReply = object({
-  id: uuid,
-  index: integer,
-  polygon,
-  stack: nullable(integer),
-  source: oneOf(BOARD_SOURCES),
-  confidence: nullable(number),
-  doubtful: boolean,
-  doubt: nullable(oneOf(DOUBTS)),
-  widthMm: integer,
-  lengthMm: integer,
-  widthTyped: boolean,
-  lengthTyped: boolean,
-  reshaped: boolean,
-  deleted: boolean,
-});
+export const boardReply = object(
+  {
+    id: uuid,
+    index: integer,
+    polygon,
+    stack: nullable(integer),
+    source: oneOf(BOARD_SOURCES),
+    confidence: nullable(number),
+    doubtful: boolean,
+    doubt: nullable(oneOf(DOUBTS)),
+    widthMm: integer,
+    lengthMm: integer,
+    widthTyped: boolean,
+    lengthTyped: boolean,
+    reshaped: boolean,
+    deleted: boolean,
+  },
+  { joint: listOf(number) },
+);
 
 const eventReply = object({
   id: uuid,

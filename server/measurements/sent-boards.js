@@ -39,6 +39,7 @@ function mergeBoard(sent, stored, detected, { widthOf, form }) {
     confidence: detected?.confidence ?? null,
     doubtful: sent.doubtful ?? stored?.doubtful ?? false,
     doubt: detected?.doubt ?? null,
+    joint: detected?.joint,
     ...mergeWidth(sent, stored, widthOf),
     ...mergeLength(sent, stored, form.defaultLengthMm),
     reshaped: Boolean(detected) && !hasSameOutline(sent, detected),

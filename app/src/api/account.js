@@ -58,4 +58,8 @@ export const updateProfile = async (changes) => refreshSession("user", await api
 
 export const updateAccount = async (changes) => refreshSession("account", await api.put("/account", changes));
 
+/** Null has the side asked again on the next bundle. */
+export const setMarkerSide = async (markerSideMm) =>
+  refreshSession("account", await api.put("/account/marker-side", { markerSideMm }));
+
 export const changePassword = (passwords) => api.post("/auth/password", passwords);

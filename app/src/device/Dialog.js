@@ -15,6 +15,7 @@ function OuterDialog({ visible, label, onClose, children }) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={["portrait", "landscape"]}
       onRequestClose={top.onClose}
       aria-label={label}
     >

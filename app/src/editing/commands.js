@@ -1,40 +1,38 @@
 // What each tap and gesture on the Results screen does, as pure functions from the present state to an outcome.
 //
-// State = {tally, mode, selection (the mode's live boards), isEditable}
-// Mode = {name: "browse" | "board" | "cluster" | "add" | "split" | "merge", ids, isChecking?, cut?, direction?}
+// State = {tally, mode, selection (the mode's live boards), isEditable, question (the one being asked, or null)}
+// Mode = {name: "browse" | "board" | "cluster" | "add" | "split" | "merge" | "stacks" | "tape", ids, cut?, direction?}
 // Outcome = {mode?, edit?, notice?: {key, ...values}, reveal?: {boardId, closeUp}}
 import { centroid } from "../../../core/geometry.js";
-import { canMergeOutlines, mergeOutlines, splitOutline } from "../../../core/outlines.js";
+import { splitOutline } from "../../../core/outlines.js";
 import { boardAt, boardsInLasso } from "../../../core/selection.js";
-import { measureOutline } from "../../../core/widths.js";
-import { newId } from "../utils/newId";
+import { liveBoards } from "../../../core/tally.js";
 import { formChanges } from "./edits";
+import { additionOf, canMerge, likelyCut, mergeCandidates, mergeOf, splitOf } from "./mending";
 
 export const BROWSING = { name: "browse", ids: [] };
 
 const ONE_BOARD_MODES = ["board", "split", "merge"];
-// An outline this many thicknesses high is two layers taken for one board.
-const STACKED_THICKNESSES = 1.6;
 
 const idsOf = (boards) => boards.map((board) => board.id);
-const onBoard = (id, { isChecking }) => ({ name: "board", ids: [id], isChecking });
-const goTo = (board, mode, closeUp) => ({ mode: onBoard(board.id, mode), reveal: { boardId: board.id, closeUp } });
+const onBoard = (id) => ({ name: "board", ids: [id] });
+const goTo = (board, closeUp) => ({ mode: onBoard(board.id), reveal: { boardId: board.id, closeUp } });
 
 /** The state for a mode, which falls back to browsing once its board is gone or editing has ended. */
-export function stateOf(tally, wantedMode, isEditable) {
+export function stateOf(tally, wantedMode, isEditable, question = null) {
   const ids = new Set(wantedMode.ids);
   const selection = tally.live.filter((board) => ids.has(board.id));
   const lostItsBoard = ONE_BOARD_MODES.includes(wantedMode.name) && selection.length === 0;
   const needsRights = !["browse", "board"].includes(wantedMode.name);
-  if (lostItsBoard || (needsRights && !isEditable)) return { tally, mode: BROWSING, selection: [], isEditable };
-  return { tally, mode: wantedMode, selection, isEditable };
+  const state = { tally, mode: wantedMode, selection, isEditable, question };
+  return lostItsBoard || (needsRights && !isEditable) ? { ...state, mode: BROWSING, selection: [] } : state;
 }
 
-export const doubtfulBoards = (tally) => tally.live.filter((board) => board.doubtful);
+export const hasStacksToChoose = ({ leftOut, chosenIds }) => leftOut.length > 0 || chosenIds.length > 1;
 
-/** The boards that could be the other part of this one. */
-export const mergeCandidates = (tally, board) =>
-  tally.live.filter((other) => other !== board && canMergeOutlines([board.polygon, other.polygon]));
+/** Whether a tap on the photo is meant for a whole stack. */
+export const choosesStacks = ({ mode, question }) =>
+  mode.name === "stacks" || (mode.name === "browse" && question === "which_boards");
 
 /** The two outlines that a cut at this point would leave, or null. */
 export const splitParts = ({ tally, mode, selection }, cut = mode.cut) =>
@@ -46,24 +44,31 @@ function neighbourIn(boards, { index }, direction) {
   return boards.findLast((board) => board.index < index) ?? boards.at(-1);
 }
 
-function checkNext({ tally, mode, selection: [board] }) {
-  const waiting = doubtfulBoards(tally).filter((other) => other !== board);
-  if (waiting.length === 0) return { mode: BROWSING, notice: { key: "allChecked" } };
-  return goTo(neighbourIn(waiting, board, 1), mode, true);
+function merge(tally, boards) {
+  if (!canMerge(tally, boards)) return { notice: { key: "notOneBoard" } };
+  const edit = mergeOf(tally, boards);
+  return { edit, mode: onBoard(edit.parts[0].id), notice: { key: "merged" } };
 }
 
-function merge(boards, mode) {
-  const part = { id: newId(), polygon: mergeOutlines(boards.map((board) => board.polygon)) };
-  return {
-    edit: { type: "replace", ids: idsOf(boards), parts: [part] },
-    mode: onBoard(part.id, mode),
-    notice: { key: "merged", count: boards.length },
-  };
+function toggleStack({ tally }, stack) {
+  const isChosen = !tally.chosenIds.includes(stack);
+  const count = liveBoards(isChosen ? tally.leftOut : tally.boards).filter((board) => board.stack === stack).length;
+  return { edit: { type: "chooseStack", stack, isChosen }, notice: { key: isChosen ? "takenIn" : "leftOut", count } };
 }
 
-function pick({ mode, selection }, board, closeUp) {
-  if (mode.name === "merge") return merge([...selection, board], mode);
-  if (mode.name !== "cluster") return closeUp ? goTo(board, mode, true) : { mode: onBoard(board.id, mode) };
+/** A faint stack is taken in by any tap. One that counts is left out only while stacks are being chosen. */
+function tapStack(state, point, reach) {
+  const { tally, mode, isEditable } = state;
+  if (!isEditable || !["browse", "stacks"].includes(mode.name)) return null;
+  const board = boardAt([...tally.live, ...tally.leftOut], point, reach);
+  if (!choosesStacks(state) && !tally.leftOut.includes(board)) return null;
+  return Number.isInteger(board?.stack) ? toggleStack(state, board.stack) : {};
+}
+
+function pick({ tally, mode, selection }, board, closeUp) {
+  if (mode.name === "merge") return merge(tally, [...selection, board]);
+  if (mode.name === "tape") return { mode: { ...mode, ids: [board.id] } };
+  if (mode.name !== "cluster") return closeUp ? goTo(board, true) : { mode: onBoard(board.id) };
   const ids = mode.ids.includes(board.id) ? mode.ids.filter((id) => id !== board.id) : [...mode.ids, board.id];
   return { mode: { ...mode, ids } };
 }
@@ -78,11 +83,15 @@ export const COMMANDS = {
     const { tally, mode, selection } = state;
     if (mode.name === "add") return {};
     if (mode.name === "split") return moveCut(state, point);
+    const onStack = tapStack(state, point, reach);
+    if (onStack) return onStack;
     const choices = mode.name === "merge" ? mergeCandidates(tally, selection[0]) : tally.live;
     const board = boardAt(choices, point, reach);
     if (board) return pick(state, board, false);
     return ["browse", "board"].includes(mode.name) ? { mode: BROWSING } : {};
   },
+
+  toggleStack,
 
   pickBoard(state, id) {
     const board = state.tally.live.find((candidate) => candidate.id === id);
@@ -95,18 +104,19 @@ export const COMMANDS = {
     return { mode: { ...BROWSING, ids: idsOf(boards) } };
   },
 
-  step({ tally, mode, selection }, direction) {
-    const board = neighbourIn(mode.isChecking ? doubtfulBoards(tally) : tally.live, selection[0], direction);
-    return board ? goTo(board, mode, Boolean(mode.isChecking)) : {};
-  },
+  step: ({ tally, selection }, direction) => goTo(neighbourIn(tally.live, selection[0], direction), false),
 
-  close: ({ mode }) => ({ mode: ["split", "merge"].includes(mode.name) ? onBoard(mode.ids[0], mode) : BROWSING }),
+  close: ({ mode }) => ({ mode: ["split", "merge"].includes(mode.name) ? onBoard(mode.ids[0]) : BROWSING }),
 
-  startChecking: ({ tally }) => goTo(doubtfulBoards(tally)[0], { isChecking: true }, true),
+  /** Enters a mode that begins with no board: "cluster", "add", "stacks" or "tape". */
+  start: (state, name) => ({ mode: { name, ids: [] } }),
 
-  confirm(state) {
-    const { doubtful, id } = state.selection[0];
-    return { ...checkNext(state), edit: doubtful ? { type: "confirm", ids: [id] } : undefined };
+  /** Makes an edit that was worked out elsewhere, as on the sheet of doubts. */
+  apply: (state, edit, notice) => ({ edit, notice }),
+
+  /** `changes` are those that the answer makes to the form. */
+  answer(state, code, subject, changes = {}) {
+    return { edit: { type: "answer", code, subject, changes }, mode: BROWSING };
   },
 
   setLength({ tally, mode, selection }, lengthMm) {
@@ -117,20 +127,31 @@ export const COMMANDS = {
     return { edit, mode: BROWSING, notice: { key: "lengthSet", count: selection.length, lengthMm } };
   },
 
-  setWidth: ({ selection }, widthMm) => ({ edit: { type: "setWidth", ids: idsOf(selection), widthMm } }),
+  setWidth({ mode, selection }, widthMm) {
+    const edit = { type: "setWidth", ids: idsOf(selection), widthMm };
+    if (mode.name !== "cluster") return { edit };
+    return { edit, mode: BROWSING, notice: { key: "widthSet", count: selection.length, widthMm } };
+  },
+
+  setWidthOfAll: ({ tally: { live } }, widthMm) => ({
+    edit: { type: "setWidth", ids: idsOf(live), widthMm },
+    mode: BROWSING,
+    notice: { key: "widthSet", count: live.length, widthMm },
+  }),
+
+  tape: ({ selection }, widthMm) => ({
+    edit: { type: "tape", ids: idsOf(selection), widthMm },
+    mode: BROWSING,
+    notice: { key: "taped" },
+  }),
 
   reshape: ({ selection }, polygon) => ({ edit: { type: "reshape", ids: idsOf(selection), polygon } }),
 
-  remove(state) {
-    const { mode, selection } = state;
-    const deletion = {
-      edit: { type: "delete", ids: idsOf(selection) },
-      notice: { key: "deleted", count: selection.length },
-    };
-    return { ...deletion, ...(mode.isChecking ? checkNext(state) : { mode: BROWSING }) };
-  },
-
-  startCluster: () => ({ mode: { name: "cluster", ids: [] } }),
+  remove: ({ selection }) => ({
+    edit: { type: "delete", ids: idsOf(selection) },
+    mode: BROWSING,
+    notice: { key: "deleted", count: selection.length },
+  }),
 
   circle({ tally, mode }, lasso) {
     const circled = idsOf(boardsInLasso(tally.live, lasso));
@@ -138,36 +159,26 @@ export const COMMANDS = {
     return { mode: { ...mode, ids: [...new Set([...mode.ids, ...circled])] } };
   },
 
-  startAdding: () => ({ mode: { name: "add", ids: [] } }),
-
   /** `polygon` is null when the finger was lifted without a drag. */
   add({ tally }, polygon) {
     if (!polygon) return { notice: { key: "dragToAdd" } };
-    if (boardAt(tally.live, centroid(polygon))) return { notice: { key: "placeTaken" } };
-    const id = newId();
-    return { edit: { type: "add", id, polygon }, mode: onBoard(id, {}), notice: { key: "added" } };
+    if (boardAt([...tally.live, ...tally.leftOut], centroid(polygon))) return { notice: { key: "placeTaken" } };
+    const edit = additionOf(tally, polygon);
+    return { edit, mode: onBoard(edit.id), notice: { key: "added" } };
   },
 
-  startSplit({ tally: { calibration, form }, mode, selection: [board] }) {
-    const { thicknessMm } = measureOutline(board.polygon, calibration, form.lumberType);
-    const direction = thicknessMm > STACKED_THICKNESSES * form.thicknessMm ? "along" : "across";
-    return {
-      mode: { ...mode, name: "split", cut: centroid(board.polygon), direction },
-      reveal: { boardId: board.id, closeUp: true },
-    };
-  },
+  startSplit: ({ tally, mode, selection: [board] }) => ({
+    mode: { ...mode, name: "split", ...likelyCut(tally, board) },
+    reveal: { boardId: board.id, closeUp: true },
+  }),
 
   moveCut,
 
   turnCut: ({ mode, selection }, direction) => ({ mode: { ...mode, direction, cut: centroid(selection[0].polygon) } }),
 
-  split(state) {
-    const parts = splitParts(state).map((polygon) => ({ id: newId(), polygon }));
-    return {
-      edit: { type: "replace", ids: state.mode.ids, parts },
-      mode: onBoard(parts[0].id, state.mode),
-      notice: { key: "split" },
-    };
+  split({ tally, mode, selection: [board] }) {
+    const edit = splitOf(tally, board, mode);
+    return { edit, mode: onBoard(edit.parts[0].id), notice: { key: "split" } };
   },
 
   startMerge({ tally, mode, selection: [board] }) {
@@ -175,13 +186,11 @@ export const COMMANDS = {
     return { mode: { ...mode, name: "merge" }, reveal: { boardId: board.id, closeUp: true } };
   },
 
-  mergeCluster({ mode, selection }) {
-    const fits = canMergeOutlines(selection.map((board) => board.polygon));
-    return fits ? merge(selection, mode) : { notice: { key: "notOneBoard" } };
-  },
+  mergeCluster: ({ tally, selection }) => merge(tally, selection),
 
-  changeForm({ tally }, form) {
-    const changes = formChanges(tally.form, form);
+  /** Only what differs from the form as it was `shown` is changed, so that a colleague's save meanwhile survives. */
+  changeForm(state, shown, form) {
+    const changes = formChanges(shown, form);
     return Object.keys(changes).length > 0 ? { edit: { type: "changeForm", changes } } : {};
   },
 

@@ -2,25 +2,32 @@
 // So one list serves for undo, for a restart, and for applying the work again on top of a colleague's version.
 //
 // Edit = {type: "setLength", ids, lengthMm (null: the bundle's default)} | {type: "setWidth", ids, widthMm}
-//      | {type: "reshape", ids, polygon} | {type: "confirm", ids} | {type: "delete", ids}
-//      | {type: "add", id, polygon} | {type: "replace", ids, parts: [{id, polygon}]} | {type: "changeForm", changes}
-// Sheet = {form, boards}
+//      | {type: "reshape", ids, polygon} | {type: "confirm", ids, gaps?} | {type: "delete", ids}
+//      | {type: "add", id, polygon, stack?} | {type: "replace", ids, parts: [{id, polygon, widthMm? (if typed)}]}
+//      | {type: "changeForm", changes} | {type: "chooseStack", stack, isChosen}
+//      | {type: "answer", code, subject, changes (to the form)} | {type: "tape", ids, widthMm} | {type: "untape"}
+// Sheet = {survey, form, choices, boards (of all stacks)}
 import { calibrate } from "../../../core/calibration.js";
 import { centroid } from "../../../core/geometry.js";
-import { LIMITS } from "../../../core/limits.js";
-import { deriveMeasurement } from "../../../core/measurement.js";
+import { LIMITS, MARKER_SIDE_MM } from "../../../core/limits.js";
+import { choicesOf, deriveMeasurement } from "../../../core/measurement.js";
 import { orderByLayer } from "../../../core/numbering.js";
 import { boardAt } from "../../../core/selection.js";
+import { chosenStackIds } from "../../../core/stacks.js";
+import { choicesSchema } from "../../../core/validation.js";
 import { formOf } from "../utils/bundleForm";
 
-function handMadeBoard({ id, polygon }) {
+function handMadeBoard({ id, polygon, stack = null, widthMm }) {
   return {
     id,
     polygon,
+    stack,
     source: "manual",
     confidence: null,
     doubtful: false,
-    widthTyped: false,
+    doubt: null,
+    widthMm,
+    widthTyped: widthMm !== undefined,
     lengthTyped: false,
     deleted: false,
   };
@@ -31,11 +38,16 @@ function liveBoardsAmong(sheet, ids) {
   return sheet.boards.filter((board) => wanted.has(board.id) && !board.deleted);
 }
 
-function patchBoards(sheet, ids, patch) {
+/** `patchOf(board)` gives the fields to change, unless they are the same for all. */
+function patchBoards(sheet, ids, patchOf) {
   const targets = new Set(liveBoardsAmong(sheet, ids));
   if (targets.size === 0) return null;
-  return { ...sheet, boards: sheet.boards.map((board) => (targets.has(board) ? { ...board, ...patch } : board)) };
+  const patched = (board) => ({ ...board, ...(typeof patchOf === "function" ? patchOf(board) : patchOf) });
+  return { ...sheet, boards: sheet.boards.map((board) => (targets.has(board) ? patched(board) : board)) };
 }
+
+const withChoices = (sheet, changes) => ({ ...sheet, choices: { ...sheet.choices, ...changes } });
+const inOrder = (ids) => [...new Set(ids)].sort((a, b) => a - b);
 
 /** A typed length joins the bundle's one-tap choices while there is room. */
 function offerLength(form, lengthMm) {
@@ -50,9 +62,28 @@ const APPLIERS = {
     if (lengthMm === null) return patchBoards(sheet, ids, { lengthTyped: false });
     return patchBoards({ ...sheet, form: offerLength(sheet.form, lengthMm) }, ids, { lengthMm, lengthTyped: true });
   },
-  setWidth: (sheet, { ids, widthMm }) => patchBoards(sheet, ids, { widthMm, widthTyped: true, doubtful: false }),
-  reshape: (sheet, { ids, polygon }) => patchBoards(sheet, ids, { polygon, widthTyped: false, doubtful: false }),
-  confirm: (sheet, { ids }) => patchBoards(sheet, ids, { doubtful: false }),
+
+  // One width for many boards does not say whether each of them is one board.
+  setWidth: (sheet, { ids, widthMm }) =>
+    patchBoards(sheet, ids, ({ doubtful, doubt }) => ({
+      widthMm,
+      widthTyped: true,
+      doubtful: doubtful && ids.length > 1 && doubt !== "width",
+    })),
+
+  reshape(sheet, { ids, polygon }) {
+    const { tape } = sheet.choices;
+    const isTaped = tape && String(tape.polygon) === String(liveBoardsAmong(sheet, ids)[0]?.polygon);
+    const scaled = isTaped ? withChoices(sheet, { tape: { ...tape, polygon } }) : sheet;
+    return patchBoards(scaled, ids, { polygon, widthTyped: false, doubtful: false, reshaped: true });
+  },
+
+  confirm(sheet, { ids, gaps = [] }) {
+    const confirmed = patchBoards(sheet, ids, { doubtful: false });
+    if (gaps.length === 0) return confirmed;
+    return withChoices(confirmed ?? sheet, { emptyGaps: inOrder([...sheet.choices.emptyGaps, ...gaps]) });
+  },
+
   delete: (sheet, { ids }) => patchBoards(sheet, ids, { deleted: true }),
 
   add(sheet, edit) {
@@ -65,12 +96,28 @@ const APPLIERS = {
   replace(sheet, { ids, parts }) {
     const replaced = liveBoardsAmong(sheet, ids);
     if (replaced.length < ids.length) return null;
-    const { lengthMm, lengthTyped } = replaced.find((board) => board.lengthTyped) ?? replaced[0];
-    const added = parts.map((part) => ({ ...handMadeBoard(part), lengthMm, lengthTyped }));
+    const { lengthMm, lengthTyped, stack } = replaced.find((board) => board.lengthTyped) ?? replaced[0];
+    const added = parts.map((part) => ({ ...handMadeBoard({ ...part, stack }), lengthMm, lengthTyped }));
     return { ...sheet, boards: [...patchBoards(sheet, ids, { deleted: true }).boards, ...added] };
   },
 
   changeForm: (sheet, { changes }) => ({ ...sheet, form: { ...sheet.form, ...changes } }),
+
+  chooseStack(sheet, { stack, isChosen }) {
+    const others = chosenStackIds(sheet.survey, sheet.choices).filter((id) => id !== stack);
+    return withChoices(sheet, { chosenStacks: inOrder(isChosen ? [...others, stack] : others) });
+  },
+
+  answer: (sheet, { code, subject, changes }) =>
+    withChoices(APPLIERS.changeForm(sheet, { changes }), { answers: { ...sheet.choices.answers, [code]: subject } }),
+
+  tape(sheet, { ids, widthMm }) {
+    const [board] = liveBoardsAmong(sheet, ids);
+    if (!board) return null;
+    return withChoices(APPLIERS.setWidth(sheet, { ids, widthMm }), { tape: { polygon: board.polygon, widthMm } });
+  },
+
+  untape: (sheet) => withChoices(sheet, { tape: null }),
 };
 
 /** The sheet after one edit, or null when the edit does not fit it: its boards are gone, or its place is taken. */
@@ -80,12 +127,19 @@ function applyEdit(sheet, edit) {
 
 /**
  * The measurement as it stands after the edits.
- * Returns core's derived figures (boards, calibration, totals, warnings) with `form` and the `applied` edits.
+ * Returns core's derived figures (boards, calibration, totals, warnings) with `form`, `choices` and the `applied` edits.
  */
 export function tallyAfter(measurement, edits) {
-  const { survey } = measurement;
+  // What a phone cached before there were stacks lacks the last two.
+  const { survey, leftOut: leftOutBefore = [], markerSideMm = MARKER_SIDE_MM } = measurement;
+  const stored = [...measurement.boards, ...leftOutBefore];
   const applied = [];
-  let sheet = { form: formOf(measurement), boards: measurement.boards };
+  let sheet = {
+    survey,
+    form: { ...formOf(measurement), markerSideMm },
+    choices: choicesOf(measurement),
+    boards: stored,
+  };
   for (const edit of edits) {
     const next = applyEdit(sheet, edit);
     if (!next) continue;
@@ -93,10 +147,12 @@ export function tallyAfter(measurement, edits) {
     applied.push(edit);
   }
 
-  const { form } = sheet;
-  const hasNewBoards = sheet.boards.length > measurement.boards.length;
-  const boards = hasNewBoards ? orderByLayer(sheet.boards, calibrate(survey, form).plane) : sheet.boards;
-  return { ...deriveMeasurement({ survey, form, boards }), form, applied };
+  const { form, choices } = sheet;
+  const leftOut = sheet.boards.slice(measurement.boards.length, stored.length);
+  const added = sheet.boards.slice(stored.length);
+  const counted = [...sheet.boards.slice(0, measurement.boards.length), ...added];
+  const boards = added.length > 0 ? orderByLayer(counted, calibrate(survey, form).plane) : counted;
+  return { ...deriveMeasurement({ survey, form, choices, boards, leftOut }), form, choices, applied };
 }
 
 /** The fields of `after` that differ, so that a colleague's changes to the others survive. */
@@ -106,10 +162,15 @@ export function formChanges(before, after) {
 }
 
 /** What a save sends of a tally. It replaces all that an edit can change, so that it can also take an edit back. */
-export const savedFieldsOf = ({ form, boards }) => ({ ...form, boards });
+export const savedFieldsOf = ({ form, choices, boards, leftOut }) => ({ ...form, ...choices, boards, leftOut });
+
+const boardContent = (board) => [board.id, board.polygon, board.widthMm, board.lengthMm, board.doubtful, board.deleted];
 
 /** All that an edit can change in a tally, in a shape that is the same before a save and after it. */
-export const contentOf = ({ form, boards }) => [
+export const contentOf = ({ form, choices, boards, leftOut }) => [
   form,
-  boards.map((board) => [board.id, board.polygon, board.widthMm, board.lengthMm, board.doubtful, board.deleted]),
+  // The server stores the choices as its schema orders them.
+  choicesSchema.parse(choices),
+  boards.map(boardContent),
+  leftOut.map(boardContent),
 ];

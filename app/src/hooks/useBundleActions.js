@@ -2,8 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { can } from "../../../core/rights.js";
 import { performAction } from "../api/measurements";
+import { questionsBeforeSubmit } from "../editing/asking";
 import { useOnline } from "../state/connectionStore";
-import { useUser } from "../state/sessionStore";
+import { useAccount, useUser } from "../state/sessionStore";
 import { worksOffline } from "../utils/detailActions";
 import { haptics } from "../utils/haptics";
 import { useAction } from "./useAction";
@@ -17,6 +18,7 @@ const ACTIONS_THAT_ASK_FIRST = ["requestRedo", "delete"];
 export function useBundleActions(measurement, onSettled) {
   const navigation = useNavigation();
   const user = useUser();
+  const account = useAccount();
   const online = useOnline();
   const { run, busy, error, clearError } = useAction();
   const [question, setQuestion] = useState(null);
@@ -28,6 +30,9 @@ export function useBundleActions(measurement, onSettled) {
       if (online && can("reopen", user, measurement)) await performAction("reopen", measurement);
       return navigation.navigate("Results", { id });
     }
+    // Questions are asked on the photo.
+    const mustAsk = action === "submit" && questionsBeforeSubmit(measurement, account).length > 0;
+    if (mustAsk) return navigation.navigate("Results", { id });
     await performAction(action, measurement, options);
     haptics.commit();
     return action === "delete" ? navigation.popToTop() : setQuestion(null);

@@ -45,6 +45,7 @@ const Stack = createNativeStackNavigator();
 const optionsOf = ({ route }) => ({
   headerShown: false,
   gestureEnabled: !SCREENS_WITH_OWN_GESTURES.includes(route.name),
+  orientation: route.name === "Results" ? "default" : "portrait_up",
 });
 
 export function RootNavigator() {

@@ -6,6 +6,7 @@ import { Card } from "../components/Card";
 import { Chip, ChipGroup } from "../components/Chip";
 import { Screen } from "../components/Screen";
 import { Segmented } from "../components/Segmented";
+import { MarkerSide } from "../components/settings/MarkerSide";
 import { SpeciesList } from "../components/settings/SpeciesList";
 import { Text } from "../components/Text";
 import { useOnline } from "../state/connectionStore";
@@ -52,6 +53,9 @@ export function SettingsScreen() {
         {choice("referenceType", REFERENCE_TYPES, "bundle.reference", "bundle.referenceTypes")}
         <Text variant="caption">{t("settings.newBundlesNote")}</Text>
       </Card>
+      {account?.markerSideMm && (
+        <MarkerSide markerSideMm={account.markerSideMm} units={settings.units} online={online} />
+      )}
       <SpeciesList
         title={t("settings.species.own")}
         note={t("settings.species.ownNote")}

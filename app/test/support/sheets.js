@@ -1,4 +1,5 @@
 import { boardsFromAnalysis, deriveMeasurement } from "../../../core/measurement.js";
+import { savedFieldsOf } from "../../src/editing/edits";
 
 const FORM = {
   bundleCode: "1042",
@@ -44,9 +45,8 @@ export function twelveBoards({ doubtful = [] } = {}) {
 }
 
 /** The measurement as the server holds it after a tally was saved. */
-export const savedAs = (measurement, { form, boards }) => ({
+export const savedAs = (measurement, tally) => ({
   ...measurement,
-  ...form,
-  boards,
+  ...savedFieldsOf(tally),
   version: measurement.version + 1,
 });

@@ -2,6 +2,7 @@ import { memo } from "react";
 import { G, Path, Text, TSpan } from "react-native-svg";
 import { bounds, centroid } from "../../../../core/geometry.js";
 import { clamp } from "../../../../core/statistics.js";
+import { widthEntry } from "../../../../core/units.js";
 import { colors, svgFontFamily } from "../../theme";
 import { encloses, padRect } from "../../utils/viewport";
 import { Drawing } from "./Drawing";
@@ -11,7 +12,7 @@ import { boardHeightOf } from "./sketch";
 const FONT_SIZE = { min: 7, max: 13, perBoardHeight: 0.6 };
 const CHARACTER_WIDTH = 0.56;
 // On a board lower than this a label is only its number, so that the wood still shows.
-const DETAILED_BOARD_HEIGHT = 26;
+const DETAILED_BOARD_HEIGHT = 14;
 // How far the longest label reaches from its middle.
 const LABEL_REACH = { x: 120, y: 10 };
 
@@ -34,10 +35,12 @@ const overlapOf = (a, b) => ({
   bottom: Math.min(a.bottom, b.bottom),
 });
 
-/** The most that fits on the board: its number, then its width, then an odd length. */
-function sizeText(board, { room, format, defaultLengthMm }) {
+/** The most that fits on the board: its number, then its width, its unit and an odd length. */
+function sizeText(board, { room, format, form: { defaultLengthMm, units } }) {
   const width = format.width(board.widthMm);
-  const choices = board.lengthMm === defaultLengthMm ? [width] : [`${width} × ${format.length(board.lengthMm)}`, width];
+  const widths = [width, widthEntry(board.widthMm, units, format.language)];
+  const choices =
+    board.lengthMm === defaultLengthMm ? widths : [`${width} × ${format.length(board.lengthMm)}`, ...widths];
   return choices.find((text) => (`${board.index}${text}`.length + 3) * CHARACTER_WIDTH < room) ?? "";
 }
 
@@ -67,7 +70,7 @@ export const BoardLabels = memo(function BoardLabels({ tally, bareId, area, labe
   const labels = live.flatMap((board) => {
     const { x, y, width } = placeOf(board);
     if (board.id === bareId || !encloses(labelArea, { left: x, right: x, top: y, bottom: y })) return [];
-    const context = { room: width / fontSize, format, defaultLengthMm: form.defaultLengthMm };
+    const context = { room: width / fontSize, format, form };
     const size = boardHeight >= DETAILED_BOARD_HEIGHT ? sizeText(board, context) : "";
     return { id: board.id, x, y, number: String(board.index), size };
   });

@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { doubtfulBoards } from "../../editing/commands";
+import { choosesStacks, hasStacksToChoose } from "../../editing/commands";
 import { colors, radius, space, tones, TOUCH } from "../../theme";
 import { haptics } from "../../utils/haptics";
 import { Icon } from "../Icon";
@@ -9,6 +9,9 @@ import { IconButton } from "../IconButton";
 import { Text } from "../Text";
 import { Touchable } from "../Touchable";
 import { useResults } from "./ResultsContext";
+
+// The others explain themselves in their panel, where the words cover no board.
+const HINTED_MODES = ["browse", "add", "split", "merge"];
 
 const Hint = memo(function Hint({ text }) {
   return (
@@ -35,16 +38,23 @@ function CheckThese({ count, onPress }) {
 
 function Guidance() {
   const { t } = useTranslation();
-  const { tally, mode, isEditable, notice, commands, format } = useResults();
+  const results = useResults();
+  const { tally, mode, selection, question, isEditable, notice, format, openSheet } = results;
   if (notice) {
     const length = notice.lengthMm && format.length(notice.lengthMm);
-    return <Hint text={t(`results.notices.${notice.key}`, { count: notice.count, length })} />;
+    const width = notice.widthMm && format.width(notice.widthMm);
+    return <Hint text={t(`results.notices.${notice.key}`, { count: notice.count, length, width })} />;
   }
-  if (!isEditable || tally.boardCount === 0) return null;
-
-  const doubts = doubtfulBoards(tally).length;
-  if (mode.name === "browse" && doubts > 0) return <CheckThese count={doubts} onPress={commands.startChecking} />;
-  return <Hint text={t(`results.hints.${mode.name === "board" && mode.isChecking ? "check" : mode.name}`)} />;
+  if (mode.name === "board") {
+    return <Hint text={`${format.width(selection[0].widthMm)} × ${format.length(selection[0].lengthMm)}`} />;
+  }
+  if (!isEditable) return null;
+  if (choosesStacks(results)) return hasStacksToChoose(tally) ? <Hint text={t("results.hints.stacks")} /> : null;
+  if (mode.name === "browse" && (question || tally.boardCount === 0)) return null;
+  if (mode.name === "browse" && tally.doubtCount > 0) {
+    return <CheckThese count={tally.doubtCount} onPress={() => openSheet("check")} />;
+  }
+  return HINTED_MODES.includes(mode.name) ? <Hint text={t(`results.hints.${mode.name}`)} /> : null;
 }
 
 function UndoButtons() {

@@ -1,15 +1,18 @@
 import { memo, useDeferredValue } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { Path } from "react-native-svg";
+import { isUnchecked } from "../../../../core/review.js";
 import { clamp } from "../../../../core/statistics.js";
 import { liveBoards } from "../../../../core/tally.js";
-import { doubtfulBoards, mergeCandidates, splitParts } from "../../editing/commands";
+import { choosesStacks, splitParts } from "../../editing/commands";
+import { mergeCandidates } from "../../editing/mending";
 import { colors, outline } from "../../theme";
 import { inGroupsOf } from "../../utils/inGroupsOf";
 import { BoardLabels } from "./BoardLabels";
 import { CasedPath } from "./CasedPath";
 import { Drawing, sizeOnScreen } from "./Drawing";
-import { boardHeightOf, outlinesPath } from "./sketch";
+import { LeftOutStacks } from "./LeftOutStacks";
+import { boardHeightOf, boardsPath, outlinesPath } from "./sketch";
 
 const ODD_LENGTH_OPACITY = 0.55;
 const DIM_OPACITY = 0.28;
@@ -17,16 +20,6 @@ const DIM_OPACITY = 0.28;
 const LINE_SHARE = 1 / 9;
 // A shape for each board is slow to build, and one for all of them is slow to change.
 const BOARDS_PER_PATH = 50;
-
-// An edit replaces few outlines, so the path of each is written once.
-const paths = new WeakMap();
-
-function pathOf({ polygon }) {
-  if (!paths.has(polygon)) paths.set(polygon, outlinesPath([polygon]));
-  return paths.get(polygon);
-}
-
-const boardsPath = (boards) => boards.map(pathOf).join("");
 
 const Outlines = memo(function Outlines({ d, color, isDefault, lineWidth }) {
   return (
@@ -61,7 +54,11 @@ function Spotlight({ boards, area: { left, top, right, bottom } }) {
 function Highlights({ state, lineWidth, area }) {
   const { tally, mode, selection } = state;
   const dash = `${3 * lineWidth} ${2 * lineWidth}`;
-  const doubtful = boardsPath(doubtfulBoards(tally).filter((board) => !selection.includes(board)));
+  // Doubts of single boards would only distract from a question about the whole bundle.
+  const doubtful =
+    state.question || choosesStacks(state)
+      ? ""
+      : boardsPath([...tally.live.filter((board) => isUnchecked(board) && !selection.includes(board)), ...tally.gaps]);
   const parts = mode.name === "split" && splitParts(state);
   const candidates = mode.name === "merge" ? mergeCandidates(tally, selection[0]) : [];
   return (
@@ -89,10 +86,17 @@ export function OutlineLayer({ state, lengths, area, scale, labelArea, format })
   return (
     <View style={[styles.layer, sizeOnScreen(area, scale), place]} aria-hidden>
       <Drawing rect={area} area={area} scale={scale}>
+        {tally.leftOut.length > 0 && (
+          <LeftOutStacks
+            boards={tally.leftOut}
+            scale={scale}
+            isOffered={state.isEditable && ["browse", "stacks"].includes(mode.name)}
+          />
+        )}
         <LengthOutlines boards={tally.boards} lengths={lengths} lineWidth={lineWidth} />
         <Highlights state={state} lineWidth={lineWidth} area={area} />
       </Drawing>
-      {labelArea && mode.name !== "split" && (
+      {labelArea && mode.name !== "split" && !choosesStacks(state) && (
         <BoardLabels tally={labelledTally} {...{ bareId, area, labelArea, scale, format }} />
       )}
     </View>

@@ -3,14 +3,11 @@ import { memo, useMemo, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { isOffered } from "../../../../core/rights.js";
-import { clamp } from "../../../../core/statistics.js";
 import { lengthsOf } from "../../editing/lengths";
-import { useCommands } from "../../hooks/useCommands";
-import { useEditor } from "../../hooks/useEditor";
 import { useFormat } from "../../hooks/useFormat";
-import { useSaving } from "../../hooks/useSaving";
+import { useStableCallback } from "../../hooks/useStableCallback";
 import { useUser } from "../../state/sessionStore";
-import { colors, column, space, TOUCH } from "../../theme";
+import { colors, column, MAX_CONTENT_WIDTH, space, TOUCH } from "../../theme";
 import { FocusedStatusBar } from "../FocusedStatusBar";
 import { BoardCanvas } from "./BoardCanvas";
 import { HintRow } from "./HintRow";
@@ -22,9 +19,14 @@ import { Sheets } from "./sheets/Sheets";
 import { SketchLayer } from "./SketchLayer";
 import { TitleBar } from "./TitleBar";
 import { useBackClosesMode } from "./useBackClosesMode";
+import { useCommands } from "./useCommands";
+import { useEditor } from "./useEditor";
+import { useQuestion } from "./useQuestion";
+import { useSaving } from "./useSaving";
 
-// The controls keep one height in every mode, so that the photo never moves under a finger that has just tapped it.
-const CONTROLS = { share: 0.43, min: 292, max: 430, expandedShare: 0.63 };
+// The share of the screen's height that the controls take while the list is unfolded.
+const LIST_SHARE = { portrait: 0.56, landscape: 0.85 };
+const SIDE_PANEL_WIDTH = 344;
 const MIN_FRAME_HEIGHT = 80;
 
 /** The room for the photo, given the gap between the title and the panel: the legend's row is left out of it. */
@@ -34,15 +36,11 @@ function frameIn({ x, y, width, height }) {
 }
 
 /** Where the controls lie over the photo. Each reads the context itself, and draws again only the part that changed. */
-const Overlay = memo(function Overlay({ isExpanded, controlsHeight, format, onFrame }) {
+const Overlay = memo(function Overlay({ controlsHeight, onGap }) {
   return (
     <>
       <TitleBar />
-      <View
-        style={styles.gap}
-        testID="photo-gap"
-        onLayout={(event) => onFrame({ ...frameIn(event.nativeEvent.layout), isExpanded })}
-      >
+      <View style={styles.gap} testID="photo-gap" onLayout={(event) => onGap(event.nativeEvent.layout)}>
         <LengthLegend />
         <ScaleBadge />
       </View>
@@ -50,7 +48,6 @@ const Overlay = memo(function Overlay({ isExpanded, controlsHeight, format, onFr
         <HintRow />
         <Panel />
       </View>
-      <SketchLayer format={format} />
     </>
   );
 });
@@ -60,22 +57,31 @@ export function ResultsEditor({ measurement, reload }) {
   const navigation = useNavigation();
   const user = useUser();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const editor = useEditor(measurement);
   const saving = useSaving(measurement, editor, reload);
-  const { state, commands, notice, reveal } = useCommands(editor);
+  const question = useQuestion(measurement, editor, saving);
+  const { state, commands, notice, reveal } = useCommands(editor, question);
   useBackClosesMode(state.mode, commands);
   const format = useFormat(editor.tally.form.units);
   const lengths = useMemo(() => lengthsOf(editor.tally), [editor.tally]);
-  const [frame, setFrame] = useState(null);
+  const [gapFrame, setGapFrame] = useState(null);
   const [sheet, setSheet] = useState(null);
-  const [showsTally, setShowsTally] = useState(false);
-  const [wantsLongList, setWantsLongList] = useState(false);
+  const [listed, setListed] = useState(null);
 
-  const isExpanded = wantsLongList && state.mode.name === "browse";
-  const controlsHeight = isExpanded
-    ? CONTROLS.expandedShare * height
-    : clamp(CONTROLS.share * height, CONTROLS.min, CONTROLS.max);
+  // The photo is fitted to the panel at rest. A tool's taller panel must not move it under a finger that just tapped it.
+  const fitToGap = useStableCallback((layout) => {
+    if (state.mode.name === "browse" || !gapFrame) setGapFrame({ ...frameIn(layout), cause: `${question}/${!listed}` });
+  });
+  const isLandscape = width > height && height < MAX_CONTENT_WIDTH;
+  const photoRight = width - insets.right - SIDE_PANEL_WIDTH;
+  const sideFrame = useMemo(
+    () => ({ left: insets.left, right: photoRight, top: insets.top, bottom: height - insets.bottom }),
+    [insets, photoRight, height],
+  );
+  const frame = isLandscape ? sideFrame : gapFrame;
+  const controlsHeight = listed ? LIST_SHARE[isLandscape ? "landscape" : "portrait"] * height : undefined;
+  const margins = { paddingTop: insets.top, paddingBottom: insets.bottom + space.sm };
   const retake = () => navigation.navigate("Camera", { retakeId: measurement.id });
 
   if (!editor.isLoaded) return <View style={styles.screen} />;
@@ -89,28 +95,34 @@ export function ResultsEditor({ measurement, reload }) {
     notice,
     lengths,
     format,
-    list: { showsTally, setShowsTally, isExpanded, toggleExpanded: () => setWantsLongList(!wantsLongList) },
+    listed,
+    setListed,
     openSheet: setSheet,
     retake: isOffered("retake", user, measurement) ? retake : null,
   };
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom + space.sm }]}>
+    <View style={styles.screen}>
       <FocusedStatusBar onDark />
       {frame && <BoardCanvas {...{ measurement, state, commands, lengths, frame, reveal, format }} />}
       {/* The canvas stays outside, or React would search its hundreds of labels for readers of the context. */}
       <ResultsContext value={context}>
-        <Overlay {...{ isExpanded, controlsHeight, format }} onFrame={setFrame} />
+        <View style={[styles.overlay, margins, isLandscape && { left: photoRight, right: insets.right }]}>
+          <Overlay controlsHeight={controlsHeight} onGap={fitToGap} />
+        </View>
         <Sheets name={sheet} onClose={() => setSheet(null)} />
       </ResultsContext>
+      <SketchLayer format={format} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.black },
+  overlay: { position: "absolute", top: 0, right: 0, bottom: 0, left: 0, pointerEvents: "box-none" },
   gap: {
     flex: 1,
+    overflow: "hidden",
     flexDirection: "row",
     alignItems: "flex-start",
     justifyContent: "space-between",
@@ -120,6 +132,7 @@ const styles = StyleSheet.create({
   },
   controls: {
     ...column,
+    flexShrink: 1,
     justifyContent: "flex-end",
     gap: space.xs,
     paddingHorizontal: space.sm,

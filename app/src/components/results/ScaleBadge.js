@@ -1,6 +1,7 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { MARKER_SIDE_MM } from "../../../../core/limits.js";
 import { radius, smallPrint, space, tones, TOUCH } from "../../theme";
 import { Icon } from "../Icon";
 import { Text } from "../Text";
@@ -8,15 +9,11 @@ import { Touchable } from "../Touchable";
 import { useResults } from "./ResultsContext";
 
 const SCALE_WARNINGS = ["no_reference", "markers_disagree", "thickness_mismatch", "one_marker"];
+const SCALE_QUESTIONS = ["scale", "thickness"];
 
-const Badge = memo(function Badge({ isTrusted, measuredThicknessMm, thicknessMm, referenceType, format, openSheet }) {
+const Badge = memo(function Badge({ isTrusted, headline, caption, openSheet }) {
   const { t } = useTranslation();
   const { fill, ink } = isTrusted ? tones.success : tones.warning;
-  const headline =
-    measuredThicknessMm === null
-      ? t(referenceType === "none" ? "results.scale.noMarkers" : "results.scale.markers")
-      : t("results.scale.measured", { thickness: format.thickness(measuredThicknessMm) });
-
   return (
     <Touchable
       accessibilityHint={t("results.scale.title")}
@@ -30,22 +27,37 @@ const Badge = memo(function Badge({ isTrusted, measuredThicknessMm, thicknessMm,
           {headline}
         </Text>
         <Text variant="caption" color={ink} style={smallPrint}>
-          {t("results.scale.entered", { thickness: format.thickness(thicknessMm) })}
+          {caption}
         </Text>
       </View>
     </Touchable>
   );
 });
 
-/** The measured thickness beside the entered one: the quickest check of the scale. Green while nothing speaks against it. */
+/**
+ * The measured thickness beside the entered one: the quickest check of the scale. It is green while nothing speaks
+ * against it, and names markers of an unusual size, and those that were switched off.
+ */
 export function ScaleBadge() {
-  const { tally, format, openSheet } = useResults();
-  const { measuredThicknessMm, referenceType, warnings, form, boardCount } = tally;
+  const { t } = useTranslation();
+  const { measurement, tally, question, format, openSheet } = useResults();
+  const { measuredThicknessMm, referenceType, warnings, questions, form, boardCount } = tally;
   if (boardCount === 0) return null;
-  const isTrusted = !warnings.some((code) => SCALE_WARNINGS.includes(code));
-  return (
-    <Badge {...{ isTrusted, measuredThicknessMm, referenceType, format, openSheet }} thicknessMm={form.thicknessMm} />
-  );
+
+  const isTrusted =
+    !warnings.some((code) => SCALE_WARNINGS.includes(code)) &&
+    ![question, ...questions].some((code) => SCALE_QUESTIONS.includes(code));
+  const withoutMarkers = measurement.survey.markerFit ? "markersOff" : "noMarkers";
+  const headline =
+    measuredThicknessMm === null
+      ? t(`results.scale.${referenceType === "none" ? withoutMarkers : "markers"}`)
+      : t("results.scale.measured", { thickness: format.thickness(measuredThicknessMm) });
+  const lines = [t("results.scale.entered", { thickness: format.thickness(form.thicknessMm) })];
+  if (tally.choices.tape) lines.push(t("results.scale.taped"));
+  else if (referenceType !== "none" && form.markerSideMm !== MARKER_SIDE_MM) {
+    lines.push(t("results.scale.markersOf", { side: format.thickness(form.markerSideMm) }));
+  }
+  return <Badge {...{ isTrusted, headline, openSheet }} caption={lines.join(" · ")} />;
 }
 
 const styles = StyleSheet.create({

@@ -32,3 +32,13 @@ export const linePath = (points) => `M${points.map((point) => point.join(" ")).j
 
 /** SVG path data for several closed outlines. */
 export const outlinesPath = (polygons) => polygons.map((polygon) => `${linePath(polygon)}Z`).join("");
+
+// An edit replaces few outlines, so the path of each is written once.
+const paths = new WeakMap();
+
+function pathOf({ polygon }) {
+  if (!paths.has(polygon)) paths.set(polygon, outlinesPath([polygon]));
+  return paths.get(polygon);
+}
+
+export const boardsPath = (boards) => boards.map(pathOf).join("");

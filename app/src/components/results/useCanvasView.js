@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { bounds } from "../../../../core/geometry.js";
+import { choosesStacks } from "../../editing/commands";
 import { useStableCallback } from "../../hooks/useStableCallback";
 import { useZoom } from "../../hooks/useZoom";
 import { TOUCH } from "../../theme";
@@ -26,6 +27,16 @@ function withMargin(rect, share) {
 const bundleRect = (boards) =>
   boards.length > 0 ? withMargin(bounds(boards.flatMap((board) => board.polygon)), BUNDLE_MARGIN) : undefined;
 
+/** What the photo opens on: the bundle, or every stack while they are being chosen. An edit of boards leaves it alone. */
+function useHome({ live, leftOut, chosenIds }, showsAll) {
+  const key = showsAll ? "all" : String(chosenIds);
+  const [home, setHome] = useState(null);
+  if (home?.key === key) return home.rect;
+  const rect = bundleRect(showsAll ? [...live, ...leftOut] : live);
+  setHome({ key, rect });
+  return rect;
+}
+
 /**
  * The zoom of the Results photo: it opens on the bundle, and brings the board of each `reveal` into view.
  * Adds to `useZoom` the `area` of the photo to draw outlines for, and `labelArea` (null while numbers are hidden).
@@ -34,7 +45,7 @@ export function useCanvasView({ measurement, state, frame, reveal }) {
   const { tally, mode, selection } = state;
   const { photoWidth, photoHeight } = measurement;
   const { width, height } = useWindowDimensions();
-  const [home] = useState(() => bundleRect(tally.live));
+  const home = useHome(tally, choosesStacks(state) || tally.boardCount === 0);
   const zoom = useZoom({ photoWidth, photoHeight, frame, home, oneFingerIsTaken: drawsWithOneFinger(mode) });
   const { view, restingView, photo, wholeScale, show } = zoom;
   const boardHeightPx = boardHeightOf(tally);
@@ -48,7 +59,7 @@ export function useCanvasView({ measurement, state, frame, reveal }) {
     if (!encloses(photoRectIn(view.get(), frame, photo), rect)) show(rect, view.get().scale);
   });
   // A banner that comes or goes changes the frame too, but must not move the photo under the user's finger.
-  useEffect(() => void aim(), [aim, reveal, frame.isExpanded, frame.right]);
+  useEffect(() => void aim(), [aim, reveal, home, frame.cause, frame.right]);
 
   const areas = useMemo(() => {
     const around = (margin) =>

@@ -1,7 +1,5 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { doubtfulBoards } from "../../../editing/commands";
-import { Button } from "../../Button";
 import { IconButton } from "../../IconButton";
 import { useResults } from "../ResultsContext";
 import { LengthChoices } from "./LengthChoices";
@@ -52,29 +50,13 @@ export function BoardHeader() {
   );
 }
 
-/** One board's length, or its verdict in the "check these" round, and the tools that mend its outline. */
+/** One board's length, and the tools that mend its outline. */
 export function BoardControls() {
-  const { t } = useTranslation();
-  const { tally, mode, selection, isEditable, commands, openSheet } = useResults();
-  const [board] = selection;
-  const { isChecking } = mode;
-  const stillToCheck = doubtfulBoards(tally).filter((other) => other !== board).length;
-
+  const { isEditable, commands, openSheet } = useResults();
   if (!isEditable) return null;
   return (
     <>
-      {isChecking ? (
-        <Button
-          kind="success"
-          icon="checkmark"
-          label={
-            stillToCheck > 0 ? t("results.check.confirmAndNext", { count: stillToCheck }) : t("results.check.confirm")
-          }
-          onPress={commands.confirm}
-        />
-      ) : (
-        <LengthChoices />
-      )}
+      <LengthChoices />
       <BoardTools commands={commands} openSheet={openSheet} />
     </>
   );

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useResults } from "../ResultsContext";
+import { Instruction } from "./Instruction";
 import { LengthChoices } from "./LengthChoices";
 import { PanelHeader } from "./PanelHeader";
 import { Tool, ToolRow } from "../../Tool";
@@ -10,24 +11,27 @@ export function ClusterHeader() {
   return <PanelHeader title={count > 0 ? t("results.cluster.circled", { count }) : t("results.cluster.title")} />;
 }
 
-/** The circled boards take one length, or are merged or deleted. */
+/** The circled boards take one length or width, or are merged or deleted. */
 export function ClusterControls() {
   const { t } = useTranslation();
-  const { selection, commands } = useResults();
+  const { selection, commands, openSheet } = useResults();
   const count = selection.length;
   return (
     <>
-      <LengthChoices />
+      {count > 0 ? <LengthChoices /> : <Instruction text={t("results.hints.cluster")} />}
       <ToolRow>
         <Tool
-          icon="lasso"
-          kind="active"
-          label={t("results.tools.cluster")}
-          selected
-          grows={false}
-          onPress={commands.close}
+          icon="refresh"
+          label={t("results.tools.clear")}
+          disabled={count === 0}
+          onPress={() => commands.start("cluster")}
         />
-        <Tool icon="refresh" label={t("results.tools.clear")} disabled={count === 0} onPress={commands.startCluster} />
+        <Tool
+          icon="swap-horizontal"
+          label={t("trade.terms.width")}
+          disabled={count === 0}
+          onPress={() => openSheet("width")}
+        />
         <Tool
           icon="link-outline"
           label={t("results.tools.merge")}

@@ -26,9 +26,13 @@ export function NoBoardsPanel() {
   const { tally, isEditable, format, commands, retake } = useResults();
   return (
     <>
-      <Message icon="scan-outline" title={warningText("no_boards", format.language)} />
-      {isEditable && tally.plane && (
-        <Button kind="secondary" icon="add" label={t("results.add.byHand")} onPress={commands.startAdding} />
+      <Message
+        icon="scan-outline"
+        title={warningText("no_boards", format.language)}
+        text={isEditable && tally.leftOut.length > 0 && t("results.stacks.offered")}
+      />
+      {isEditable && tally.plane && tally.leftOut.length === 0 && (
+        <Button kind="secondary" icon="add" label={t("results.add.byHand")} onPress={() => commands.start("add")} />
       )}
       <View style={styles.row}>
         {retake && <Button icon="camera-outline" label={t("common.retake")} onPress={retake} style={styles.button} />}

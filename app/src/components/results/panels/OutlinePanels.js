@@ -1,23 +1,19 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { measureOutline } from "../../../../../core/widths.js";
-import { mergeCandidates, splitParts } from "../../../editing/commands";
-import { colors, space } from "../../../theme";
+import { splitParts } from "../../../editing/commands";
+import { mergeCandidates } from "../../../editing/mending";
+import { space } from "../../../theme";
 import { Button } from "../../Button";
 import { Segmented } from "../../Segmented";
 import { Text } from "../../Text";
 import { useResults } from "../ResultsContext";
 import { BoardGrid } from "./BoardGrid";
+import { Instruction } from "./Instruction";
 import { PanelHeader } from "./PanelHeader";
 import { ToolRow } from "../../Tool";
 
 const CUT_DIRECTIONS = ["across", "along"];
-
-const Instruction = ({ text }) => (
-  <Text color={colors.textSecondary} style={styles.message}>
-    {text}
-  </Text>
-);
 
 function CancelButton() {
   const { t } = useTranslation();
@@ -34,6 +30,16 @@ export function AddPanel() {
       <ToolRow>
         <CancelButton />
       </ToolRow>
+    </>
+  );
+}
+
+export function TapePanel() {
+  const { t } = useTranslation();
+  return (
+    <>
+      <PanelHeader title={t("results.tape.title")} />
+      <Instruction text={t("results.tape.instruction")} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { Activity } from "react";
-import { StyleSheet } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { space } from "../../../theme";
 import { Glass } from "../../Glass";
 import { useResults } from "../ResultsContext";
@@ -7,7 +7,8 @@ import { BoardGrid } from "./BoardGrid";
 import { BoardControls, BoardHeader } from "./BoardPanel";
 import { ClusterControls, ClusterHeader } from "./ClusterPanel";
 import { ConflictPanel, HeldPanel, NoBoardsPanel } from "./MessagePanels";
-import { AddPanel, MergePanel, SplitPanel } from "./OutlinePanels";
+import { AddPanel, MergePanel, SplitPanel, TapePanel } from "./OutlinePanels";
+import { StacksPanel } from "./StacksPanel";
 import { TallyControls, TallyHeader } from "./TallyPanel";
 import { WidthGrid } from "./WidthGrid";
 
@@ -22,6 +23,8 @@ const PLAIN_PANELS = {
   add: AddPanel,
   split: SplitPanel,
   merge: MergePanel,
+  stacks: StacksPanel,
+  tape: TapePanel,
   conflict: ConflictPanel,
   held: HeldPanel,
   noBoards: NoBoardsPanel,
@@ -34,15 +37,18 @@ function panelName({ editor, saving, tally, mode }) {
   return tally.boardCount === 0 && mode.name === "browse" ? "noBoards" : mode.name;
 }
 
-/** The glass panel at the bottom. One with a list gives it all the room there is. */
+/** The glass panel at the bottom. An unfolded list gets all the room there is. */
 export function Panel() {
   const results = useResults();
+  const { listed, tally } = results;
   const name = panelName(results);
   if (name in PLAIN_PANELS) {
     const Content = PLAIN_PANELS[name];
     return (
       <Glass style={styles.panel}>
-        <Content />
+        <ScrollView contentContainerStyle={styles.plain}>
+          <Content />
+        </ScrollView>
       </Glass>
     );
   }
@@ -51,12 +57,12 @@ export function Panel() {
   // Most edits end in browsing, which is quicker to show again than to build.
   const browsing = name === "browse" ? "visible" : "hidden";
   return (
-    <Glass style={[styles.panel, styles.growing]}>
+    <Glass style={[styles.panel, listed && styles.growing]}>
       <Activity mode={browsing}>
         <TallyHeader />
       </Activity>
       {Header && <Header />}
-      {name === "browse" && results.list.showsTally ? <WidthGrid /> : <BoardGrid boards={results.tally.live} />}
+      {listed && (name === "browse" && listed === "widths" ? <WidthGrid /> : <BoardGrid boards={tally.live} />)}
       <Activity mode={browsing}>
         <TallyControls />
       </Activity>
@@ -66,6 +72,7 @@ export function Panel() {
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: 6, padding: space.sm },
+  plain: { gap: 6 },
+  panel: { flexShrink: 1, gap: 6, padding: space.sm },
   growing: { flexGrow: 1 },
 });

@@ -10,12 +10,12 @@ import { useResults } from "../ResultsContext";
 export function StateBanner() {
   const { t } = useTranslation();
   const online = useOnline();
-  const { measurement, tally, editor, saving, format, openSheet } = useResults();
+  const { measurement, tally, editor, saving, question, format, openSheet } = useResults();
   const [warning, ...others] = tally.warnings;
   return (
     <>
       <RedoNote measurement={measurement} />
-      {warning && (
+      {warning && !question && (
         <Banner
           tone="warning"
           text={warningText(warning, format.language)}

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { hasStacksToChoose } from "../../../editing/commands";
 import { colors, space, TOUCH } from "../../../theme";
 import { Banner } from "../../Banner";
 import { Button } from "../../Button";
@@ -7,6 +8,7 @@ import { IconButton } from "../../IconButton";
 import { Text } from "../../Text";
 import { Touchable } from "../../Touchable";
 import { useResults } from "../ResultsContext";
+import { Question } from "./Question";
 import { StateBanner } from "./StateBanner";
 import { Tool, ToolRow } from "../../Tool";
 
@@ -40,7 +42,7 @@ function MainButton() {
 
 function Actions() {
   const { t } = useTranslation();
-  const { measurement, editor, saving, isEditable, commands } = useResults();
+  const { measurement, tally, editor, saving, isEditable, commands } = useResults();
   // Submitting ends the right to edit a moment before the screen is left.
   if (!editor.mayEdit && !saving.busy) {
     const status = t(`trade.statuses.${measurement.status}`);
@@ -49,31 +51,39 @@ function Actions() {
   const tool = { grows: false, disabled: !isEditable };
   return (
     <ToolRow>
-      <Tool icon="lasso" label={t("results.tools.cluster")} onPress={commands.startCluster} {...tool} />
-      <Tool icon="add" label={t("results.tools.add")} onPress={commands.startAdding} {...tool} />
+      <Tool icon="lasso" label={t("results.tools.cluster")} onPress={() => commands.start("cluster")} {...tool} />
+      <Tool icon="add" label={t("results.tools.add")} onPress={() => commands.start("add")} {...tool} />
+      {hasStacksToChoose(tally) && (
+        <Tool
+          icon="layers-outline"
+          label={t("results.tools.stacks")}
+          onPress={() => commands.start("stacks")}
+          {...tool}
+        />
+      )}
       <MainButton />
     </ToolRow>
   );
 }
 
-/** What to know before submitting, and the ways on. */
+/** What to know before submitting, and the ways on. A question stands in the place of Submit until it is answered. */
 export function TallyControls() {
+  const { question } = useResults();
   return (
-    <>
+    <ScrollView style={styles.scrolling} contentContainerStyle={styles.controls}>
       <StateBanner />
-      <Actions />
-    </>
+      {question ? <Question key={question} /> : <Actions />}
+    </ScrollView>
   );
 }
 
-/** The totals at the top of the panel at rest, which choose between each board's width and the tally by width. */
+/** The totals at the top of the panel at rest. Each unfolds a list: of the boards' widths, or the tally by width. */
 export function TallyHeader() {
   const { t } = useTranslation();
-  const { tally, format, commands, list } = useResults();
-  const { showsTally, setShowsTally, isExpanded, toggleExpanded } = list;
+  const { tally, format, commands, listed, setListed } = useResults();
 
-  function showBoards() {
-    setShowsTally(false);
+  function show(list) {
+    setListed(list);
     commands.close();
   }
 
@@ -83,22 +93,22 @@ export function TallyHeader() {
         <TotalTab
           figure={t("common.pieces", { count: tally.boardCount })}
           caption={t("results.widths")}
-          selected={!showsTally}
-          onPress={showBoards}
+          selected={listed === "boards"}
+          onPress={() => show("boards")}
           testID="board-count"
         />
         <TotalTab
           figure={format.amount(tally)}
           caption={t("results.byWidth")}
-          selected={showsTally}
-          onPress={() => setShowsTally(true)}
+          selected={listed === "widths"}
+          onPress={() => show("widths")}
           testID="volume"
         />
       </View>
       <IconButton
-        icon={isExpanded ? "chevron-down" : "chevron-up"}
-        label={t(isExpanded ? "results.shorterList" : "results.longerList")}
-        onPress={toggleExpanded}
+        icon={listed ? "chevron-down" : "chevron-up"}
+        label={t(listed ? "results.shorterList" : "results.longerList")}
+        onPress={() => show(listed ? null : "boards")}
       />
     </View>
   );
@@ -117,5 +127,7 @@ const styles = StyleSheet.create({
     borderColor: colors.line,
   },
   selectedTab: { borderColor: colors.actionInk },
-  main: { flex: 1 },
+  main: { flex: 1, paddingHorizontal: space.xs },
+  scrolling: { flexGrow: 0 },
+  controls: { gap: 6 },
 });

@@ -1,11 +1,11 @@
 import { useEffect, useMemo, useRef, useState } from "react";
 import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
-import { colors, MAX_CONTENT_WIDTH, radius, TOUCH } from "../../../theme";
+import { colors, radius, TOUCH } from "../../../theme";
 import { inGroupsOf } from "../../../utils/inGroupsOf";
 import { Touchable } from "../../Touchable";
 
 const GAP = 4;
-const PANEL_MARGINS = 34;
+const NARROWEST_PANEL = 310;
 
 /** Text in a tile grows only this much with the phone's setting, since the rows have one height. */
 export const TILE_FONT_SCALE = 1.3;
@@ -16,17 +16,14 @@ export function Tile({ selected, style, ...props }) {
 
 /** Tiles in rows that scroll in whatever height the panel has left. It keeps the item at `focusIndex` in view. */
 export function TileGrid({ items, renderTile, minTileWidth, focusIndex = -1, label }) {
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
   const list = useRef(null);
   const offset = useRef(null);
-  const [height, setHeight] = useState(0);
+  const [{ width, height }, setSize] = useState({ width: NARROWEST_PANEL, height: 0 });
 
   const growth = Math.min(fontScale, TILE_FONT_SCALE);
   const rowHeight = Math.round(TOUCH * growth) + GAP;
-  const columns = Math.max(
-    1,
-    Math.floor((Math.min(width, MAX_CONTENT_WIDTH) - PANEL_MARGINS) / (minTileWidth * growth)),
-  );
+  const columns = Math.max(1, Math.floor(width / (minTileWidth * growth)));
   const rows = useMemo(() => inGroupsOf(columns, items), [items, columns]);
   const focusRow = Math.floor(focusIndex / columns);
   const [firstRow] = useState(Math.max(0, focusRow));
@@ -49,7 +46,7 @@ export function TileGrid({ items, renderTile, minTileWidth, focusIndex = -1, lab
   );
 
   return (
-    <View style={styles.room} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
+    <View style={styles.room} onLayout={(event) => setSize(event.nativeEvent.layout)}>
       <FlatList
         ref={list}
         aria-label={label}

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { BundleForm } from "../../bundle/BundleForm";
+import { Banner } from "../../Banner";
 import { Button } from "../../Button";
 import { DiscardModal } from "../../DiscardModal";
 import { SheetModal } from "../../SheetModal";
@@ -10,11 +11,12 @@ import { useResults } from "../ResultsContext";
 /** The bundle form after analysis. A change is an edit like any other: the totals follow, and it can be undone. */
 export function FormModal({ onClose }) {
   const { t } = useTranslation();
-  const { measurement, tally, commands, saving } = useResults();
+  const { measurement, tally, isEditable, commands, saving } = useResults();
+  const [shown] = useState(tally.form);
   const [isAsking, setIsAsking] = useState(false);
 
   function apply(form) {
-    commands.changeForm(form);
+    commands.changeForm(shown, form);
     saving.clearError();
     onClose();
   }
@@ -24,13 +26,14 @@ export function FormModal({ onClose }) {
       visible
       title={t("results.editBundle")}
       onClose={isDirty ? () => setIsAsking(true) : onClose}
-      footer={<Button size="large" label={t("common.done")} onPress={submit} />}
+      footer={<Button size="large" label={t("common.done")} disabled={!isEditable} onPress={submit} />}
     >
+      {!isEditable && <Banner tone="warning" text={t("results.formHeld")} />}
       <Text variant="caption">{t("results.formNote")}</Text>
       {fields}
       <DiscardModal visible={isAsking} onConfirm={onClose} onCancel={() => setIsAsking(false)} />
     </SheetModal>
   );
 
-  return <BundleForm initial={tally.form} measurementId={measurement.id} onSubmit={apply} renderFrame={renderFrame} />;
+  return <BundleForm initial={shown} measurementId={measurement.id} onSubmit={apply} renderFrame={renderFrame} />;
 }

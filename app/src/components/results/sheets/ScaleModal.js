@@ -1,50 +1,67 @@
 import { useTranslation } from "react-i18next";
+import { markerSideText } from "../../../../../core/units.js";
 import { warningText } from "../../../../../core/warnings.js";
 import { Banner } from "../../Banner";
-import { Button } from "../../Button";
 import { Card } from "../../Card";
 import { ListRow } from "../../ListRow";
 import { SheetModal } from "../../SheetModal";
 import { Text } from "../../Text";
 import { useResults } from "../ResultsContext";
 
-/** How far the result can be trusted: where the scale came from, every warning, and the two ways to mend them. */
+/** Where the scale comes from. A taped board also shows how far off the photo's own scale was. */
+function sourceText(t, { referenceType, form, choices, calibration }, format) {
+  if (choices.tape) {
+    const bias = 1 / calibration.tapeFactor - 1;
+    const source = t("results.scale.fromTape", { width: format.width(choices.tape.widthMm) });
+    const percent = format.number(100 * Math.abs(bias), 1);
+    return `${source} ${t(bias < 0 ? "results.scale.readNarrow" : "results.scale.readWide", { percent })}`;
+  }
+  if (referenceType === "none") return t("results.scale.fromThickness");
+  return t("results.scale.fromMarkers", { side: markerSideText(form.markerSideMm, form.units, format.language) });
+}
+
+function Remedies({ onClose }) {
+  const { t } = useTranslation();
+  const { tally, commands, openSheet, retake } = useResults();
+  const closing = (action) => () => {
+    onClose();
+    action();
+  };
+  return (
+    <Card style={{ gap: 0 }}>
+      <ListRow icon="resize-outline" title={t("results.tape.title")} onPress={closing(() => commands.start("tape"))} />
+      {tally.choices.tape && (
+        <ListRow icon="close" title={t("results.tape.drop")} onPress={() => commands.apply({ type: "untape" })} />
+      )}
+      {tally.referenceType !== "none" && (
+        <ListRow icon="qr-code-outline" title={t("settings.markers.title")} onPress={() => openSheet("markerSide")} />
+      )}
+      <ListRow icon="create-outline" title={t("results.editBundle")} onPress={() => openSheet("form")} />
+      {retake && <ListRow icon="camera-outline" title={t("common.retake")} onPress={closing(retake)} />}
+    </Card>
+  );
+}
+
+/** How far the result can be trusted: where the scale came from, every warning, and the ways to mend them. */
 export function ScaleModal({ onClose }) {
   const { t } = useTranslation();
-  const { tally, isEditable, format, openSheet, retake } = useResults();
-  const { measuredThicknessMm, referenceType, warnings, form } = tally;
+  const { tally, isEditable, format } = useResults();
+  const { measuredThicknessMm, warnings, form } = tally;
   const figure = (text) => <Text variant="heading">{text}</Text>;
-
-  function closeAndRetake() {
-    onClose();
-    retake();
-  }
-
-  const footer = isEditable && (
-    <>
-      <Button
-        kind="secondary"
-        icon="create-outline"
-        label={t("results.editBundle")}
-        onPress={() => openSheet("form")}
-      />
-      {retake && <Button kind="secondary" icon="camera-outline" label={t("common.retake")} onPress={closeAndRetake} />}
-    </>
-  );
-
   return (
-    <SheetModal visible title={t("results.scale.title")} onClose={onClose} footer={footer}>
+    <SheetModal visible title={t("results.scale.title")} onClose={onClose}>
       {warnings.map((code) => (
         <Banner key={code} tone="warning" text={warningText(code, format.language)} />
       ))}
       <Card style={{ gap: 0 }}>
-        <Text>{t(referenceType === "none" ? "results.scale.fromThickness" : "results.scale.fromMarkers")}</Text>
+        <Text>{sourceText(t, tally, format)}</Text>
         <ListRow title={t("results.scale.enteredThickness")} right={figure(format.thickness(form.thicknessMm))} />
         {measuredThicknessMm !== null && (
           <ListRow title={t("trade.terms.measuredThickness")} right={figure(format.thickness(measuredThicknessMm))} />
         )}
         <Text variant="caption">{t(`trade.widthRules.${form.lumberType}`)}</Text>
       </Card>
+      {isEditable && <Remedies onClose={onClose} />}
     </SheetModal>
   );
 }

@@ -1,19 +1,31 @@
 import { DialogSeries } from "../../../device/Dialog";
 import { useResults } from "../ResultsContext";
+import { CheckModal } from "./CheckModal";
 import { FormModal } from "./FormModal";
 import { ScaleModal } from "./ScaleModal";
-import { SizeModal } from "./SizeModal";
+import { LengthModal, MarkerSideModal, TapeModal, WidthModal } from "./SizeModals";
 
-/** The open sheet, if any: "scale", "form", "length" or "width". Those that edit close when editing ends. */
+const SHEETS = {
+  scale: ScaleModal,
+  form: FormModal,
+  check: CheckModal,
+  length: LengthModal,
+  width: WidthModal,
+  markerSide: MarkerSideModal,
+};
+
+// The others close when editing ends. The form stays, since it may hold much that was typed.
+const LASTING = ["scale", "form"];
+
+/** The open sheet, if any: a key of SHEETS, or the one that takes a taped width once its board is picked. */
 export function Sheets({ name, onClose }) {
-  const { isEditable, selection } = useResults();
-  if (!name || (name !== "scale" && !isEditable)) return null;
-  if (name === "scale" || name === "form") {
-    return (
-      <DialogSeries onClose={onClose}>
-        {name === "scale" ? <ScaleModal onClose={onClose} /> : <FormModal onClose={onClose} />}
-      </DialogSeries>
-    );
-  }
-  return selection.length > 0 ? <SizeModal size={name} onClose={onClose} /> : null;
+  const { mode, selection, isEditable, commands } = useResults();
+  if (mode.name === "tape" && selection.length > 0) return <TapeModal onClose={commands.close} />;
+  const Sheet = SHEETS[name];
+  if (!Sheet || !(isEditable || LASTING.includes(name))) return null;
+  return (
+    <DialogSeries onClose={onClose}>
+      <Sheet onClose={onClose} />
+    </DialogSeries>
+  );
 }

@@ -1,14 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef } from "react";
-import { can, refusalOf } from "../../../core/rights.js";
-import { isStale } from "../api/client";
-import { performAction } from "../api/measurements";
-import { leadsToSubmit } from "../editing/fate";
-import { isOnline, useOnline } from "../state/connectionStore";
-import { useUser } from "../state/sessionStore";
-import { pushEdits } from "../sync/pushEdits";
-import { haptics } from "../utils/haptics";
-import { useAction } from "./useAction";
+import { can, refusalOf } from "../../../../core/rights.js";
+import { isStale } from "../../api/client";
+import { performAction } from "../../api/measurements";
+import { leadsToSubmit } from "../../editing/fate";
+import { isOnline, useOnline } from "../../state/connectionStore";
+import { useUser } from "../../state/sessionStore";
+import { pushEdits } from "../../sync/pushEdits";
+import { haptics } from "../../utils/haptics";
+import { useAction } from "../../hooks/useAction";
 
 // So that Home and colleagues see a draft's totals at once. If this fails, the next sync sends them.
 const sendDrafts = () => isOnline() && pushEdits().catch(() => {});

@@ -1,21 +1,21 @@
 import { useEffect, useMemo, useState } from "react";
-import { BROWSING, COMMANDS, stateOf } from "../editing/commands";
-import { haptics } from "../utils/haptics";
-import { useStableCallback } from "./useStableCallback";
+import { BROWSING, COMMANDS, stateOf } from "../../editing/commands";
+import { useStableCallback } from "../../hooks/useStableCallback";
+import { haptics } from "../../utils/haptics";
 
 const NOTICE_MS = 3500;
 
 /**
- * Carries out the Results screen's COMMANDS on an editor.
+ * Carries out the Results screen's COMMANDS on an editor, while `question` (or null) is asked.
  * Returns their `state`, the `commands` without the state argument (always the same functions, so that memoised rows
  * stay as they are), the `notice` to show, and the last request to `reveal` a board.
  */
-export function useCommands(editor) {
+export function useCommands(editor, question) {
   const [mode, setMode] = useState(BROWSING);
   const [notice, setNotice] = useState(null);
   const [reveal, setReveal] = useState(null);
   const { tally, isEditable, apply } = editor;
-  const state = useMemo(() => stateOf(tally, mode, isEditable), [tally, mode, isEditable]);
+  const state = useMemo(() => stateOf(tally, mode, isEditable, question), [tally, mode, isEditable, question]);
 
   const carryOut = useStableCallback((command, values) => {
     const outcome = command(state, ...values);

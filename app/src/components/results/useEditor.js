@@ -1,12 +1,12 @@
 import { useEffect, useLayoutEffect, useMemo, useState } from "react";
-import { can } from "../../../core/rights.js";
-import { liveBoards } from "../../../core/tally.js";
-import { tallyAfter } from "../editing/edits";
-import { fateOf, isHeld, reconcile } from "../editing/fate";
-import { NO_HISTORY, record, redo, undo } from "../editing/history";
-import { changeHistory, forgetSavedHistories, useStoredEdits } from "../state/editsStore";
-import { useUser } from "../state/sessionStore";
-import { sendEdits } from "../sync/pushEdits";
+import { can } from "../../../../core/rights.js";
+import { liveBoards } from "../../../../core/tally.js";
+import { tallyAfter } from "../../editing/edits";
+import { fateOf, isHeld, reconcile } from "../../editing/fate";
+import { NO_HISTORY, record, redo, undo } from "../../editing/history";
+import { changeHistory, forgetSavedHistories, useStoredEdits } from "../../state/editsStore";
+import { useUser } from "../../state/sessionStore";
+import { sendEdits } from "../../sync/pushEdits";
 
 /**
  * A measurement with this phone's corrections on top.

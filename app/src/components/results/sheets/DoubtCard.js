@@ -1,0 +1,75 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { colors, radius, space, TOUCH } from "../../../theme";
+import { Button } from "../../Button";
+import { IconButton } from "../../IconButton";
+import { Pill } from "../../Pill";
+import { Text } from "../../Text";
+import { Crop } from "./Crop";
+
+/** One doubt: its crop, its reason, and the two verdicts. `verdict` is null while it is open. */
+export const DoubtCard = memo(function DoubtCard({ doubt, verdict, photo, format, usualWidthMm, ...on }) {
+  const { t } = useTranslation();
+  const { onSettle, onInspect, onUndo } = on;
+  const { reason, boards, polygon } = doubt;
+  const name = boards.map((board) => `${board.index} · ${format.width(board.widthMm)}`).join("  +  ");
+  // A doubted width can be mended in one tap only where the other boards say what it should be.
+  const needsEditor = reason === "width" && [null, boards[0].widthMm].includes(usualWidthMm);
+  const fixLabel = needsEditor
+    ? t("results.check.adjust")
+    : t(`results.check.fixes.${reason}`, { width: usualWidthMm && format.width(usualWidthMm) });
+  const splitAt = reason === "maybe_two" && !verdict ? (joint) => onSettle(doubt, "fixed", joint) : undefined;
+
+  return (
+    <View style={styles.card} testID="doubt">
+      <View style={verdict && styles.settled}>
+        <Crop {...{ photo, polygon }} caption={name} onTap={splitAt} />
+      </View>
+      {boards.length > 0 && !verdict && (
+        <IconButton
+          icon="search"
+          kind="onDark"
+          label={t("results.check.inspect")}
+          onPress={() => onInspect(doubt)}
+          style={styles.inspect}
+        />
+      )}
+      <View style={styles.row}>
+        <Text variant="label" style={styles.reason}>
+          {t(`results.check.reasons.${reason}`)}
+        </Text>
+        {verdict ? (
+          <>
+            <Pill tone="success" icon="checkmark" label={t(`results.check.verdicts.${verdict}`)} />
+            {onUndo && <IconButton icon="arrow-undo" kind="fill" label={t("results.undo")} onPress={onUndo} />}
+          </>
+        ) : (
+          <>
+            <Button
+              kind="secondary"
+              label={fixLabel}
+              onPress={() => (needsEditor ? onInspect(doubt) : onSettle(doubt, "fixed"))}
+              style={styles.verdict}
+            />
+            <Button
+              kind="secondary"
+              label={t(`results.check.rights.${reason}`)}
+              onPress={() => onSettle(doubt, "right")}
+              style={styles.verdict}
+            />
+          </>
+        )}
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radius.control, overflow: "hidden", backgroundColor: colors.surface },
+  settled: { opacity: 0.45 },
+  inspect: { position: "absolute", top: 2, right: 2, transform: [{ scale: 0.75 }] },
+  row: { minHeight: TOUCH + 12, flexDirection: "row", alignItems: "center", gap: 6, padding: 6, paddingLeft: 10 },
+  reason: { flex: 1 },
+  verdict: { minWidth: 64, maxWidth: "32%", paddingHorizontal: space.sm },
+});
