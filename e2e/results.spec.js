@@ -40,7 +40,7 @@ test.describe("looking", () => {
     expect(panned.x).toBeLessThan(zoomed.x - 30);
     expect(panned.width).toBeCloseTo(zoomed.width, 1);
 
-    await fingers.doubleTap([180, 220]);
+    await fingers.doubleTap(await middleOf(11));
     await expect.poll(restingBox).toEqual(opening);
   });
 
