@@ -1,6 +1,5 @@
 // What a reviewer should know of a tally: what nobody has checked, and what was changed by hand.
-import { centroid } from "./geometry.js";
-import { boardAt } from "./selection.js";
+import { centroid, containsPoint } from "./geometry.js";
 import { chosenStackIds, isInBundle } from "./stacks.js";
 
 /** Whether a board's width, or its being counted, comes from a person. An odd length is no correction. */
@@ -13,8 +12,9 @@ export const isUnchecked = (board) => board.doubtful && !board.deleted;
 /** The bundle's gaps that nobody has filled or found empty: [{id: its place in the survey's list, polygon, stack}]. */
 export function openGaps(survey, choices, boards) {
   const chosenIds = chosenStackIds(survey, choices);
+  const isFilled = (point) => boards.some((board) => !board.deleted && containsPoint(board.polygon, point));
   return (survey?.gaps ?? [])
     .map((gap, id) => ({ ...gap, id }))
     .filter((gap) => isInBundle(gap, chosenIds) && !choices.emptyGaps?.includes(gap.id))
-    .filter((gap) => !boardAt(boards, centroid(gap.polygon)));
+    .filter((gap) => !isFilled(centroid(gap.polygon)));
 }
