@@ -32,6 +32,15 @@ describe("results", () => {
 });
 
 describe("failures", () => {
+  test("a photo that cannot be measured names its reason, and its form serves the retake", async () => {
+    const client = await newSupervisor(server);
+    const form = { grade: "B", thicknessMm: 36, markerSideMm: 94 };
+    const failed = await client.measure(form, testPhoto({ fault: "damaged" }));
+    assert.deepEqual([failed.status, failed.failureCode], ["failed", "photo_unreadable"]);
+    const { status, grade, thicknessMm, markerSideMm } = await client.analysed(accepted(await client.retake(failed)));
+    assert.deepEqual([status, { grade, thicknessMm, markerSideMm }], ["draft", form]);
+  });
+
   test("a photo is analysed at most three times, and a retake starts the count again", async () => {
     const client = await newSupervisor(server);
     let failed = await client.measure({}, testPhoto({ fault: "throw" }));

@@ -5,6 +5,7 @@ import { cp, readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { test } from "node:test";
 import { sql } from "kysely";
+import { isHandEdited, isUnchecked } from "../../core/review.js";
 import { openDatabase } from "../database/open.js";
 import { startServer } from "../server.js";
 import { accepted, Client, signIn } from "./support/client.js";
@@ -61,6 +62,20 @@ for (const release of releases) {
     assert.deepEqual(accepted(await supervisor.get("/integration")).keyKnownTo, []);
     const invites = await server.app.db.selectFrom("invites").select("code").where("usedBy", "is", null).execute();
     assert.equal(invites[0]?.code, expected.inviteCode);
+  });
+
+  test(`the bundles of release ${release} are asked nothing, and show their doubts and edits`, async (t) => {
+    const { server, expected } = await openRelease(t, release);
+    const supervisor = new Client(server, expected);
+    for (const { id, status, version, boards } of expected.feed.measurements) {
+      const { questions, doubtCount, handEditCount, leftOut } = await supervisor.reload({ id });
+      assert.deepEqual([questions, leftOut], [[], []]);
+      assert.equal(doubtCount, boards.filter(isUnchecked).length);
+      assert.equal(handEditCount, boards.filter(isHandEdited).length);
+      if (status !== "draft") continue;
+      const edited = await supervisor.edit({ id, version }, { lumberType: "unedged", thicknessMm: 60 });
+      assert.deepEqual([edited.questions, edited.doubtCount], [[], doubtCount]);
+    }
   });
 
   test(`work can go on with the data of release ${release}`, async (t) => {

@@ -12,7 +12,8 @@ const blankJpeg = await blankPicture().jpeg().toBuffer();
 
 /**
  * A JPEG that tells the stand-in analyser what to do:
- * `{boards = 20, markers = true, fault: "throw" | "crash" | "hang", waitForFile, delayMs}`.
+ * `{boards = 20, markers = true, fault: "throw" | "damaged" | "crash" | "hang", waitForFile, delayMs}`,
+ * and the rest of the scene that its `gridAnalysis` takes.
  */
 export function testPhoto(instructions = {}) {
   return Buffer.concat([blankJpeg, Buffer.from(INSTRUCTIONS_MARK + JSON.stringify(instructions))]);

@@ -70,6 +70,7 @@ export async function analysePhoto(bytes) {
   await sleep(delayMs);
   while (waitForFile && !existsSync(waitForFile)) await sleep(20);
   if (fault === "throw") throw new Error("The stand-in was told to fail");
+  if (fault === "damaged") await inspectPhoto(Buffer.from("no photo"));
   if (fault === "crash") process.kill(process.pid, "SIGKILL");
   if (fault === "hang") Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0);
   return gridAnalysis({ ...(await inspectPhoto(bytes)), ...scene });
