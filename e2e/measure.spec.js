@@ -118,7 +118,7 @@ test("on plain HTTP the app says that it is not private, and works from sign-up 
   await expectStatus(page, "Submitted");
 });
 
-test("the form names what is wrong, takes inches as people write them, and asks before dropping them", async ({
+test("the form names what is wrong, takes inches as people write them, and keeps them past Back", async ({
   openApp,
   team,
 }) => {
@@ -145,7 +145,7 @@ test("the form names what is wrong, takes inches as people write them, and asks 
   await fill(page, { "Bundle code": "OAK-2", Thickness: "6/4" });
 
   await tap(page, "Back");
-  await tap(page, "Keep editing");
+  await tap(page, "Use photo");
   await tap(page, "Analyse");
   await expect(button(page, "Submit")).toBeEnabled();
   expect(await onlyBundleOf(team.measurer)).toMatchObject({

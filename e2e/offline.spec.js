@@ -1,4 +1,5 @@
 import { expect, test } from "./support/fixtures.js";
+import { setAirplaneMode, untilPageIsKept } from "./support/network.js";
 import {
   bundleRows,
   button,
@@ -14,10 +15,6 @@ import {
   text,
 } from "./support/steps.js";
 import { BUNDLE_PHOTO } from "./support/team.js";
-
-const setAirplaneMode = (page, on) => page.context().setOffline(on);
-
-const untilPageIsKept = (page) => page.waitForFunction(() => navigator.serviceWorker.controller !== null);
 
 async function queueOffline(page, values = FIRST_BUNDLE) {
   await tap(page, "New measurement");
@@ -81,7 +78,7 @@ test("a code that was taken meanwhile parks that bundle for correction, while th
   await tap(page, "Show");
   await expect(text(page, "Another bundle already has this code.")).toBeVisible();
   await tap(page, "Correct the bundle data");
-  await fill(page, { "Bundle code": "A-8" });
+  await fill(page, { "Bundle code": "A-20" });
   await tap(page, "Analyse");
   await tap(page, "Submit");
   await expectStatus(page, "Submitted");

@@ -1,9 +1,11 @@
 import { assert, constantFrom, integer, property } from "fast-check";
 import { bundleCodeKey, bundleEntrySchema } from "../../core/validation.js";
-import { entryOf, nextForm, sizesInUnits, suggestSpecies } from "../src/utils/bundleForm";
-import { filterBundles, listBundles, NO_FILTER, speciesAmong, totalsOfBundles } from "../src/utils/bundleList";
+import { nextForm } from "../src/components/bundle/nextBundle";
+import { entryOf, sizesInUnits, suggestSpecies } from "../src/utils/bundleForm";
+import { examplesOf, filterBundles, listBundles, NO_FILTER, totalsOfBundles } from "../src/components/home/listing";
 import { singleFlight } from "../src/utils/concurrency";
-import { detailActions } from "../src/utils/detailActions";
+import { detailActions } from "../src/components/detail/detailActions";
+import { isClean } from "../src/utils/review";
 import { isExposed, parseServerAddress } from "../src/utils/serverAddress";
 import { tiltOf } from "../src/utils/tilt";
 import { FORM, measurementOf, MEASURER, SUPERVISOR } from "./support/phone";
@@ -25,17 +27,45 @@ describe("the inventory list", () => {
     ["nothing, which leaves out the archived", {}, ["B-11", "A-11", "A-10"]],
     ["a code in any case, which finds the archived too", { search: " b-1 " }, ["B-11", "B-10"]],
     ["status", { status: "archived" }, ["B-10"]],
-    ["species in any case", { species: "Oak" }, ["A-11", "A-10"]],
+    ["species in any case", { species: { species: "Oak" } }, ["A-11", "A-10"]],
     ["mine only", { mineOnly: true }, ["B-11", "A-10"]],
     ["today", { period: { days: 1 } }, ["B-11"]],
     ["the last 7 days", { period: { days: 7 } }, ["B-11", "A-11"]],
     ["a range of whole days", { period: { from: new Date(2027, 0, 13, 15), to: new Date(2027, 0, 13) } }, ["A-10"]],
   ])("filters by %s", (_, filter, codes) => {
-    const listed = filterBundles(bundles, { ...NO_FILTER, ...filter }, MEASURER.id, now);
+    const listed = filterBundles(bundles, { ...NO_FILTER, ...filter }, MEASURER, now);
     expect(listed.map(({ bundleCode }) => bundleCode)).toEqual(codes);
   });
 
-  test("offers each species once", () => expect(speciesAmong(bundles)).toEqual(["Oak", "Spruce"]));
+  test("offers each species once", () => {
+    expect(examplesOf("species", bundles).map(({ species }) => species)).toEqual(["Spruce", "Oak"]);
+  });
+
+  const codesListed = (fields, filter, user = SUPERVISOR) =>
+    filterBundles(fields.map(measurementOf), { ...NO_FILTER, ...filter }, user, now).map((one) => one.bundleCode);
+
+  test("puts the code that is searched for before those that only hold it", () => {
+    const fields = ["21", "12", "1", "2"].map((bundleCode) => ({ bundleCode }));
+    expect(codesListed(fields, { search: "1" })).toEqual(["1", "12", "21"]);
+  });
+
+  test("gives the supervisor the submitted bundles to review, the riskiest first", () => {
+    const fields = [
+      { bundleCode: "clean" },
+      { bundleCode: "edited", handEditCount: 3 },
+      { bundleCode: "doubted", doubtCount: 46 },
+      { bundleCode: "asked", questions: ["thickness"] },
+      { bundleCode: "locked", questions: ["scale"], status: "locked" },
+    ].map((bundle) => ({ status: "submitted", ...bundle }));
+    expect(codesListed(fields, { task: "review" })).toEqual(["asked", "doubted", "edited", "clean"]);
+    expect(codesListed(fields, { task: "review" }, MEASURER)).toEqual([]);
+  });
+
+  test("calls no bundle clean that has unsent edits, or whose row has no counts", () => {
+    const clean = measurementOf({ questions: [], doubtCount: 0, handEditCount: 0 });
+    const { doubtCount, ...stored } = clean;
+    expect([clean, { ...clean, isUnsent: true }, stored].map(isClean)).toEqual([true, false, false]);
+  });
 
   test("lists a queued bundle once, also when the server has it already, and counts no volume for it", () => {
     const item = (measurementId) => ({ kind: "new", measurementId, payload: FORM, createdAt: now.toISOString() });
@@ -51,6 +81,29 @@ describe("the bundle form", () => {
   test("starts as the last bundle, with the next free number and no notes", () => {
     const work = { lastForm: { ...FORM, grade: "A", notes: "Wet" }, numbers: [7, 8] };
     expect(nextForm(work, settings, new Set([bundleCodeKey("7")]))).toEqual({ ...FORM, grade: "A", bundleCode: "8" });
+  });
+
+  test.each([
+    ["RO-1001", "RO-1002"],
+    ["5001", "5002"],
+    ["A-0099/b", "A-0100/b"],
+    ["T-1", "T-3"],
+    ["OAK", "7"],
+    ["9".repeat(15).padStart(32, "X"), "7"],
+  ])("follows the typed code %s with %s", (bundleCode, next) => {
+    const work = { lastForm: { ...FORM, bundleCode }, isOwnCode: true, numbers: [7] };
+    expect(nextForm(work, settings, new Set(["t-2"])).bundleCode).toBe(next);
+  });
+
+  test("takes up what was corrected on Results, but not its odd lengths", () => {
+    const corrected = { ...FORM, bundleCode: "RO-1", thicknessMm: 38, extraLengthsMm: [3000, 2750] };
+    const work = { lastForm: { ...FORM, thicknessMm: 83 }, numbers: [2] };
+    expect(nextForm(work, settings, new Set(), corrected)).toEqual({ ...FORM, bundleCode: "RO-2" });
+  });
+
+  test("leaves sizes that were typed for the other units as they are", () => {
+    const entry = { units: "metric", thickness: "4/4", defaultLength: "8", extraLengths: ["10", ""] };
+    expect(entry).toMatchObject(sizesInUnits(entry, "imperial", "en"));
   });
 
   test("starts blank for the first bundle, and without a code when the reserve is used up", () => {

@@ -1,11 +1,14 @@
 // Messages from the contact form. The operator reads them with `lumber support`.
 import { randomUUID } from "node:crypto";
 
-/** Resolves to the new message's id. */
-export async function saveMessage(db, user, { message, language }) {
-  const id = randomUUID();
+/** Resolves to the message's id. Sending the same `id` again changes nothing. */
+export async function saveMessage(db, user, { id = randomUUID(), message, language }) {
   const createdAt = new Date().toISOString();
-  await db.insertInto("supportMessages").values({ id, userId: user.id, language, message, createdAt }).execute();
+  await db
+    .insertInto("supportMessages")
+    .values({ id, userId: user.id, language, message, createdAt })
+    .onConflict((conflict) => conflict.column("id").doNothing())
+    .execute();
   return id;
 }
 

@@ -3,7 +3,7 @@ import { LANGUAGES } from "../../core/languages.js";
 import { PAPER_SIZES } from "../../core/limits.js";
 import { supportMessageSchema } from "../../core/validation.js";
 import { file, object, uuid } from "../http/schema.js";
-import { optional } from "../http/validation.js";
+import { optional, uuidSchema } from "../http/validation.js";
 import { saveMessage } from "./messages.js";
 import { tutorialRoutes } from "./tutorials.js";
 
@@ -35,9 +35,9 @@ export async function helpRoutes(app) {
     "/help/messages",
     {
       schema: {
-        summary: "Write to support",
+        summary: "Write to support; safe to repeat with one id",
         tags,
-        body: z.object({ message: supportMessageSchema, language: z.enum(LANGUAGES) }),
+        body: z.object({ id: optional(uuidSchema), message: supportMessageSchema, language: z.enum(LANGUAGES) }),
         response: { 201: object({ id: uuid }) },
       },
     },

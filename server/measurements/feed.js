@@ -15,15 +15,16 @@ export async function markChanged(trx, { accountId, id }) {
     .execute();
 }
 
-/** Has phones fetch the user's bundles that wait for a redo again, though they have not changed themselves. */
-export async function resendRedoRequests(trx, user) {
-  const waiting = await trx
+/** Has phones fetch the user's bundles again, or those in one `status`, though they have not changed themselves. */
+export async function resendBundlesOf(trx, user, status) {
+  const bundles = await trx
     .selectFrom("measurements")
     .select(["id", "accountId"])
-    .where("status", "=", "redo_requested")
+    .where("accountId", "=", user.accountId)
     .where("createdBy", "=", user.id)
+    .$if(status !== undefined, (query) => query.where("status", "=", status))
     .execute();
-  for (const measurement of waiting) await markChanged(trx, measurement);
+  for (const measurement of bundles) await markChanged(trx, measurement);
 }
 
 /** Resolves to the id of the account that has, or once had, a measurement with this id; or to undefined. */

@@ -1,7 +1,7 @@
 import { updateAccount } from "../account/queries.js";
 import { endAllSessions } from "../auth/sessions.js";
 import { ApiError } from "../errors.js";
-import { resendRedoRequests } from "../measurements/feed.js";
+import { resendBundlesOf } from "../measurements/feed.js";
 import { findUser, listUsers, updateUser } from "../users/queries.js";
 import { endInvitesKnownTo, listOpenInvites } from "./invites.js";
 import { recordTeamEvent } from "./log.js";
@@ -25,7 +25,7 @@ async function setActive(trx, supervisor, member, active) {
   await updateUser(trx, member.id, { ...member, active });
   await record(trx, active ? "reactivated" : "deactivated", supervisor, member);
   // Who may reopen a redo request depends on whether its creator is active, so phones need those rows again.
-  await resendRedoRequests(trx, member);
+  await resendBundlesOf(trx, member, "redo_requested");
 }
 
 /** The user's sessions are kept, so that their phone can be told why it is refused. */

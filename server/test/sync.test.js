@@ -100,3 +100,18 @@ test("a phone that pages while others write ends up with exactly the server's st
   });
   await fc.assert(staysInStep, { seed: 3, numRuns: 6 });
 });
+
+test("a renamed user's bundles reach phones again under the new name, at the same version", async () => {
+  const { supervisor, measurer } = await server.newTeam();
+  const [{ id, version }] = [await measurer.measure(), await supervisor.measure()];
+  const { cursor } = await supervisor.sync();
+  accepted(await measurer.put("/me", { language: "de" }));
+  assert.deepEqual((await supervisor.sync(cursor)).measurements, []);
+
+  accepted(await measurer.put("/me", { displayName: "Renamed" }));
+  const { measurements } = await supervisor.sync(cursor);
+  assert.deepEqual(
+    measurements.map((bundle) => [bundle.id, bundle.version, bundle.createdByName]),
+    [[id, version, "Renamed"]],
+  );
+});

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { nameSchema } from "../../core/validation.js";
 import { actAs } from "../account/lock.js";
+import { resendBundlesOf } from "../measurements/feed.js";
 import { updateUser } from "./queries.js";
 import { languageSettingSchema, userReply } from "./schemas.js";
 
@@ -22,6 +23,7 @@ export async function userRoutes(app) {
       actAs(app.db, user, async (trx, current) => {
         const changed = { ...current, ...body };
         await updateUser(trx, user.id, changed);
+        if (changed.displayName !== current.displayName) await resendBundlesOf(trx, current);
         return changed;
       }),
   );

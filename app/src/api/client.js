@@ -95,7 +95,7 @@ export const api = {
   delete: (path) => request("DELETE", path),
   upload: (path, formData, timeoutMs) =>
     request("POST", path, { body: formData, ...TRANSFER, timeoutMs: Math.min(timeoutMs, TRANSFER.timeoutMs) }),
-  bytes: (path) => request("GET", path, { read: readBytes, ...TRANSFER }),
+  bytes: (path, options) => request("GET", path, { read: readBytes, ...TRANSFER, ...options }),
 };
 
 /** Whether one of our servers answers at a base URL. */

@@ -3,10 +3,13 @@ import { fileNameFor } from "../../../core/file-name.js";
 import { charactersToDraw, tagToZpl } from "../../../core/tag/zpl.js";
 import { api } from "./client";
 
+// Somebody is waiting for it, and a report is about a megabyte.
+const EXPORT_TIMEOUT_MS = 60_000;
+
 /** A measurement's tally as "csv", "xls" or "pdf". */
 export async function fetchExport(id, format, language) {
   const { url, fileName, contentType } = await api.post(`/measurements/${id}/exports`, { format, language });
-  return { name: fileName, contentType, content: await api.bytes(url) };
+  return { name: fileName, contentType, content: await api.bytes(url, { timeoutMs: EXPORT_TIMEOUT_MS }) };
 }
 
 /** The ZPL of a tag's layout. Letters that a label printer's font lacks are drawn from outlines that the server has. */

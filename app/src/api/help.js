@@ -12,4 +12,5 @@ export async function fetchCaptions(id, language) {
   return parseCaptions(new TextDecoder().decode(bytes));
 }
 
-export const sendSupportMessage = (message, language) => api.post("/help/messages", { message, language });
+/** Sends {id, message, language}. The same `id` again makes no second message. */
+export const sendSupportMessage = (fields) => api.post("/help/messages", fields);

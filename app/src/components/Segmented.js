@@ -4,8 +4,8 @@ import { haptics } from "../utils/haptics";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-/** A choice of one among a few `options` ({value, label}), all in view. */
-export function Segmented({ label, options, value, onChange, style }) {
+/** A choice of one among a few `options` ({value, label}), all in view. Some need no label but a spoken one. */
+export function Segmented({ label, hidesLabel, options, value, onChange, style }) {
   const choose = (option) => {
     if (option.value === value) return;
     haptics.select();
@@ -13,7 +13,7 @@ export function Segmented({ label, options, value, onChange, style }) {
   };
   return (
     <View style={[styles.group, style]}>
-      {label && <Text variant="label">{label}</Text>}
+      {label && !hidesLabel && <Text variant="label">{label}</Text>}
       <View role="radiogroup" aria-label={label} style={styles.track}>
         {options.map((option) => {
           const selected = option.value === value;

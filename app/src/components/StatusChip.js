@@ -12,7 +12,15 @@ export const STATUS_LOOKS = {
   failed: { tone: "danger", icon: "alert-circle-outline" },
 };
 
-export function StatusChip({ status }) {
+const UNSETTLED = { tone: "warning", icon: "alert-circle-outline" };
+
+/** A tally that was submitted with open questions or unchecked doubts gets no green tick. */
+export function StatusChip({ status, isUnsettled }) {
   const { t } = useTranslation();
-  return <Pill label={t(`trade.statuses.${status}`)} {...STATUS_LOOKS[status]} />;
+  return (
+    <Pill
+      label={t(`trade.statuses.${status}`)}
+      {...(isUnsettled && status === "submitted" ? UNSETTLED : STATUS_LOOKS[status])}
+    />
+  );
 }

@@ -1,5 +1,6 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { ErrorBoundary } from "../components/ErrorBoundary";
 import { AccountScreen } from "../screens/AccountScreen";
 import { BundleFormScreen } from "../screens/BundleFormScreen";
 import { CameraScreen } from "../screens/CameraScreen";
@@ -48,11 +49,15 @@ const optionsOf = ({ route }) => ({
   orientation: route.name === "Results" ? "default" : "portrait_up",
 });
 
+const guarded = ({ navigation, children }) => (
+  <ErrorBoundary onLeave={() => navigation.canGoBack() && navigation.popToTop()}>{children}</ErrorBoundary>
+);
+
 export function RootNavigator() {
   const screens = useUser() ? SIGNED_IN_SCREENS : SIGNED_OUT_SCREENS;
   return (
     <NavigationContainer linking={linking} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={optionsOf}>
+      <Stack.Navigator screenOptions={optionsOf} screenLayout={guarded}>
         {Object.entries(screens).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

@@ -1,9 +1,9 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { PhotoCheck } from "../components/camera/PhotoCheck";
 import { Viewfinder } from "../components/camera/Viewfinder";
 import { continueAt } from "../navigation/shortcuts";
-import { captureFor, useWork } from "../state/workStore";
+import { captureFor, forgetOrphanedEntry, useWork } from "../state/workStore";
 import { currentBasis, discardCapture, keepCapture, queueRetake } from "../sync/outbox";
 
 /** Takes the photo of a new bundle, or with `retakeId` a new photo of that bundle. An unused photo is offered again. */
@@ -13,6 +13,7 @@ export function CameraScreen({ navigation, route }) {
   const capture = captureFor(useWork(), retakeId);
   // What a sync brings while the camera is open, the user has not seen.
   const [basis] = useState(() => retakeId && (route.params.basis ?? currentBasis(retakeId)));
+  useEffect(() => forgetOrphanedEntry, []);
 
   if (!capture) {
     const title = t(retakeId ? "common.retake" : "home.newMeasurement");

@@ -14,6 +14,7 @@ import { TallyTable } from "../components/detail/TallyTable";
 import { TopBar } from "../components/detail/TopBar";
 import { ErrorBanner } from "../components/ErrorBanner";
 import { FocusedStatusBar } from "../components/FocusedStatusBar";
+import { OfflineBanner } from "../components/OfflineBanner";
 import { AwaitingResults } from "../components/progress/AwaitingResults";
 import { ShareActions } from "../components/sharing/ShareActions";
 import { Text } from "../components/Text";
@@ -40,7 +41,7 @@ function Tally({ measurement, error, reload }) {
   );
 }
 
-export function DetailScreen({ route }) {
+function Detail({ route }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [isScrolled, setIsScrolled] = useState(false);
@@ -61,8 +62,10 @@ export function DetailScreen({ route }) {
       >
         <PhotoHeader measurement={measurement} />
         <View style={[styles.sheet, { paddingBottom: insets.bottom + space.lg }]}>
-          <Summary measurement={measurement} />
-          <Notices measurement={measurement} fate={fate} />
+          <Summary measurement={measurement}>
+            <Notices measurement={measurement} fate={fate} />
+          </Summary>
+          <OfflineBanner text={t("detail.offline")} />
           <ShareActions measurement={measurement} hasUnsentEdits={hasUnsentEdits} />
           <Tally {...loaded} />
           <Facts measurement={measurement} />
@@ -74,6 +77,9 @@ export function DetailScreen({ route }) {
     </View>
   );
 }
+
+/** A review moves this screen from bundle to bundle, and each starts afresh. */
+export const DetailScreen = ({ route }) => <Detail key={route.params.id} route={route} />;
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.black },

@@ -3,79 +3,94 @@ import { useCallback, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { isPublished } from "../../../core/rights.js";
 import { Button } from "../components/Button";
-import { EmptyState } from "../components/EmptyState";
 import { FocusedStatusBar } from "../components/FocusedStatusBar";
 import { Footer } from "../components/Footer";
 import { BundleList } from "../components/home/BundleList";
 import { FilterBar } from "../components/home/FilterBar";
 import { HomeHeader } from "../components/home/HomeHeader";
+import { filterBundles, NO_FILTER, totalsOfBundles } from "../components/home/listing";
+import { LockClean } from "../components/home/LockClean";
 import { MenuModal } from "../components/home/MenuModal";
 import { NoBundles } from "../components/home/NoBundles";
+import { NoMatch } from "../components/home/NoMatch";
 import { SyncBanners } from "../components/home/SyncBanners";
 import { TaskBanners } from "../components/home/TaskBanners";
 import { useBundles } from "../components/home/useBundles";
+import { useToday } from "../components/home/useToday";
+import { useStableCallback } from "../hooks/useStableCallback";
 import { openBundle } from "../navigation/shortcuts";
+import { setReviewList } from "../state/reviewStore";
 import { useUser } from "../state/sessionStore";
 import { syncNow } from "../sync/sync";
 import { colors, sheet } from "../theme";
-import { filterBundles, isFiltered, NO_FILTER, totalsOfBundles } from "../utils/bundleList";
+import { isClean } from "../utils/review";
 
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const user = useUser();
-  const { bundles, unsent } = useBundles(useIsFocused());
+  const today = useToday();
+  const { bundles, stored, unsent } = useBundles(useIsFocused());
   const [filter, setFilter] = useState(NO_FILTER);
   const [menuOpen, setMenuOpen] = useState(false);
 
   // The list follows the search box a moment later, so that typing never waits for it.
   const listFilter = useDeferredValue(filter);
-  const listed = useMemo(() => filterBundles(bundles, listFilter, user.id), [bundles, listFilter, user.id]);
+  const listed = useMemo(() => filterBundles(bundles, listFilter, user, today), [bundles, listFilter, user, today]);
   const totals = useMemo(() => totalsOfBundles(listed), [listed]);
-  const open = useCallback((bundle) => openBundle(navigation, user, bundle), [navigation, user]);
+  const stock = useMemo(() => totalsOfBundles(stored.filter(isPublished)), [stored]);
+  const isReviewing = listFilter.task === "review";
+
+  const open = useStableCallback((bundle) => {
+    setReviewList(isReviewing ? listed : []);
+    openBundle(navigation, user, bundle);
+  });
 
   useFocusEffect(useCallback(() => void syncNow(), []));
-
-  const showStatus = (status) => setFilter({ ...NO_FILTER, status, mineOnly: user.role !== "supervisor" });
 
   const header = (
     <>
       <SyncBanners />
-      <TaskBanners bundles={bundles} unsent={unsent} onOpen={open} onShowStatus={showStatus} />
-      {bundles.length > 0 && (
+      {!filter.task && (
+        <TaskBanners
+          bundles={bundles}
+          unsent={unsent}
+          onOpen={open}
+          onShowTask={(task) => setFilter({ ...NO_FILTER, task })}
+        />
+      )}
+      {(bundles.length > 0 || filter.task) && (
         <FilterBar filter={filter} bundles={bundles} onChange={(changes) => setFilter({ ...filter, ...changes })} />
       )}
     </>
   );
 
-  const noMatch = (
-    <EmptyState icon="search-outline" title={t(isFiltered(filter) ? "home.noMatch" : "home.allArchived")}>
-      {isFiltered(filter) && (
-        <Button kind="secondary" label={t("home.clearFilters")} onPress={() => setFilter(NO_FILTER)} />
-      )}
-    </EmptyState>
-  );
-
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <FocusedStatusBar onDark />
-      <HomeHeader totals={totals} onMenu={() => setMenuOpen(true)} />
+      <HomeHeader totals={totals} stock={stock} onMenu={() => setMenuOpen(true)} />
       <View style={styles.sheet}>
         <BundleList
           bundles={listed}
           header={header}
-          empty={bundles.length > 0 ? noMatch : <NoBundles />}
+          empty={bundles.length > 0 ? <NoMatch filter={filter} onClear={() => setFilter(NO_FILTER)} /> : <NoBundles />}
+          today={today}
+          isReviewing={isReviewing}
           onOpen={open}
         />
       </View>
       <Footer>
-        <Button
-          size="large"
-          icon="camera"
-          label={t("home.newMeasurement")}
-          onPress={() => navigation.navigate("Camera")}
-        />
+        {isReviewing && <LockClean bundles={listed} />}
+        {!(isReviewing && listed.some(isClean)) && (
+          <Button
+            size="large"
+            icon="camera"
+            label={t("home.newMeasurement")}
+            onPress={() => navigation.navigate("Camera")}
+          />
+        )}
       </Footer>
       <MenuModal visible={menuOpen} onClose={() => setMenuOpen(false)} />
     </View>

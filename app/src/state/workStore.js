@@ -48,3 +48,9 @@ export function changeWork(changes) {
   const work = { ...currentWork(), ...changes };
   return useWorkStore.setState(({ byUser }) => ({ byUser: { ...byUser, [currentUser().id]: work } }));
 }
+
+/** What was typed for a new bundle goes when its photo has been given up, and no other taken. */
+export function forgetOrphanedEntry() {
+  const work = currentWork();
+  if (work.entry && !captureFor(work, null)) changeWork({ entry: null });
+}

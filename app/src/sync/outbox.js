@@ -58,7 +58,9 @@ function itemOf(capture) {
 export async function queueBundle(capture, form) {
   await addToQueue({ ...itemOf(capture), kind: "new", measurementId: capture.id, payload: form });
   const numbers = currentWork().numbers.filter((number) => String(number) !== form.bundleCode);
-  await changeWork({ captures: capturesBut(capture), lastForm: form, numbers });
+  const isOwnCode = numbers.length === currentWork().numbers.length;
+  const last = { lastForm: form, lastId: capture.id, isOwnCode };
+  await changeWork({ ...last, captures: capturesBut(capture), entry: null, numbers });
   sendSoon();
 }
 

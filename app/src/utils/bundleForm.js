@@ -1,30 +1,14 @@
+import { LIMITS } from "../../../core/limits.js";
 import { lengthEntry, parseLength, parseThickness, thicknessEntry } from "../../../core/units.js";
-import { bundleCodeKey, bundleEntryOf } from "../../../core/validation.js";
+import { bundleEntryOf, bundleSchema } from "../../../core/validation.js";
+import { distinctSpecies, speciesKey } from "./species";
 
-const FORM_FIELDS = [
-  "bundleCode",
-  "lumberType",
-  "species",
-  "grade",
-  "thicknessMm",
-  "defaultLengthMm",
-  "extraLengthsMm",
-  "units",
-  "referenceType",
-  "notes",
-];
+const FORM_FIELDS = Object.keys(bundleSchema.shape);
 
 const SPECIES_SUGGESTED = 8;
 
 /** The fields of a measurement that the bundle form sets. */
 export const formOf = (measurement) => Object.fromEntries(FORM_FIELDS.map((name) => [name, measurement[name]]));
-
-/** The form of the next bundle: the last one again, but for its code and notes. The first has no sizes yet. */
-export function nextForm({ lastForm, numbers }, { units, referenceType }, takenCodes) {
-  const number = numbers.find((candidate) => !takenCodes.has(bundleCodeKey(String(candidate))));
-  const bundleCode = number === undefined ? "" : String(number);
-  return { lumberType: "edged", species: "", ...lastForm, bundleCode, notes: null, units, referenceType };
-}
 
 /** A form as the text of its fields, with blanks for sizes that it lacks. */
 export function entryOf(form, language) {
@@ -33,15 +17,20 @@ export function entryOf(form, language) {
   return { ...sized, thickness: "", defaultLength: "" };
 }
 
-/** The typed sizes of an entry in the other unit system. Text that is not a size stays as it was typed. */
+/**
+ * The typed sizes of an entry in the other unit system. Text that is no possible size in the old one, such as a length
+ * of 8, was meant for the new one, and stays as it was typed.
+ */
 export function sizesInUnits(entry, units, language) {
-  const convert = (parse, write) => (text) => {
-    const mm = parse(text, entry.units);
-    return mm === null ? text : write(mm, units, language);
-  };
-  const convertLength = convert(parseLength, lengthEntry);
+  const convert =
+    (parse, write, { min, max }) =>
+    (text) => {
+      const mm = parse(text, entry.units);
+      return mm >= min && mm <= max ? write(mm, units, language) : text;
+    };
+  const convertLength = convert(parseLength, lengthEntry, LIMITS.lengthMm);
   return {
-    thickness: convert(parseThickness, thicknessEntry)(entry.thickness),
+    thickness: convert(parseThickness, thicknessEntry, LIMITS.thicknessMm)(entry.thickness),
     defaultLength: convertLength(entry.defaultLength),
     extraLengths: entry.extraLengths.map(convertLength),
   };
@@ -49,9 +38,7 @@ export function sizesInUnits(entry, units, language) {
 
 /** The first few of `species`, without repeats, narrowed to those that hold `typed` until it names one of them. */
 export function suggestSpecies(species, typed) {
-  const keyOf = (name) => name.trim().toLowerCase();
-  const byKey = new Map();
-  for (const name of species) if (!byKey.has(keyOf(name))) byKey.set(keyOf(name), name);
-  const wanted = byKey.has(keyOf(typed)) ? "" : keyOf(typed);
-  return [...byKey.values()].filter((name) => keyOf(name).includes(wanted)).slice(0, SPECIES_SUGGESTED);
+  const names = distinctSpecies(species);
+  const wanted = names.map(speciesKey).includes(speciesKey(typed)) ? "" : speciesKey(typed);
+  return names.filter((name) => speciesKey(name).includes(wanted)).slice(0, SPECIES_SUGGESTED);
 }

@@ -10,3 +10,6 @@ export function withUpload(stored, item) {
   const { boards, ...known } = stored ?? { id, bundleCode: "", ...form, createdBy, createdByName, createdAt };
   return { ...known, ...payload, status: "queued", boardCount: 0, volumeM3: 0, boardFeet: 0, upload: item };
 }
+
+// ISO times in UTC sort as text.
+export const newestFirst = (a, b) => (a.createdAt < b.createdAt) - (a.createdAt > b.createdAt);

@@ -42,12 +42,20 @@ export function BundleFields({ form }) {
           <FormField control={control} name="grade" label={t("trade.terms.grade")} style={styles.half} />
         </View>
         <Segmented
+          hidesLabel
           label={t("trade.terms.lumberType")}
           options={optionsOf(LUMBER_TYPES, "trade.lumberTypes")}
           value={lumberType}
           onChange={setter("lumberType")}
         />
         <SpeciesField control={control} onChoose={setter("species")} />
+        <Segmented
+          hidesLabel
+          label={t("bundle.units")}
+          options={optionsOf(UNIT_SYSTEMS, "bundle.unitSystems")}
+          value={units}
+          onChange={changeUnits}
+        />
         <View style={styles.pair}>
           <SizeField
             control={control}
@@ -67,12 +75,6 @@ export function BundleFields({ form }) {
         <ExtraLengths control={control} onChange={setter("extraLengths")} />
       </Card>
       <Card>
-        <Segmented
-          label={t("bundle.units")}
-          options={optionsOf(UNIT_SYSTEMS, "bundle.unitSystems")}
-          value={units}
-          onChange={changeUnits}
-        />
         <Segmented
           label={t("bundle.reference")}
           options={optionsOf(REFERENCE_TYPES, "bundle.referenceTypes")}

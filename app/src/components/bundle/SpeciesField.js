@@ -8,7 +8,7 @@ import { useAccount } from "../../state/sessionStore";
 import { useSettingsStore } from "../../state/settingsStore";
 import { space } from "../../theme";
 import { suggestSpecies } from "../../utils/bundleForm";
-import { newestFirst } from "../../utils/bundleList";
+import { newestFirst } from "../../utils/queuedBundle";
 import { Chip } from "../Chip";
 import { FormField } from "../FormField";
 

@@ -1,10 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useBundleActions } from "../../hooks/useBundleActions";
 import { useUser } from "../../state/sessionStore";
 import { space } from "../../theme";
-import { detailActions } from "../../utils/detailActions";
 import { Button } from "../Button";
 import { Card } from "../Card";
 import { ConfirmModal } from "../ConfirmModal";
@@ -15,7 +13,9 @@ import { ListRow } from "../ListRow";
 import { NextBundleButton } from "../NextBundleButton";
 import { OfflineBanner } from "../OfflineBanner";
 import { SheetModal } from "../SheetModal";
+import { detailActions } from "./detailActions";
 import { RedoModal } from "./RedoModal";
+import { useBundleActions } from "./useBundleActions";
 
 const BUTTON_HEIGHT = 60;
 
@@ -37,8 +37,8 @@ export function ActionBar({ measurement, hasUnsentEdits, reload }) {
   const [sheetOpen, setSheetOpen] = useState(false);
   const closeSheet = () => setSheetOpen(false);
   const actions = useBundleActions(measurement, closeSheet);
-  const { main, more, nextBundle } = detailActions(useUser(), measurement, { hasUnsentEdits });
-  const { question, error } = actions;
+  const { question, error, isReviewing } = actions;
+  const { main, more, nextBundle } = detailActions(useUser(), measurement, { hasUnsentEdits, isReviewing });
   if (main.length + more.length === 0 && !nextBundle && !error) return null;
 
   const lookOf = (action) => (action === main.at(-1) ? { icon: ICONS[action] } : { kind: "secondary" });
@@ -47,15 +47,16 @@ export function ActionBar({ measurement, hasUnsentEdits, reload }) {
 
   const questions = (
     <>
-      <RedoModal
-        visible={question === "requestRedo"}
-        measurerName={measurement.createdByName}
-        busy={actions.busy}
-        onSend={actions.confirm}
-        onClose={actions.dismiss}
-      >
-        {errorBanner}
-      </RedoModal>
+      {question === "requestRedo" && (
+        <RedoModal
+          measurerName={measurement.createdByName}
+          busy={actions.busy}
+          onSend={actions.confirm}
+          onClose={actions.dismiss}
+        >
+          {errorBanner}
+        </RedoModal>
+      )}
       <ConfirmModal
         visible={question === "delete"}
         title={t("detail.deleteTitle", { code: measurement.bundleCode })}
@@ -75,7 +76,7 @@ export function ActionBar({ measurement, hasUnsentEdits, reload }) {
         {main.map((action) => (
           <Button
             key={action}
-            label={t(`detail.actions.${action}`)}
+            label={t(isReviewing && action === "lock" ? "review.lockAndNext" : `detail.actions.${action}`)}
             {...lookOf(action)}
             {...tapProps(action)}
             style={styles.button}

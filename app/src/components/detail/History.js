@@ -26,6 +26,18 @@ function nameOf({ kind, fromStatus, toStatus }) {
   return fromStatus === "locked" && toStatus === "submitted" ? "unlocked" : null;
 }
 
+/** A draft is saved many times while it is corrected, and one person's run of saves reads as one edit. */
+function withEditsJoined(events) {
+  const joined = [];
+  for (const event of events) {
+    const last = joined.at(-1);
+    const goesOn = event.kind === "edit" && last?.kind === "edit" && last.byUser === event.byUser;
+    if (goesOn && event.toStatus !== "submitted") joined.splice(-1, 1, { ...event, totalsBefore: last.totalsBefore });
+    else joined.push(event);
+  }
+  return joined;
+}
+
 function Event({ event, format }) {
   const { t } = useTranslation();
   const name = nameOf(event);
@@ -54,9 +66,11 @@ export function History({ measurement: { statusEvents, units } }) {
   return (
     <Card title={t("detail.history")}>
       <View role="list" style={styles.list}>
-        {[...statusEvents].reverse().map((event) => (
-          <Event key={event.id} event={event} format={format} />
-        ))}
+        {withEditsJoined(statusEvents)
+          .reverse()
+          .map((event) => (
+            <Event key={event.id} event={event} format={format} />
+          ))}
       </View>
     </Card>
   );

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { isHeld } from "../../editing/fate";
 import { Banner } from "../Banner";
-import { OfflineBanner } from "../OfflineBanner";
 import { RedoNote } from "../RedoNote";
 import { HeldEdits } from "../unsent/HeldEdits";
+import { ReviewKey } from "./ReviewKey";
 import { Warnings } from "./Warnings";
 
 /** What a reader must know before trusting the figures, or before acting on them. `fate` is that of their own edits. */
@@ -11,11 +11,20 @@ export function Notices({ measurement, fate }) {
   const { t } = useTranslation();
   return (
     <>
+      <ReviewKey measurement={measurement} />
       <RedoNote measurement={measurement} />
       <HeldEdits id={measurement.id} measurement={measurement} />
       {fate && !isHeld(fate) && <Banner icon="create-outline" text={t("detail.unsavedEdits")} />}
+      {measurement.questions?.map((code) => (
+        <Banner
+          key={code}
+          tone="danger"
+          icon="help-circle-outline"
+          title={t(`trade.questions.${code}`)}
+          text={t("review.unanswered")}
+        />
+      ))}
       <Warnings codes={measurement.warnings} />
-      <OfflineBanner text={t("detail.offline")} />
     </>
   );
 }

@@ -1,22 +1,44 @@
 import { StyleSheet } from "react-native";
 import Svg, { Image, Path } from "react-native-svg";
 import { bounds } from "../../../../core/geometry.js";
+import { choicesOf } from "../../../../core/measurement.js";
+import { isHandEdited, isUnchecked, openGaps } from "../../../../core/review.js";
 import { liveBoards } from "../../../../core/tally.js";
 import { lengthsOf } from "../../editing/lengths";
 import { usePhotoUri } from "../../hooks/usePhotoUri";
 import { outline } from "../../theme";
 import { padRect } from "../../utils/viewport";
+import { CasedPath } from "../results/CasedPath";
 import { outlinesPath } from "../results/sketch";
+import { MARK_OUTLINES } from "./ReviewKey";
 
 // Shares of the bundle's size. There is more room above and below, where the buttons and the sheet overlap the photo.
 const MARGIN = { x: 0.08, y: 0.2 };
 const LINE_WIDTH = 1 / 300;
 const ODD_LENGTH_OPACITY = 0.5;
 
-function viewOf({ photoWidth, photoHeight }, live) {
-  if (live.length === 0) return { left: 0, top: 0, right: photoWidth, bottom: photoHeight };
-  const box = bounds(live.flatMap((board) => board.polygon));
+function viewOf({ photoWidth, photoHeight }, boards) {
+  if (boards.length === 0) return { left: 0, top: 0, right: photoWidth, bottom: photoHeight };
+  const box = bounds(boards.flatMap((board) => board.polygon));
   return padRect(box, MARGIN.x * (box.right - box.left), MARGIN.y * (box.bottom - box.top));
+}
+
+/** What a reviewer should look at. A board that was deleted by hand keeps its outline, without a colour inside. */
+function ReviewMarks({ measurement, lineWidth }) {
+  const { boards = [], survey } = measurement;
+  const marked = {
+    handEdits: boards.filter(isHandEdited),
+    doubts: [...boards.filter(isUnchecked), ...openGaps(survey, choicesOf(measurement), boards)],
+  };
+  return Object.entries(marked).map(([name, places]) => (
+    <CasedPath
+      key={name}
+      d={outlinesPath(places.map(({ polygon }) => polygon))}
+      width={lineWidth}
+      color={MARK_OUTLINES[name].color}
+      dash={MARK_OUTLINES[name].dash?.map((length) => length * lineWidth)}
+    />
+  ));
 }
 
 /** Fills its parent with the bundle's photo, framed on the boards and outlined in the colours of their lengths. */
@@ -24,7 +46,7 @@ export function OutlinedPhoto({ measurement }) {
   const thumbnail = usePhotoUri(measurement, "thumbnail");
   const uri = usePhotoUri(measurement, "preview") ?? thumbnail;
   const live = liveBoards(measurement.boards ?? []);
-  const { left, top, right, bottom } = viewOf(measurement, live);
+  const { left, top, right, bottom } = viewOf(measurement, measurement.boards ?? []);
   const pathOf = (lengthMm) =>
     outlinesPath(live.filter((board) => board.lengthMm === lengthMm).map((board) => board.polygon));
   return (
@@ -46,6 +68,7 @@ export function OutlinedPhoto({ measurement }) {
           strokeLinejoin="round"
         />
       ))}
+      <ReviewMarks measurement={measurement} lineWidth={1.5 * (right - left) * LINE_WIDTH} />
     </Svg>
   );
 }

@@ -9,13 +9,13 @@ import { SheetModal } from "../SheetModal";
 
 const resolver = zodResolver(z.object({ comment: commentSchema }));
 
-/** Asks for the comment that a redo request needs. */
-export function RedoModal({ visible, measurerName, busy, onSend, onClose, children }) {
+/** Asks for the comment that a redo request needs. It is mounted for each request, and so starts blank. */
+export function RedoModal({ measurerName, busy, onSend, onClose, children }) {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({ resolver, defaultValues: { comment: "" } });
   return (
     <SheetModal
-      visible={visible}
+      visible
       title={t("detail.actions.requestRedo")}
       onClose={onClose}
       footer={<Button size="large" label={t("detail.sendRequest")} busy={busy} onPress={handleSubmit(onSend)} />}

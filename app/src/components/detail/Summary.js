@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useFormat } from "../../hooks/useFormat";
 import { hasResults } from "../../navigation/shortcuts";
 import { colors, space } from "../../theme";
+import { isUnsettled } from "../../utils/review";
 import { Card } from "../Card";
 import { StatusChip } from "../StatusChip";
 import { Text } from "../Text";
@@ -17,8 +18,8 @@ function Figure({ label, value, note }) {
   );
 }
 
-/** What the bundle is, and what it comes to. */
-export function Summary({ measurement }) {
+/** What the bundle is, and what it comes to. Children stand between the two, where they are read before the figures. */
+export function Summary({ measurement, children }) {
   const { t } = useTranslation();
   const format = useFormat(measurement.units);
   const { bundleCode, status, species, grade, lumberType, boardCount, thicknessMm, defaultLengthMm } = measurement;
@@ -30,13 +31,14 @@ export function Summary({ measurement }) {
             {t("detail.title", { code: bundleCode })}
           </Text>
           <View testID="status">
-            <StatusChip status={status} />
+            <StatusChip status={status} isUnsettled={isUnsettled(measurement)} />
           </View>
         </View>
         <Text color={colors.textSecondary}>
           {[species, grade, t(`trade.lumberTypes.${lumberType}`)].filter(Boolean).join(" · ")}
         </Text>
       </View>
+      {children}
       {hasResults(measurement) && (
         <View style={styles.figures}>
           <Figure

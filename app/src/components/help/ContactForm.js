@@ -9,6 +9,7 @@ import { sendSupportMessage } from "../../api/help";
 import { useAction } from "../../hooks/useAction";
 import { useOnline } from "../../state/connectionStore";
 import { useUser } from "../../state/sessionStore";
+import { newId } from "../../utils/newId";
 import { Banner } from "../Banner";
 import { Button } from "../Button";
 import { Card } from "../Card";
@@ -25,11 +26,16 @@ export function ContactForm() {
   const online = useOnline();
   const { run, busy, error } = useAction();
   const [wasSent, setWasSent] = useState(false);
+  // A message keeps its id from try to try, in case only the reply was lost.
+  const [lastTry, setLastTry] = useState(null);
   const { control, handleSubmit, reset, formState } = useForm({ resolver, defaultValues: { message: "" } });
 
   const send = handleSubmit(({ message }) =>
     run(async () => {
-      await sendSupportMessage(message, i18n.language);
+      const id = lastTry?.message === message ? lastTry.id : newId();
+      setLastTry({ id, message });
+      await sendSupportMessage({ id, message, language: i18n.language });
+      setLastTry(null);
       reset();
       setWasSent(true);
     }),

@@ -4,8 +4,11 @@ import { syncNow } from "../../sync/sync";
 import { column, space } from "../../theme";
 import { BundleRow, rowHeightAt } from "./BundleRow";
 
-/** Home's list. Only the rows near the screen exist, so its cost does not grow with the inventory. */
-export function BundleList({ bundles, header, empty, onOpen }) {
+/**
+ * Home's list. Only the rows near the screen exist, so its cost does not grow with the inventory.
+ * Any further props go to each row.
+ */
+export function BundleList({ bundles, header, empty, ...row }) {
   const height = rowHeightAt(useWindowDimensions().fontScale);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [refreshing, setRefreshing] = useState(false);
@@ -21,7 +24,7 @@ export function BundleList({ bundles, header, empty, onOpen }) {
       testID="bundles"
       data={bundles}
       keyExtractor={(bundle) => bundle.id}
-      renderItem={({ item }) => <BundleRow bundle={item} height={height} onOpen={onOpen} />}
+      renderItem={({ item }) => <BundleRow bundle={item} height={height} {...row} />}
       getItemLayout={(_, index) => ({ index, length: height, offset: headerHeight + index * height })}
       windowSize={5}
       ListHeaderComponent={

@@ -1,4 +1,4 @@
-import { isToday } from "date-fns/isToday";
+import { isSameDay } from "date-fns/isSameDay";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -6,28 +6,43 @@ import { useFormat } from "../../hooks/useFormat";
 import { usePhotoUri } from "../../hooks/usePhotoUri";
 import { hasResults } from "../../navigation/shortcuts";
 import { useUser } from "../../state/sessionStore";
-import { colors, radius, space, tones } from "../../theme";
-import { Icon } from "../Icon";
+import { colors, radius, space } from "../../theme";
+import { isUnsettled } from "../../utils/review";
 import { Pill } from "../Pill";
 import { StatusChip } from "../StatusChip";
 import { Text } from "../Text";
 import { Thumbnail } from "../Thumbnail";
 import { Touchable } from "../Touchable";
+import { Marks, Verdict } from "./Marks";
 
 const TEXT_HEIGHT = 68;
 
 /** The height of a row with the gap below it. Rows are all alike, so the list can jump far without measuring them. */
 export const rowHeightAt = (fontScale) => Math.round(TEXT_HEIGHT * Math.max(1, fontScale)) + 2 * space.md + space.sm;
 
-export const BundleRow = memo(function BundleRow({ bundle, height, onOpen }) {
+function State({ bundle, isReviewing }) {
+  const { t } = useTranslation();
+  if (bundle.upload?.refusal) return <Pill tone="danger" icon="alert-circle-outline" label={t("home.notSent")} />;
+  return (
+    <>
+      {isReviewing ? (
+        <Verdict bundle={bundle} />
+      ) : (
+        <StatusChip status={bundle.status} isUnsettled={isUnsettled(bundle)} />
+      )}
+      {bundle.isUnsent && <Pill tone="warning" icon="phone-portrait-outline" label={t("unsent.mark")} />}
+    </>
+  );
+}
+
+export const BundleRow = memo(function BundleRow({ bundle, height, today, isReviewing, onOpen }) {
   const { t } = useTranslation();
   const format = useFormat();
   const thickness = useFormat(bundle.units).thickness(bundle.thicknessMm);
   const thumbnail = usePhotoUri(bundle, "thumbnail");
   const isOwn = bundle.createdBy === useUser().id;
   const isMeasured = hasResults(bundle);
-  const when = isToday(bundle.createdAt) ? format.time(bundle.createdAt) : format.date(bundle.createdAt);
-  const hasWarnings = isMeasured && bundle.warnings.length > 0;
+  const when = isSameDay(bundle.createdAt, today) ? format.time(bundle.createdAt) : format.date(bundle.createdAt);
   return (
     <Touchable testID="bundle" onPress={() => onOpen(bundle)} style={[styles.row, { height: height - space.sm }]}>
       <Thumbnail uri={thumbnail} size={TEXT_HEIGHT} />
@@ -36,11 +51,7 @@ export const BundleRow = memo(function BundleRow({ bundle, height, onOpen }) {
           <Text variant="heading" numberOfLines={1} ellipsizeMode="middle" style={styles.wide}>
             {bundle.bundleCode}
           </Text>
-          {hasWarnings && (
-            <View role="img" aria-label={t("home.hasWarnings")}>
-              <Icon name="warning-outline" size={18} color={tones.warning.ink} />
-            </View>
-          )}
+          {isMeasured && <Marks bundle={bundle} />}
           {isMeasured && <Text variant="heading">{format.amount(bundle)}</Text>}
         </View>
         <View style={styles.line}>
@@ -50,14 +61,11 @@ export const BundleRow = memo(function BundleRow({ bundle, height, onOpen }) {
           {isMeasured && <Text variant="label">{t("common.pieces", { count: bundle.boardCount })}</Text>}
         </View>
         <View style={styles.line}>
-          {bundle.upload?.refusal ? (
-            <Pill tone="danger" icon="alert-circle-outline" label={t("home.notSent")} />
-          ) : (
-            <StatusChip status={bundle.status} />
-          )}
-          {bundle.isUnsent && <Pill tone="warning" icon="phone-portrait-outline" label={t("unsent.mark")} />}
+          <State bundle={bundle} isReviewing={isReviewing} />
           <Text variant="caption" numberOfLines={1} style={styles.origin}>
-            {isOwn ? when : `${when} · ${bundle.createdByName}`}
+            {(isReviewing ? [bundle.createdByName] : [when, !isOwn && bundle.createdByName])
+              .filter(Boolean)
+              .join(" · ")}
           </Text>
         </View>
       </View>

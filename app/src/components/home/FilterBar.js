@@ -4,12 +4,12 @@ import { ScrollView, StyleSheet } from "react-native";
 import { STATUSES } from "../../../../core/rights.js";
 import { useFormat } from "../../hooks/useFormat";
 import { space } from "../../theme";
-import { speciesAmong } from "../../utils/bundleList";
 import { Chip } from "../Chip";
 import { ChoiceModal } from "../ChoiceModal";
 import { Field } from "../Field";
 import { IconButton } from "../IconButton";
 import { STATUS_LOOKS } from "../StatusChip";
+import { FACET_WORDS, FacetModal } from "./FacetModal";
 import { periodLabel, PeriodModal } from "./PeriodModal";
 
 /** The search box and one chip for each filter. `onChange` gets the parts of `filter` that changed. */
@@ -20,11 +20,16 @@ export function FilterBar({ filter, bundles, onChange }) {
   const close = () => setOpenSheet(null);
 
   const statusOption = (value) => ({ value, label: t(`trade.statuses.${value}`), icon: STATUS_LOOKS[value].icon });
-  const speciesOptions = openSheet === "species" ? speciesAmong(bundles).map((value) => ({ value, label: value })) : [];
+  const facetLabel = ([name, [titleKey, textOf]]) => [
+    name,
+    filter[name] ? textOf(filter[name], format.language) : t(titleKey),
+  ];
+  const { species, ...otherFacets } = Object.fromEntries(Object.entries(FACET_WORDS).map(facetLabel));
   const chipLabels = {
     status: filter.status ? statusOption(filter.status).label : t("trade.terms.status"),
-    species: filter.species ?? t("trade.terms.species"),
+    species,
     period: filter.period ? periodLabel(filter.period, t, format) : t("trade.terms.date"),
+    ...otherFacets,
   };
 
   const clearButton = filter.search !== "" && (
@@ -50,6 +55,14 @@ export function FilterBar({ filter, bundles, onChange }) {
         style={styles.edgeToEdge}
         contentContainerStyle={styles.chips}
       >
+        {filter.task && (
+          <Chip
+            selected
+            icon="close"
+            label={t(`home.taskNames.${filter.task}`)}
+            onPress={() => onChange({ task: null })}
+          />
+        )}
         <Chip
           role="checkbox"
           label={t("home.mineOnly")}
@@ -68,14 +81,15 @@ export function FilterBar({ filter, bundles, onChange }) {
         onChoose={(status) => onChange({ status })}
         onClose={close}
       />
-      <ChoiceModal
-        visible={openSheet === "species"}
-        title={t("trade.terms.species")}
-        options={[{ value: null, label: t("home.allSpecies") }, ...speciesOptions]}
-        value={filter.species}
-        onChoose={(species) => onChange({ species })}
-        onClose={close}
-      />
+      {openSheet in FACET_WORDS && (
+        <FacetModal
+          facet={openSheet}
+          bundles={bundles}
+          chosen={filter[openSheet]}
+          onChoose={(example) => onChange({ [openSheet]: example })}
+          onClose={close}
+        />
+      )}
       <PeriodModal
         visible={openSheet === "period"}
         period={filter.period}

@@ -1,12 +1,21 @@
 import { useNavigation } from "@react-navigation/native";
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { can } from "../../../../core/rights.js";
 import { useUser } from "../../state/sessionStore";
 import { changeWork, useWork } from "../../state/workStore";
+import { isClean } from "../../utils/review";
 import { Banner } from "../Banner";
+import { TASKS } from "./listing";
 
-/** What waits for this user's hand. One bundle is opened; several are listed by `onShowStatus(status)`. */
-export function TaskBanners({ bundles, unsent, onOpen, onShowStatus }) {
+const TASK_LOOKS = {
+  refused: { tone: "danger" },
+  failed: { tone: "danger" },
+  redo: { tone: "warning", icon: "refresh-outline" },
+  review: { tone: "info", icon: "eye-outline" },
+};
+
+/** What waits for this user's hand. One bundle is opened; several are listed by `onShowTask(task)`. */
+export function TaskBanners({ bundles, unsent, onOpen, onShowTask }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useUser();
@@ -22,33 +31,28 @@ export function TaskBanners({ bundles, unsent, onOpen, onShowStatus }) {
     onOpen(bundle);
   }
 
-  const tasks = [
-    { key: "refused", tone: "danger", bundles: bundles.filter((bundle) => bundle.upload?.refusal) },
-    {
-      key: "failed",
-      tone: "danger",
-      bundles: bundles.filter((bundle) => bundle.status === "failed" && bundle.createdBy === user.id),
-    },
-    {
-      key: "redo",
-      tone: "warning",
-      icon: "refresh-outline",
-      bundles: bundles.filter((bundle) => bundle.status === "redo_requested" && can("reopen", user, bundle)),
-    },
-  ];
-  const show = ([first, second]) => (second ? onShowStatus(first.status) : onOpen(first));
+  const tasks = useMemo(
+    () => Object.entries(TASKS).map(([task, isDue]) => [task, bundles.filter((bundle) => isDue(bundle, user))]),
+    [bundles, user],
+  );
+
+  function noteOn(task, due) {
+    const count = task === "review" ? due.filter((bundle) => !isClean(bundle)).length : 0;
+    return count > 0 ? t("review.needALook", { count }) : null;
+  }
 
   return (
     <>
       {tasks
-        .filter((task) => task.bundles.length > 0)
-        .map(({ key, bundles: due, ...look }) => (
+        .filter(([, due]) => due.length > 0)
+        .map(([task, due]) => (
           <Banner
-            key={key}
-            {...look}
-            title={t(`home.tasks.${key}`, { count: due.length })}
-            actionLabel={t("home.show")}
-            onAction={() => show(due)}
+            key={task}
+            {...TASK_LOOKS[task]}
+            title={t(`home.tasks.${task}`, { count: due.length })}
+            text={noteOn(task, due)}
+            actionLabel={t(task === "review" ? "review.start" : "home.show")}
+            onAction={() => (due.length > 1 || task === "review" ? onShowTask(task) : onOpen(due[0]))}
           />
         ))}
       {unsent

@@ -6,7 +6,7 @@ import { useOwnQueue } from "../../hooks/useOwnQueue";
 import { useEditsStore } from "../../state/editsStore";
 import { useMeasurementsStore } from "../../state/measurementsStore";
 import { useUser } from "../../state/sessionStore";
-import { listBundles } from "../../utils/bundleList";
+import { listBundles } from "./listing";
 
 function unsentAmong(bundles, entries, user) {
   return Object.entries(entries ?? {})
@@ -18,12 +18,13 @@ function unsentAmong(bundles, entries, user) {
     });
 }
 
+const FIGURES = ["boardCount", "volumeM3", "boardFeet", "warnings", "questions", "doubtCount", "handEditCount"];
 const figuresByHistory = new WeakMap();
 
 function correctedFigures(history) {
   if (!figuresByHistory.has(history)) {
-    const { form, boardCount, volumeM3, boardFeet, warnings } = tallyAfter(history.base, history.done);
-    figuresByHistory.set(history, { ...form, boardCount, volumeM3, boardFeet, warnings });
+    const tally = tallyAfter(history.base, history.done);
+    figuresByHistory.set(history, { ...tally.form, ...Object.fromEntries(FIGURES.map((name) => [name, tally[name]])) });
   }
   return figuresByHistory.get(history);
 }
@@ -35,8 +36,9 @@ function withUnsent(bundle, { history, fate }) {
 }
 
 /**
- * Home's `bundles`, newest first, and the user's `unsent` corrections as [{id, history, fate, bundleCode, status}].
- * Those are left out unless Home `isShown`, so that an edit on Results does not redraw the list beneath it.
+ * Home's `bundles`, newest first, the same as `stored` without the user's corrections, and those corrections as
+ * `unsent`: [{id, history, fate, bundleCode, status}].
+ * They are left out unless Home `isShown`, so that an edit on Results does not redraw the list beneath it.
  */
 export function useBundles(isShown) {
   const user = useUser();
@@ -47,9 +49,9 @@ export function useBundles(isShown) {
 
   return useMemo(() => {
     const unsent = unsentAmong(stored, entries, user);
-    if (unsent.length === 0) return { bundles: stored, unsent };
+    if (unsent.length === 0) return { bundles: stored, stored, unsent };
     const byId = new Map(unsent.map((work) => [work.id, work]));
     const bundles = stored.map((bundle) => (byId.has(bundle.id) ? withUnsent(bundle, byId.get(bundle.id)) : bundle));
-    return { bundles, unsent };
+    return { bundles, stored, unsent };
   }, [stored, entries, user]);
 }

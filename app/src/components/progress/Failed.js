@@ -49,6 +49,14 @@ export function Failed({ measurement }) {
           onPress={() => navigation.navigate("Camera", { retakeId: id })}
         />
       )}
+      {can("edit", user, measurement) && (
+        <Button
+          kind="secondary"
+          icon="create-outline"
+          label={t("results.editBundle")}
+          onPress={() => navigation.navigate("BundleForm", { failedId: id })}
+        />
+      )}
       <DetailsButton id={id} />
     </>
   );

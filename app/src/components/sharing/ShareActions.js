@@ -7,6 +7,7 @@ import { shareFile } from "../../device/shareFile";
 import { useAction } from "../../hooks/useAction";
 import { useOnline } from "../../state/connectionStore";
 import { useUser } from "../../state/sessionStore";
+import { Banner } from "../Banner";
 import { Card } from "../Card";
 import { ErrorBanner } from "../ErrorBanner";
 import { ListRow } from "../ListRow";
@@ -23,10 +24,18 @@ export function ShareActions({ measurement, hasUnsentEdits }) {
   const online = useOnline();
   const { run, busy, error } = useAction();
   const [isChoosing, setIsChoosing] = useState(false);
+  const [fetching, setFetching] = useState(null);
   if (!can("export", user, measurement)) return null;
 
   const { id } = measurement;
-  const share = (format) => run(async () => shareFile(await fetchExport(id, format, i18n.language)));
+
+  const share = (format) =>
+    run(async () => {
+      const cancelled = new Promise((cancel) => setFetching({ cancel }));
+      const fetched = Promise.race([fetchExport(id, format, i18n.language), cancelled]);
+      const file = await fetched.finally(() => setFetching(null));
+      if (file) await shareFile(file);
+    });
 
   function exportAs(format) {
     setIsChoosing(false);
@@ -49,6 +58,14 @@ export function ShareActions({ measurement, hasUnsentEdits }) {
           {...tool}
         />
       </ToolRow>
+      {fetching && (
+        <Banner
+          icon="hourglass-outline"
+          text={t("detail.preparingFile")}
+          actionLabel={t("common.cancel")}
+          onAction={() => fetching.cancel()}
+        />
+      )}
       <ErrorBanner error={error} />
       <SheetModal visible={isChoosing} title={t("sharing.export")} onClose={() => setIsChoosing(false)}>
         <Card>

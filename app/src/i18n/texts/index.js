@@ -10,6 +10,7 @@ import home from "./home.json";
 import integration from "./integration.json";
 import progress from "./progress.json";
 import results from "./results.json";
+import review from "./review.json";
 import server from "./server.json";
 import settings from "./settings.json";
 import sharing from "./sharing.json";
@@ -29,6 +30,7 @@ const TOPICS = {
   integration,
   progress,
   results,
+  review,
   server,
   settings,
   sharing,

@@ -1,15 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { can } from "../../../core/rights.js";
-import { performAction } from "../api/measurements";
-import { questionsBeforeSubmit } from "../editing/asking";
-import { useOnline } from "../state/connectionStore";
-import { useAccount, useUser } from "../state/sessionStore";
-import { worksOffline } from "../utils/detailActions";
-import { haptics } from "../utils/haptics";
-import { useAction } from "./useAction";
+import { can } from "../../../../core/rights.js";
+import { performAction } from "../../api/measurements";
+import { questionsBeforeSubmit } from "../../editing/asking";
+import { useOnline } from "../../state/connectionStore";
+import { useAction } from "../../hooks/useAction";
+import { nextToReview, useIsReviewing } from "../../state/reviewStore";
+import { useAccount, useUser } from "../../state/sessionStore";
+import { haptics } from "../../utils/haptics";
+import { worksOffline } from "./detailActions";
 
 const ACTIONS_THAT_ASK_FIRST = ["requestRedo", "delete"];
+const VERDICTS = ["lock", "requestRedo"];
 
 /**
  * Carries out Detail's actions. `start(action)` does one, or makes it the open `question`, which `confirm({comment})`
@@ -23,9 +25,24 @@ export function useBundleActions(measurement, onSettled) {
   const { run, busy, error, clearError } = useAction();
   const [question, setQuestion] = useState(null);
   const { id } = measurement;
+  const isReviewing = useIsReviewing(id);
+
+  function goToNext() {
+    const next = nextToReview(id);
+    return next ? navigation.setParams({ id: next }) : navigation.popToTop();
+  }
+
+  // When no reply came, a later sync may show that it had worked after all.
+  const [shownVersion, setShownVersion] = useState(measurement.version);
+  if (shownVersion !== measurement.version) {
+    setShownVersion(measurement.version);
+    if (error?.status === 0) clearError();
+    if (error?.status === 0 && measurement.status === "redo_requested") setQuestion(null);
+  }
 
   async function carryOut(action, options) {
     if (action === "retake") return navigation.navigate("Camera", { retakeId: id });
+    if (action === "edit" && !measurement.survey) return navigation.navigate("BundleForm", { failedId: id });
     if (action === "edit") {
       if (online && can("reopen", user, measurement)) await performAction("reopen", measurement);
       return navigation.navigate("Results", { id });
@@ -35,6 +52,7 @@ export function useBundleActions(measurement, onSettled) {
     if (mustAsk) return navigation.navigate("Results", { id });
     await performAction(action, measurement, options);
     haptics.commit();
+    if (isReviewing && VERDICTS.includes(action)) return goToNext();
     return action === "delete" ? navigation.popToTop() : setQuestion(null);
   }
 
@@ -52,7 +70,19 @@ export function useBundleActions(measurement, onSettled) {
     return run(() => carryOut(question));
   }
 
-  const isEnabled = (action) => !busy && can(action, user, measurement) && (online || worksOffline(action));
+  // Nobody locks outlines that have yet to be drawn.
+  const isReady = (action) => (online || worksOffline(action)) && (action !== "lock" || Boolean(measurement.boards));
+  const isEnabled = (action) => !busy && can(action, user, measurement) && isReady(action);
 
-  return { start, isEnabled, question, confirm, dismiss: () => setQuestion(null), busy, error, clearError };
+  return {
+    start,
+    isEnabled,
+    isReviewing,
+    question,
+    confirm,
+    dismiss: () => setQuestion(null),
+    busy,
+    error,
+    clearError,
+  };
 }

@@ -1,0 +1,157 @@
+// A user with a phone. Each method does what a screen offers, if it does, and tells the ledger what the user meant.
+import { randomUUID } from "node:crypto";
+import { bounds } from "../../../core/geometry.js";
+import { can } from "../../../core/rights.js";
+import { startApp } from "./app";
+import { factsOf, FORM_FIELDS, without } from "./ledger";
+
+const isSame = (edit, other) => JSON.stringify(edit) === JSON.stringify(other);
+const ignoreFailure = (request) => request.catch((error) => (error.code ? null : Promise.reject(error)));
+
+function halvesOf(polygon) {
+  const { left, right, top, bottom } = bounds(polygon);
+  const middle = Math.round((left + right) / 2);
+  const part = (from, to) => [from, to, to, from].map((x, corner) => [x, corner < 2 ? top : bottom]);
+  return [part(left, middle), part(middle, right)].map((half) => ({ id: randomUUID(), polygon: half }));
+}
+
+export class Phone {
+  disk = { values: new Map(), files: new Map() };
+  isOffline = false;
+  mishaps = [];
+  delayed = [];
+  life = {};
+
+  /** `world` is {network, ledger, photo, pick(list), nextValue()}. */
+  constructor(session, world) {
+    Object.assign(this, world, { session, user: session.user, name: session.user.role });
+  }
+
+  get screen() {
+    return this.app.screen;
+  }
+
+  stop() {
+    this.life.hasEnded = true;
+    this.app?.stop();
+  }
+
+  async restart() {
+    this.stop();
+    this.life = {};
+    this.app = await startApp(this.disk, this.life, this.session, this.network.addressFor(this, this.life));
+    this.app.show(null);
+  }
+
+  // Requests are not waited for, since the network may hold their replies while the user goes on.
+  sync = () => void this.app.syncNow();
+
+  open = (id) => this.app.show(id);
+
+  deliverDelayed = () => Promise.all(this.delayed.splice(0).map((deliver) => deliver()));
+
+  /** Does something in the editor. Resolves to the facts that it `added` to the screen and `removed` from it. */
+  async change(act) {
+    const { id, editor } = this.screen;
+    const before = factsOf(editor.tally);
+    await act(editor);
+    await this.network.untilQuiet();
+    const after = factsOf(this.screen.editor.tally);
+    const removed = without(before, after);
+    this.ledger.release(this, removed);
+    this.ledger.forgive(this, id, ({ fact }) => removed.includes(fact));
+    return { added: without(after, before), removed };
+  }
+
+  async edit() {
+    const { id, editor } = this.screen;
+    if (!editor?.isEditable) return;
+    const { live } = editor.tally;
+    const board = this.pick(live);
+    const [ids, value] = [[board.id], this.nextValue()];
+    const edit = this.pick([
+      { type: "setWidth", ids, widthMm: value },
+      { type: "changeForm", changes: { [this.pick(FORM_FIELDS)]: String(value) } },
+      ...(board.source === "ai" ? [{ type: "replace", ids, parts: halvesOf(board.polygon) }] : []),
+      ...(live.length > 2 ? [{ type: "delete", ids }] : []),
+    ]);
+    const { added } = await this.change(() => editor.apply(edit));
+    for (const fact of added) this.ledger.owe({ phone: this, id, fact, isWanted: true, edit });
+  }
+
+  async undo() {
+    const { id, editor } = this.screen;
+    if (!editor?.isEditable || editor.editCount === 0) return;
+    const edit = this.app.lastEdit(id);
+    const { added, removed } = await this.change(editor.undo);
+    this.ledger.forgive(this, id, ({ fact }) => added.includes(fact));
+    // A colleague may have deleted the same board, and that stands.
+    for (const fact of removed.filter((one) => !one.startsWith("deleted"))) {
+      this.ledger.owe({ phone: this, id, fact, isWanted: false, edit });
+    }
+  }
+
+  /** Submit, or Save where the bundle is past that. */
+  finish() {
+    const { measurement, editor } = this.screen;
+    if (!editor?.isEditable) return;
+    const submit = (saved) => can("submit", this.user, measurement) && this.app.performAction("submit", saved);
+    ignoreFailure(editor.send().then(submit));
+  }
+
+  move(actions) {
+    const { measurement } = this.screen;
+    const allowed = actions.filter(
+      (action) => measurement && !measurement.upload && can(action, this.user, measurement),
+    );
+    if (allowed.length > 0)
+      ignoreFailure(this.app.performAction(this.pick(allowed), measurement, { comment: "Again" }));
+  }
+
+  async retake() {
+    const { id, measurement, editor } = this.screen;
+    if (!editor || !can("retake", this.user, measurement)) return;
+    const shown = factsOf(editor.tally);
+    const ofBoards = shown.filter((fact) => !FORM_FIELDS.includes(fact.split(" ")[0]));
+    this.ledger.release(this, [...ofBoards, ...factsOf(measurement).filter((fact) => fact.startsWith("photo"))]);
+    if (editor.isEditable) this.ledger.forgive(this, id, ({ edit }) => edit?.type !== "changeForm");
+    const capture = await this.app.keepCapture(this.photo, id);
+    this.ledger.owe({ phone: this, id, fact: `photo ${capture.id}`, isWanted: true });
+    await this.app.queueRetake(capture);
+  }
+
+  /** Answers whatever the open bundle asks about work that did not go in. */
+  async choose() {
+    const { id, measurement, editor } = this.screen;
+    const goesOn = this.pick([true, true, false]);
+    if (measurement?.upload?.refusal) return this.chooseForUpload(measurement.upload, goesOn);
+    if (!editor || !this.app.asksToApplyAgain(editor)) return undefined;
+    const read = this.app.readableEdits(id);
+    let applied = [];
+    await this.change(async () => {
+      if (goesOn) applied = await this.app.applyAgain(this.screen);
+      else await this.app.discardEdits(this.screen);
+    });
+    const isAmong = (edits, edit) => edits.some((one) => isSame(one, edit));
+    return this.ledger.forgive(this, id, ({ edit }) => isAmong(read, edit) && !isAmong(applied, edit));
+  }
+
+  chooseForUpload(item, goesOn) {
+    const stored = this.app.useMeasurementsStore.getState().summaries.get(item.measurementId);
+    if (!goesOn || !stored) {
+      this.ledger.forgive(this, item.measurementId, ({ edit }) => !edit);
+      return this.app.removeFromQueue(item);
+    }
+    if (item.refusal.code !== "version_conflict") return this.app.resend(item);
+    this.ledger.release(this, this.ledger.factsAt(stored));
+    return this.app.resendOver(item, stored);
+  }
+
+  /** With Home on screen: whether it leads the user to this piece of their work. */
+  shows({ id, fact, edit }) {
+    const parked = this.app.useQueueStore.getState().items.find((item) => item.measurementId === id && item.refusal);
+    if (!edit) return fact === `photo ${parked?.localId}`;
+    const isPointedTo = Boolean(parked) || this.screen.listed.includes(id);
+    return isPointedTo && this.app.readableEdits(id).some((one) => isSame(one, edit));
+  }
+}

@@ -1,0 +1,122 @@
+// Seeded random walks of two phones against the real server. WALK=7 runs one alone, and WALKS=500 runs more.
+import { fork } from "node:child_process";
+import { once } from "node:events";
+import { join } from "node:path";
+import { nat, sample } from "fast-check";
+import { createLedger } from "./ledger";
+import { createNetwork } from "./network";
+import { Phone } from "./phone";
+
+const STEPS = 90;
+const WALKS = Number(process.env.WALKS ?? 50);
+const SEEDS = process.env.WALK ? [Number(process.env.WALK)] : Array.from({ length: WALKS }, (_, index) => index + 1);
+const MOVES = ["submit", "requestRedo", "reopen", "lock", "unlock", "archive", "restore"];
+
+// [how often, what], for any user.
+const STEPS_OF_ANYONE = {
+  open: [6, (phone, { bundles }) => phone.open(phone.pick([...bundles, bundles[0]]).id)],
+  leave: [1, (phone) => phone.open(null)],
+  sync: [8, (phone) => phone.sync()],
+  move: [3, (phone) => phone.move(MOVES)],
+  goOffline: [2, (phone) => (phone.isOffline = true)],
+  goOnline: [4, (phone) => (phone.isOffline = false)],
+  mishap: [3, (phone) => phone.mishaps.push(phone.pick(phone.network.mishaps))],
+  deliverDelayed: [2, (phone) => phone.deliverDelayed()],
+  restart: [1, (phone) => phone.restart()],
+};
+
+const STEPS_OF_AN_EDITOR = {
+  edit: [14, (phone) => phone.edit()],
+  undo: [3, (phone) => phone.undo()],
+  finish: [1, (phone) => phone.finish()],
+  retake: [1, (phone) => phone.retake()],
+  choose: [4, (phone) => phone.choose()],
+};
+
+const weighted = (steps) => Object.entries(steps).flatMap(([name, [weight, act]]) => Array(weight).fill([name, act]));
+
+let server;
+beforeAll(async () => {
+  server = fork(join(__dirname, "server.mjs"));
+  await once(server, "message");
+  // The app reports here each request that the network has lost.
+  jest.spyOn(console, "warn").mockImplementation(() => {});
+});
+afterAll(() => server.disconnect());
+
+async function newWorld(seed) {
+  server.send("a new team");
+  const [{ url, sessions, bundles, photo }] = await once(server, "message");
+  const dice = sample(nat(), { seed, numRuns: 10 * STEPS, unbiased: true });
+  const ledger = createLedger(bundles);
+  let value = 200;
+  const world = {
+    ledger,
+    bundles,
+    network: createNetwork(url, ledger.onWrite),
+    photo: new Blob([Buffer.from(photo, "base64")]),
+    pick: (list) => list[dice.pop() % list.length],
+    nextValue: () => value++,
+  };
+  const phones = sessions.map((session) => new Phone(session, world));
+  for (const phone of phones) {
+    await phone.restart();
+    phone.sync();
+    await world.network.untilQuiet();
+    phone.open(bundles[0].id);
+  }
+  await world.network.untilQuiet();
+  return { ...world, phones };
+}
+
+/** Every delayed message arrives, the signal holds, and each phone syncs on Home until nothing more happens. */
+async function comeToRest({ phones, network }) {
+  for (const phone of phones) Object.assign(phone, { isOffline: false, mishaps: [] });
+  for (const phone of phones) await phone.deliverDelayed().then(network.untilQuiet);
+  for (const phone of phones) await phone.restart();
+  for (const phone of [...phones, ...phones, ...phones]) {
+    phone.sync();
+    await network.untilQuiet();
+  }
+}
+
+const isToldOfAColleague = ({ screen: { measurement, editor }, app }) =>
+  measurement?.upload?.refusal?.code === "version_conflict" || Boolean(editor && app.asksToApplyAgain(editor));
+
+test.each(SEEDS)(
+  "walk %i: all work is on the server or shown to its author, and none is undone unseen",
+  async (seed) => {
+    const world = await newWorld(seed);
+    const { phones, network, ledger, pick } = world;
+    const [measurer, supervisor] = phones;
+    // In some walks the supervisor only moves bundles on, so that any conflict is the measurer's with themself.
+    const editors = seed % 4 === 0 ? [measurer] : phones;
+    const trail = [];
+    const faults = [];
+
+    for (let step = 0; step < STEPS; step++) {
+      const phone = pick(phones);
+      const [name, act] = pick(weighted({ ...STEPS_OF_ANYONE, ...(editors.includes(phone) && STEPS_OF_AN_EDITOR) }));
+      trail.push(`${phone.name} ${name}`);
+      await act(phone, world);
+      await network.untilQuiet();
+      if (editors.length === 1 && isToldOfAColleague(measurer)) faults.push(`A false conflict at step ${step}`);
+    }
+    if (seed % 5 === 0) supervisor.move(["delete"]);
+    await network.untilQuiet();
+    await comeToRest(world);
+
+    const hidden = ledger.debts().filter((debt) => !debt.phone.shows(debt));
+    faults.push(...ledger.undoneUnseen);
+    faults.push(
+      ...hidden.map(({ phone, fact, isWanted }) => `The ${phone.name} lost ${isWanted ? "" : "undoing "}${fact}`),
+    );
+    for (const phone of phones) {
+      const { summaries } = phone.app.useMeasurementsStore.getState();
+      const isBehind = [...ledger.onServer].some(([id, bundle]) => summaries.get(id)?.version !== bundle?.version);
+      if (isBehind) faults.push(`The ${phone.name}'s list is not the server's`);
+      phone.stop();
+    }
+    expect(faults.length > 0 ? [...faults, `After: ${trail.join(", ")}`] : []).toEqual([]);
+  },
+);

@@ -1,0 +1,25 @@
+export const setAirplaneMode = (page, on) => page.context().setOffline(on);
+
+/** Waits until the page would open without a connection. */
+export const untilPageIsKept = (page) => page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+
+/**
+ * The server gets the next POST whose path ends in `ending`, but its reply never arrives. With `losesSignal`, nothing
+ * else gets through either until `regainSignal`. Playwright cannot forward a file from a blob, so the page does this.
+ */
+export function loseNextReply(page, ending, { losesSignal = false } = {}) {
+  const install = ([pathEnding, staysDown]) => {
+    const realFetch = window.fetch;
+    const silence = () => Promise.reject(new TypeError("Failed to fetch"));
+    window.fetch = async (url, options) => {
+      if (options?.method !== "POST" || !url.endsWith(pathEnding)) return realFetch(url, options);
+      window.fetch = staysDown ? silence : realFetch;
+      await realFetch(url, options);
+      return silence();
+    };
+    window.regainSignal = () => (window.fetch = realFetch);
+  };
+  return page.evaluate(install, [ending, losesSignal]);
+}
+
+export const regainSignal = (page) => page.evaluate(() => void window.regainSignal());
