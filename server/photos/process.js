@@ -13,7 +13,8 @@ workerpool.worker({
     const photo = await openPhoto(bytes);
     const jpeg = await photo
       .resize(longestSide, longestSide, { fit: "inside", withoutEnlargement: true })
-      .jpeg({ quality })
+      // Optimising holds the whole picture, which at full size can take over 1 GB.
+      .jpeg({ quality, optimiseCoding: longestSide !== null })
       .toBuffer()
       .catch((cause) => Promise.reject(damagedPhoto(cause)));
     await writeFile(targetPath, jpeg, { flush: true });

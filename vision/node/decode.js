@@ -4,7 +4,7 @@ import { brightened } from "../picture/brighten.js";
 import { damagedPhoto, inspectPhoto, openPhoto } from "./photo.js";
 
 // More pixels than this add nothing to the widths, and would cost time and memory.
-const MAX_PICTURE_PIXELS = 20e6;
+const MAX_PICTURE_PIXELS = 16e6;
 const FULL_FRAME_DIAGONAL_MM = 43.27;
 
 async function lensOf(bytes) {
@@ -23,7 +23,7 @@ async function lensOf(bytes) {
  */
 export async function decodePicture(bytes) {
   const { width, height } = await inspectPhoto(bytes);
-  const shrink = Math.ceil(Math.sqrt((width * height) / MAX_PICTURE_PIXELS));
+  const shrink = Math.sqrt((width * height) / MAX_PICTURE_PIXELS);
   const image = await openPhoto(bytes);
   if (shrink > 1) image.resize(Math.ceil(width / shrink), Math.ceil(height / shrink), { fit: "fill" });
   const { data, info } = await image
