@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { colors, outline, radius, space } from "../../theme";
+import { MarkerPlacement } from "./MarkerPlacement";
 
 const CORNERS = ["0deg", "90deg", "180deg", "270deg"];
 const PLACES = [
@@ -9,19 +10,26 @@ const PLACES = [
   { bottom: 0, left: 0 },
 ];
 
-/** Four corners inside which the whole end face and both markers should lie. */
+/** Four corners inside which the whole end face and both markers should lie, and a picture of where those go. */
 export function FramingGuide() {
   return (
     <View style={styles.guide}>
       {CORNERS.map((rotate, index) => (
         <View key={rotate} style={[styles.corner, PLACES[index], { transform: [{ rotate }] }]} />
       ))}
+      <MarkerPlacement />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  guide: { position: "absolute", inset: space.lg, pointerEvents: "none" },
+  guide: {
+    position: "absolute",
+    inset: space.lg,
+    alignItems: "center",
+    justifyContent: "flex-end",
+    pointerEvents: "none",
+  },
   corner: {
     position: "absolute",
     width: 40,
