@@ -10,7 +10,7 @@ import { tutorialRoutes } from "./tutorials.js";
 const tags = ["help"];
 
 export async function helpRoutes(app) {
-  const sheetsByPaper = new Map();
+  const drawnSheets = new Map();
 
   app.get(
     "/help/markers.pdf",
@@ -19,15 +19,16 @@ export async function helpRoutes(app) {
       schema: {
         summary: "The printable marker sheets, for one paper size or both",
         tags,
-        querystring: z.object({ paper: optional(z.enum(PAPER_SIZES)) }),
+        querystring: z.object({ paper: optional(z.enum(PAPER_SIZES)), language: optional(z.enum(LANGUAGES)) }),
         response: { 200: file("application/pdf") },
       },
     },
-    async ({ query: { paper } }, reply) => {
+    async ({ query: { paper, language } }, reply) => {
       // Few servers are ever asked for the sheets, so the PDF library stays out of their start and memory.
-      const { markerSheets } = await import("../../vision/node/marker-sheet.js");
-      if (!sheetsByPaper.has(paper)) sheetsByPaper.set(paper, await markerSheets(paper));
-      return reply.type("application/pdf").send(sheetsByPaper.get(paper));
+      const { markerSheets } = await import("./marker-sheet/sheet.js");
+      const key = `${paper} ${language}`;
+      if (!drawnSheets.has(key)) drawnSheets.set(key, await markerSheets({ paper, language }));
+      return reply.type("application/pdf").send(drawnSheets.get(key));
     },
   );
 

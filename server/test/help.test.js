@@ -17,8 +17,10 @@ test("the marker sheets download without signing in", async () => {
   assert.equal(headers.get("content-type"), "application/pdf");
   assert.deepEqual(
     (await readPdf(body)).map((page) => Math.round(page.widthMm)),
-    [216, 216],
+    [216, 216, 216],
   );
+  const german = await server.client().get("/help/markers.pdf?paper=letter&language=de");
+  assert.match((await readPdf(german.body))[0].text, /Referenzmarker 1 von 2/);
   assertRefused(await server.client().get("/help/markers.pdf?paper=a3"), 422, "value_invalid", "paper");
 });
 

@@ -21,7 +21,7 @@ export async function buildTagFile(layout, bundleCode) {
 }
 
 /** The printable markers, for "a4" or "letter" paper. */
-export async function fetchMarkerSheets(paper) {
-  const content = await api.bytes(`/help/markers.pdf?paper=${paper}`);
+export async function fetchMarkerSheets(paper, language) {
+  const content = await api.bytes(`/help/markers.pdf?paper=${paper}&language=${language}`);
   return { name: `markers-${paper}.pdf`, contentType: "application/pdf", content };
 }
