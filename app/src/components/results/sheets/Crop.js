@@ -11,7 +11,7 @@ import { outlinesPath } from "../sketch";
 
 // In points. The margins show the neighbours, and keep the caption and the button off the outline.
 const HEIGHT = 104;
-const MARGIN = { x: 44, y: 24 };
+const MARGIN = { x: 52, y: 24 };
 
 /** An outline enlarged, with what lies around it. `photo` is {uri, width, height}; `onTap` takes a photo pixel. */
 export function Crop({ photo, polygon, caption, onTap }) {

@@ -68,7 +68,7 @@ export const DoubtCard = memo(function DoubtCard({ doubt, verdict, photo, format
 const styles = StyleSheet.create({
   card: { borderRadius: radius.control, overflow: "hidden", backgroundColor: colors.surface },
   settled: { opacity: 0.45 },
-  inspect: { position: "absolute", top: 2, right: 2, transform: [{ scale: 0.75 }] },
+  inspect: { position: "absolute", top: 2, right: 2 },
   row: { minHeight: TOUCH + 12, flexDirection: "row", alignItems: "center", gap: 6, padding: 6, paddingLeft: 10 },
   reason: { flex: 1 },
   verdict: { minWidth: 64, maxWidth: "32%", paddingHorizontal: space.sm },
