@@ -1,4 +1,4 @@
-// Anyone can sign up and set a webhook, so a webhook must not become a way into the server's own network.
+// Where sign-up is open, anyone can set a webhook, so a webhook must not become a way into the server's own network.
 import { lookup as systemLookup } from "node:dns";
 import ipaddr from "ipaddr.js";
 

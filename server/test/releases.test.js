@@ -4,9 +4,11 @@ import { readdirSync } from "node:fs";
 import { cp, readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { test } from "node:test";
+import Sqlite from "better-sqlite3";
 import { sql } from "kysely";
 import { isHandEdited, isUnchecked } from "../../core/review.js";
 import { openDatabase } from "../database/open.js";
+import { sqlitePath } from "../database/sqlite.js";
 import { startServer } from "../server.js";
 import { accepted, Client, signIn } from "./support/client.js";
 import { TEST_SETTINGS } from "./support/settings.js";
@@ -24,9 +26,13 @@ function trimTo(expected, actual) {
 
 const assertStillHas = (actual, expected) => assert.deepEqual(trimTo(expected, actual), expected);
 
-async function openRelease(t, release) {
+/** `prepare(database)` may first change the SQLite file, as that release could have. */
+async function openRelease(t, release, prepare = () => {}) {
   const storage = await createStorage({ postgres: false });
   await cp(join(RELEASES_DIR, release, "data"), storage.dataDir, { recursive: true });
+  const database = new Sqlite(sqlitePath(storage.dataDir));
+  prepare(database);
+  database.close();
   const server = await startServer({ ...TEST_SETTINGS, ...storage });
   t.after(() => server.close().then(storage.remove));
   return { server, expected: JSON.parse(await readFile(join(RELEASES_DIR, release, "expected.json"))) };
@@ -90,6 +96,18 @@ for (const release of releases) {
     assert.deepEqual((await measurer.sync(expected.feed.cursor)).measurements, [edited, next]);
   });
 }
+
+test("a supervisor who handed over before transfers were recorded is still known as a former one", async (t) => {
+  const handOver = `
+    update accounts set supervisor_id = (select id from users where display_name = 'Measurer');
+    update invites set expires_at = '2999-01-01T00:00:00.000Z'`;
+  const { server, expected } = await openRelease(t, "0.1.0-a3a8428", (database) => database.exec(handOver));
+  const successor = await signIn(server, expected.email, expected.password);
+  const founder = expected.users.find(({ role }) => role === "supervisor");
+  assert.equal(accepted(await successor.get("/team")).invites.length, 1);
+  assert.deepEqual(accepted(await successor.post(`/team/users/${founder.id}/deactivate`)).invites, []);
+  assert.deepEqual(accepted(await successor.get("/integration")).keyKnownTo, [founder.displayName]);
+});
 
 test("a database that a later release has migrated is refused", async (t) => {
   const storage = await createStorage();
