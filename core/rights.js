@@ -9,6 +9,9 @@ export const STATUSES = ["queued", "analysing", "draft", "submitted", "redo_requ
 /** Whether an inventory system sees the measurement. */
 export const isPublished = ({ status }) => status === "submitted" || status === "locked";
 
+/** The status, or for an archived measurement the one that it had before. */
+export const statusUnderArchive = ({ status, archivedFrom }) => (status === "archived" ? archivedFrom : status);
+
 const SETTLED = STATUSES.filter((status) => status !== "queued" && status !== "analysing");
 const except = (statuses, ...left) => statuses.filter((status) => !left.includes(status));
 
@@ -61,7 +64,7 @@ export const ACTIONS = Object.keys(RULES);
 // The actions that consist of nothing but a change of status.
 const MOVES = ["retry", "submit", "requestRedo", "reopen", "lock", "unlock", "archive", "restore"];
 
-const isLocked = ({ status, archivedFrom }) => (status === "archived" ? archivedFrom : status) === "locked";
+const isLocked = (measurement) => statusUnderArchive(measurement) === "locked";
 const startingStatuses = (rule) => Object.values(rule.from).flat();
 
 function rightsRefusal(rule, user, measurement) {

@@ -23,16 +23,20 @@ const BETWEEN_TAPS_MS = 250;
 const AFTERMATH_MS = 1000;
 
 /** Two real taps on one spot, which unlike Playwright's own do not wait for it to be free. */
-async function doubleTap(page, name) {
-  const control = button(page, name).last();
-  await control.tap({ trial: true });
-  const [fingers, spot] = [await fingersOn(page), await centreOf(control)];
+async function tapTwice(page, spot) {
+  const fingers = await fingersOn(page);
   await Promise.all([fingers.tap(spot), sleep(BETWEEN_TAPS_MS).then(() => fingers.tap(spot))]);
   await sleep(AFTERMATH_MS);
 }
 
-async function openBoard(openApp, team) {
-  const draft = await team.measurer.measure({}, testPhoto());
+async function doubleTap(page, name) {
+  const control = button(page, name).last();
+  await control.tap({ trial: true });
+  await tapTwice(page, await centreOf(control));
+}
+
+async function openBoard(openApp, team, scene) {
+  const draft = await team.measurer.measure({}, testPhoto(scene));
   const page = await openApp(team.measurer, { screen: "Results", id: draft.id });
   const results = await resultsOn(page, draft);
   await results.tapBoard(2);
@@ -62,6 +66,17 @@ test("on Cancel, Split and Set length it deletes nothing", async ({ openApp, tea
   await page.getByRole("textbox").filter({ visible: true }).fill("2400");
   await doubleTap(page, "Set length");
   await expectPieces(results, 21);
+});
+
+test("on a board it does not close the panel that rises over the finger", async ({ openApp, team }) => {
+  const { page, fingers, restingBox } = await openBoard(openApp, team, { boards: 500 });
+  const spot = await centreOf(button(page, "Close"));
+  await tap(page, "Close");
+  await restingBox();
+  await fingers.pinch([150, 220], [60, 240]);
+  await restingBox();
+  await tapTwice(page, spot);
+  await expect(button(page, "Close")).toBeVisible();
 });
 
 test("on Undo, which is made for it, it undoes twice", async ({ openApp, team }) => {

@@ -91,6 +91,8 @@ test.describe("unsent edits", () => {
       await expect(text(page, reason)).toBeVisible();
       await text(page, "Your edits of B-1 did not go in").locator("../..").getByRole("button").tap();
       await expect(text(page, "Board 2: Delete")).toBeVisible();
+      await page.reload();
+      await expect(text(page, "Board 2: Delete")).toBeVisible();
       await discardEdits(page);
       await tap(page, "Back");
       await expect(button(page, "New measurement")).toBeVisible();
@@ -212,6 +214,26 @@ test.describe("after a lost reply", () => {
     await tap(page, "Back");
     await expect(bundleRows(page)).toHaveCount(1);
     await expect(text(page, "that you discarded")).toHaveCount(0);
+  });
+
+  test("Invite shows its one code, and no failure", async ({ openApp, team }) => {
+    const page = await openApp(team.supervisor);
+    await openFromMenu(page, "Team");
+    await expect(page.getByTestId("member")).toHaveCount(2);
+    await loseNextReply(page, "/team/invites");
+    await tap(page, "Invite a measurer");
+    await expect(button(page, /^Revoke/)).toBeEnabled();
+    await expect(page.getByRole("alert").filter({ visible: true })).toHaveCount(0);
+  });
+
+  test("a changed password is not called wrong", async ({ openApp, team }) => {
+    const page = await openApp(team.measurer);
+    await openFromMenu(page, "My account");
+    await tap(page, "Change password");
+    await fill(page, { "Current password": PASSWORD, "New password": "rift sawn larch boards" });
+    await loseNextReply(page, "/auth/password");
+    await tap(page, "Save");
+    await expect(text(page, "Your password is changed")).toBeVisible();
   });
 
   test("a support message that is sent again arrives once", async ({ openApp, team, server }) => {

@@ -7,7 +7,7 @@ import { singleFlight } from "../src/utils/concurrency";
 import { detailActions } from "../src/components/detail/detailActions";
 import { isClean } from "../src/utils/review";
 import { isExposed, parseServerAddress } from "../src/utils/serverAddress";
-import { tiltOf } from "../src/utils/tilt";
+import { tiltOf } from "../src/components/camera/tilt";
 import { FORM, measurementOf, MEASURER, SUPERVISOR } from "./support/phone";
 
 describe("the inventory list", () => {

@@ -1,5 +1,5 @@
 import { choicesOf } from "../../core/measurement.js";
-import { refusalOf } from "../../core/rights.js";
+import { refusalOf, statusUnderArchive } from "../../core/rights.js";
 import { rememberAnswers } from "../account/answers.js";
 import { actAs } from "../account/lock.js";
 import { ApiError } from "../errors.js";
@@ -11,7 +11,7 @@ import { requireAllowed } from "./workflow.js";
 
 /** A submitted tally, archived or not, must stay one that could be submitted. */
 function requireStillSubmittable(user, before, { boardCount }) {
-  if ((before.archivedFrom ?? before.status) !== "submitted") return;
+  if (statusUnderArchive(before) !== "submitted") return;
   const refusal = refusalOf("submit", user, { ...before, status: "draft", boardCount });
   if (refusal) throw new ApiError(refusal, { field: "boards" });
 }

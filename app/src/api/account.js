@@ -12,20 +12,28 @@ async function authenticate(path, fields) {
 
 export const signIn = (credentials) => authenticate("/auth/login", credentials);
 
-// Addresses whose enrolment got no reply, and so may have a user already.
+// The requests that set a password and got no reply. They are refused when sent again, if they worked.
 const unanswered = new Set();
 
-/** Makes a user and signs them in. If a lost reply hid that they had been made, it only signs them in. */
-async function enrol(path, fields) {
-  const { email, password } = fields;
+/** Sends such a request. If it fails, but may have worked unheard, `tryPassword` settles the matter. */
+async function setPassword(key, send, tryPassword) {
   try {
-    await authenticate(path, fields);
+    await send();
   } catch (error) {
-    if (error.status === 0) unanswered.add(email);
-    if (!unanswered.has(email)) throw error;
-    await signIn({ email, password }).catch(() => Promise.reject(error));
+    if (error.status === 0) unanswered.add(key);
+    if (!unanswered.has(key)) throw error;
+    await tryPassword().catch(() => Promise.reject(error));
   }
-  unanswered.delete(email);
+  unanswered.delete(key);
+}
+
+function enrol(path, fields) {
+  const { email, password } = fields;
+  return setPassword(
+    `${path} ${email}`,
+    () => authenticate(path, fields),
+    () => signIn({ email, password }),
+  );
 }
 
 export function createAccount(fields) {
@@ -33,6 +41,9 @@ export function createAccount(fields) {
 }
 
 export const joinAccount = (fields) => enrol("/auth/join", fields);
+
+/** Sets a new password with the supervisor's code, and signs the user in. */
+export const resetPassword = (fields) => enrol("/auth/reset", fields);
 
 /** Signs out at once, also offline; the server revokes the token if it can be reached. */
 export function signOut() {
@@ -62,4 +73,7 @@ export const updateAccount = async (changes) => refreshSession("account", await 
 export const setMarkerSide = async (markerSideMm) =>
   refreshSession("account", await api.put("/account/marker-side", { markerSideMm }));
 
-export const changePassword = (passwords) => api.post("/auth/password", passwords);
+export function changePassword({ currentPassword, newPassword }) {
+  const changeFrom = (password) => () => api.post("/auth/password", { currentPassword: password, newPassword });
+  return setPassword(currentUser().id, changeFrom(currentPassword), changeFrom(newPassword));
+}

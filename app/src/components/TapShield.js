@@ -10,10 +10,13 @@ const REACH = 32;
 
 const useShieldStore = create(() => ({ spot: null }));
 
+/** Covers a point of the window. */
+export const shieldSpot = ([x, y]) => useShieldStore.setState({ spot: { left: x - REACH, top: y - REACH } });
+
 /** Call this with the event of a press. One by a keyboard or a screen reader has no spot, and covers nothing. */
 export function shieldSpotOf(event) {
   const { pageX, pageY } = event?.nativeEvent ?? {};
-  if (pageX > 0 && pageY > 0) useShieldStore.setState({ spot: { left: pageX - REACH, top: pageY - REACH } });
+  if (pageX > 0 && pageY > 0) shieldSpot([pageX, pageY]);
 }
 
 /** Goes last in a view that fills the window: the app's root, and each dialog, since that is a window of its own. */

@@ -13,7 +13,7 @@ import { MemberModal } from "../components/team/MemberModal";
 import { MemberRow } from "../components/team/MemberRow";
 import { TeamLog } from "../components/team/TeamLog";
 import { Text } from "../components/Text";
-import { useTeam } from "../hooks/useTeam";
+import { useTeam } from "../components/team/useTeam";
 import { useOnline } from "../state/connectionStore";
 import { useUser } from "../state/sessionStore";
 

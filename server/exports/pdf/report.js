@@ -1,4 +1,5 @@
 // The tally report: header, totals, warnings, numbered photo, tally by width and the list of boards.
+import { statusUnderArchive } from "../../../core/rights.js";
 import { formatNumber } from "../../../core/numbers.js";
 import { liveBoards, tallyByWidth } from "../../../core/tally.js";
 import { TEXTS } from "../../../core/texts/index.js";
@@ -15,7 +16,7 @@ export async function render({ measurement, accountName, language, photoPath }) 
   const { terms, widthRules } = TEXTS[language];
   const { bundleCode, boards, units, lumberType, notes } = measurement;
   const title = `${terms.tally} ${bundleCode}`;
-  const isDraft = UNSUBMITTED.includes(measurement.archivedFrom ?? measurement.status);
+  const isDraft = UNSUBMITTED.includes(statusUnderArchive(measurement));
   const photo = await cropToBundle(photoPath, measurement);
   const pages = new Pages({
     size: units === "imperial" ? "LETTER" : "A4",

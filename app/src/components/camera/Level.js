@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { watchUp } from "../../device/gravity";
 import { colors, radius } from "../../theme";
-import { tiltOf } from "../../utils/tilt";
+import { tiltOf } from "./tilt";
 import { Button } from "../Button";
 import { Hint } from "./Hint";
 

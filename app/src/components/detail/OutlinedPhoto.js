@@ -1,8 +1,9 @@
 import { StyleSheet } from "react-native";
 import Svg, { Image, Path } from "react-native-svg";
-import { bounds } from "../../../../core/geometry.js";
+import { bounds, centroid } from "../../../../core/geometry.js";
 import { choicesOf } from "../../../../core/measurement.js";
 import { isHandEdited, isUnchecked, openGaps } from "../../../../core/review.js";
+import { boardAt } from "../../../../core/selection.js";
 import { liveBoards } from "../../../../core/tally.js";
 import { lengthsOf } from "../../editing/lengths";
 import { usePhotoUri } from "../../hooks/usePhotoUri";
@@ -15,6 +16,8 @@ import { MARK_OUTLINES } from "./ReviewKey";
 // Shares of the bundle's size. There is more room above and below, where the buttons and the sheet overlap the photo.
 const MARGIN = { x: 0.08, y: 0.2 };
 const LINE_WIDTH = 1 / 300;
+// The middle of a board that was split can lie on the cut.
+const SEAM_PX = 2;
 const ODD_LENGTH_OPACITY = 0.5;
 
 function viewOf({ photoWidth, photoHeight }, boards) {
@@ -23,7 +26,15 @@ function viewOf({ photoWidth, photoHeight }, boards) {
   return padRect(box, MARGIN.x * (box.right - box.left), MARGIN.y * (box.bottom - box.top));
 }
 
-/** What a reviewer should look at. A board that was deleted by hand keeps its outline, without a colour inside. */
+/** A board that no longer counts is crossed out, unless others have taken its place. */
+function pathOfMarked({ polygon, deleted }, boards) {
+  if (!deleted) return outlinesPath([polygon]);
+  if (boardAt(boards, centroid(polygon), SEAM_PX)) return "";
+  const { left, top, right, bottom } = bounds(polygon);
+  return `${outlinesPath([polygon])}M${left} ${top}L${right} ${bottom}M${left} ${bottom}L${right} ${top}`;
+}
+
+/** What a reviewer should look at. */
 function ReviewMarks({ measurement, lineWidth }) {
   const { boards = [], survey } = measurement;
   const marked = {
@@ -33,7 +44,7 @@ function ReviewMarks({ measurement, lineWidth }) {
   return Object.entries(marked).map(([name, places]) => (
     <CasedPath
       key={name}
-      d={outlinesPath(places.map(({ polygon }) => polygon))}
+      d={places.map((place) => pathOfMarked(place, boards)).join("")}
       width={lineWidth}
       color={MARK_OUTLINES[name].color}
       dash={MARK_OUTLINES[name].dash?.map((length) => length * lineWidth)}

@@ -43,6 +43,7 @@ export const BundleRow = memo(function BundleRow({ bundle, height, today, isRevi
   const isOwn = bundle.createdBy === useUser().id;
   const isMeasured = hasResults(bundle);
   const when = isSameDay(bundle.createdAt, today) ? format.time(bundle.createdAt) : format.date(bundle.createdAt);
+  const origin = isOwn ? when : `${when} · ${bundle.createdByName}`;
   return (
     <Touchable testID="bundle" onPress={() => onOpen(bundle)} style={[styles.row, { height: height - space.sm }]}>
       <Thumbnail uri={thumbnail} size={TEXT_HEIGHT} />
@@ -51,22 +52,22 @@ export const BundleRow = memo(function BundleRow({ bundle, height, today, isRevi
           <Text variant="heading" numberOfLines={1} ellipsizeMode="middle" style={styles.wide}>
             {bundle.bundleCode}
           </Text>
-          {isMeasured && <Marks bundle={bundle} />}
           {isMeasured && <Text variant="heading">{format.amount(bundle)}</Text>}
         </View>
         <View style={styles.line}>
           <Text variant="caption" color={colors.textSecondary} numberOfLines={1} style={styles.wide}>
             {`${bundle.species} · ${thickness}`}
           </Text>
+          {isMeasured && <Marks bundle={bundle} />}
           {isMeasured && <Text variant="label">{t("common.pieces", { count: bundle.boardCount })}</Text>}
         </View>
         <View style={styles.line}>
           <State bundle={bundle} isReviewing={isReviewing} />
-          <Text variant="caption" numberOfLines={1} style={styles.origin}>
-            {(isReviewing ? [bundle.createdByName] : [when, !isOwn && bundle.createdByName])
-              .filter(Boolean)
-              .join(" · ")}
-          </Text>
+          {!bundle.isUnsent && (
+            <Text variant="caption" numberOfLines={1} style={styles.origin}>
+              {isReviewing ? bundle.createdByName : origin}
+            </Text>
+          )}
         </View>
       </View>
     </Touchable>
@@ -85,7 +86,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   lines: { flex: 1, gap: 2 },
-  line: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", gap: space.xs },
+  line: { flexDirection: "row", alignItems: "center", gap: space.xs },
   wide: { flex: 1 },
   origin: { flex: 1, textAlign: "right" },
 });

@@ -24,13 +24,13 @@ export function FilterBar({ filter, bundles, onChange }) {
     name,
     filter[name] ? textOf(filter[name], format.language) : t(titleKey),
   ];
-  const { species, ...otherFacets } = Object.fromEntries(Object.entries(FACET_WORDS).map(facetLabel));
-  const chipLabels = {
-    status: filter.status ? statusOption(filter.status).label : t("trade.terms.status"),
-    species,
-    period: filter.period ? periodLabel(filter.period, t, format) : t("trade.terms.date"),
-    ...otherFacets,
-  };
+  const facets = Object.fromEntries(Object.entries(FACET_WORDS).map(facetLabel));
+  const status = filter.status ? statusOption(filter.status).label : t("trade.terms.status");
+  const period = filter.period ? periodLabel(filter.period, t, format) : t("trade.terms.date");
+  // A task has its own status, and is mostly gone through measurer by measurer.
+  const chipLabels = filter.task
+    ? { measurer: facets.measurer, ...facets, period }
+    : { status, species: facets.species, period, ...facets };
 
   const clearButton = filter.search !== "" && (
     <IconButton icon="close-circle" label={t("home.clearSearch")} onPress={() => onChange({ search: "" })} />
@@ -55,20 +55,21 @@ export function FilterBar({ filter, bundles, onChange }) {
         style={styles.edgeToEdge}
         contentContainerStyle={styles.chips}
       >
-        {filter.task && (
+        {filter.task ? (
           <Chip
             selected
             icon="close"
             label={t(`home.taskNames.${filter.task}`)}
             onPress={() => onChange({ task: null })}
           />
+        ) : (
+          <Chip
+            role="checkbox"
+            label={t("home.mineOnly")}
+            selected={filter.mineOnly}
+            onPress={() => onChange({ mineOnly: !filter.mineOnly })}
+          />
         )}
-        <Chip
-          role="checkbox"
-          label={t("home.mineOnly")}
-          selected={filter.mineOnly}
-          onPress={() => onChange({ mineOnly: !filter.mineOnly })}
-        />
         {Object.entries(chipLabels).map(([name, label]) => (
           <Chip key={name} label={label} selected={filter[name] !== null} onPress={() => setOpenSheet(name)} />
         ))}

@@ -44,14 +44,15 @@ export function useBundles(isShown) {
   const user = useUser();
   const queue = useOwnQueue();
   const summaries = useMeasurementsStore((cache) => cache.summaries);
+  const hasWholeList = useMeasurementsStore((cache) => cache.cursor !== null);
   const entries = useEditsStore((byUser) => (isShown ? byUser[user.id] : undefined));
   const stored = useMemo(() => listBundles(summaries, queue), [summaries, queue]);
 
   return useMemo(() => {
-    const unsent = unsentAmong(stored, entries, user);
+    const unsent = unsentAmong(stored, entries, user).filter(({ fate }) => hasWholeList || fate !== "deleted");
     if (unsent.length === 0) return { bundles: stored, stored, unsent };
     const byId = new Map(unsent.map((work) => [work.id, work]));
     const bundles = stored.map((bundle) => (byId.has(bundle.id) ? withUnsent(bundle, byId.get(bundle.id)) : bundle));
     return { bundles, stored, unsent };
-  }, [stored, entries, user]);
+  }, [stored, entries, user, hasWholeList]);
 }

@@ -26,8 +26,10 @@ export function ApiKeyCard({ integration: { hasKey, keyCreatedAt, keyKnownTo }, 
   function change(step) {
     setAsked(null);
     run(async () => {
-      setNewKey(await (step === "generate" ? generateKey() : revokeKey()));
-      await reload();
+      // If only the reply is lost, the key on screen has stopped working all the same.
+      const changing = step === "generate" ? generateKey() : revokeKey();
+      setNewKey(null);
+      await changing.then(setNewKey).finally(reload);
     });
   }
 

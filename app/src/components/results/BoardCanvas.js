@@ -8,6 +8,7 @@ import { usePhotoUri } from "../../hooks/usePhotoUri";
 import { useStableCallback } from "../../hooks/useStableCallback";
 import { colors, TOUCH } from "../../theme";
 import { toPhoto } from "../../utils/viewport";
+import { shieldSpot } from "../TapShield";
 import { Handles } from "./Handles";
 import { OutlineLayer } from "./OutlineLayer";
 import { canvasGesture, dragIn } from "./toolGestures";
@@ -47,9 +48,11 @@ export const BoardCanvas = memo(function BoardCanvas({ measurement, state, comma
   const size = { width: measurement.photoWidth, height: measurement.photoHeight };
   const { scale } = restingView;
 
-  const tapAt = useStableCallback((point) =>
-    commands.tapPhoto(toPhoto(view.get(), point), TOUCH / 2 / view.get().scale),
-  );
+  const tapAt = useStableCallback((point) => {
+    // The photo takes double taps, but not at its foot, where the first raises a board's controls under the second.
+    if (point[1] > frame.bottom - TOUCH) shieldSpot(point);
+    commands.tapPhoto(toPhoto(view.get(), point), TOUCH / 2 / view.get().scale);
+  });
   const currentTally = useStableCallback(() => state.tally);
 
   return (

@@ -7,7 +7,7 @@ import { liveBoards } from "../../../../core/tally.js";
 import { choosesStacks, splitParts } from "../../editing/commands";
 import { mergeCandidates } from "../../editing/mending";
 import { colors, outline } from "../../theme";
-import { inGroupsOf } from "../../utils/inGroupsOf";
+import { inGroupsOf } from "./inGroupsOf";
 import { BoardLabels } from "./BoardLabels";
 import { CasedPath } from "./CasedPath";
 import { Drawing, sizeOnScreen } from "./Drawing";

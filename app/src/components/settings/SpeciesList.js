@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { LIMITS } from "../../../../core/limits.js";
 import { useAction } from "../../hooks/useAction";
+import { speciesKey } from "../../utils/species";
 import { Card } from "../Card";
 import { Chip, ChipGroup } from "../Chip";
 import { ErrorBanner } from "../ErrorBanner";
@@ -18,7 +19,7 @@ export function SpeciesList({ title, note, species, disabled, onChange }) {
   const canAdd = name !== "" && !disabled;
 
   async function add() {
-    const isListed = species.some((other) => other.toLowerCase() === name.toLowerCase());
+    const isListed = species.some((other) => speciesKey(other) === speciesKey(name));
     if (!isListed) await onChange([...species, name]);
     setTyped("");
   }

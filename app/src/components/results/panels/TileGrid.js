@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useRef, useState } from "react";
 import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
 import { colors, radius, TOUCH } from "../../../theme";
-import { inGroupsOf } from "../../../utils/inGroupsOf";
+import { inGroupsOf } from "../inGroupsOf";
 import { Touchable } from "../../Touchable";
 
 const GAP = 4;

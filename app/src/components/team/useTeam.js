@@ -1,10 +1,10 @@
 import { useEffect, useMemo, useState } from "react";
-import { fetchProfile } from "../api/account";
-import { fetchIntegration } from "../api/integration";
-import { fetchTeam, fetchTeamLog } from "../api/team";
-import { useReconnections } from "../state/connectionStore";
-import { singleFlight } from "../utils/concurrency";
-import { useAction } from "./useAction";
+import { fetchProfile } from "../../api/account";
+import { fetchIntegration } from "../../api/integration";
+import { fetchTeam, fetchTeamLog } from "../../api/team";
+import { useReconnections } from "../../state/connectionStore";
+import { singleFlight } from "../../utils/concurrency";
+import { useAction } from "../../hooks/useAction";
 
 // Often enough to see a colleague, who stands beside the supervisor, join.
 const REFRESH_INTERVAL_MS = 5000;
@@ -17,6 +17,8 @@ async function loadTeam() {
   return { ...team, events, keyKnownTo };
 }
 
+const membershipOf = (team) => JSON.stringify([team?.users, team?.invites]);
+
 /** The team, kept fresh. `change(request)` sends one of api/team's requests, then loads the team and the user's role. */
 export function useTeam() {
   const reconnections = useReconnections();
@@ -28,7 +30,10 @@ export function useTeam() {
     () =>
       singleFlight(() =>
         loadTeam().then(
-          (fresh) => setLoaded({ team: fresh, loadError: null }),
+          (fresh) => {
+            setLoaded({ team: fresh, loadError: null });
+            return fresh;
+          },
           (failure) => setLoaded((loaded) => ({ ...loaded, loadError: failure })),
         ),
       ),
@@ -43,8 +48,14 @@ export function useTeam() {
 
   const change = (request) =>
     run(async () => {
-      await request();
-      if ((await fetchProfile()).role === "supervisor") await reload();
+      const silence = await request().then(
+        () => null,
+        (failure) => (failure.status === 0 ? failure : Promise.reject(failure)),
+      );
+      if ((await fetchProfile()).role !== "supervisor") return;
+      const fresh = await reload();
+      // When no reply came, the team itself shows whether it worked.
+      if (silence && membershipOf(fresh ?? team) === membershipOf(team)) throw silence;
     });
 
   return { team, loadError, reload, change, busy, error };
