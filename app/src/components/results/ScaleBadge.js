@@ -2,6 +2,7 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { MARKER_SIDE_MM } from "../../../../core/limits.js";
+import { markerSideText } from "../../../../core/units.js";
 import { radius, smallPrint, space, tones, TOUCH } from "../../theme";
 import { Icon } from "../Icon";
 import { Text } from "../Text";
@@ -55,7 +56,7 @@ export function ScaleBadge() {
   const lines = [t("results.scale.entered", { thickness: format.thickness(form.thicknessMm) })];
   if (tally.choices.tape) lines.push(t("results.scale.taped"));
   else if (referenceType !== "none" && form.markerSideMm !== MARKER_SIDE_MM) {
-    lines.push(t("results.scale.markersOf", { side: format.thickness(form.markerSideMm) }));
+    lines.push(t("results.scale.markersOf", { side: markerSideText(form.markerSideMm, "metric", format.language) }));
   }
   return <Badge {...{ isTrusted, headline, openSheet }} caption={lines.join(" · ")} />;
 }

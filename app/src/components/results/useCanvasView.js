@@ -59,6 +59,7 @@ export function useCanvasView({ measurement, state, frame, reveal }) {
     if (!encloses(photoRectIn(view.get(), frame, photo), rect)) show(rect, view.get().scale);
   });
   // A banner that comes or goes changes the frame too, but must not move the photo under the user's finger.
+  // `cause` changes only when the user unfolds the list or answers a question.
   useEffect(() => void aim(), [aim, reveal, home, frame.cause, frame.right]);
 
   const areas = useMemo(() => {

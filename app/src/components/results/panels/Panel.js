@@ -46,9 +46,14 @@ export function Panel() {
     const Content = PLAIN_PANELS[name];
     return (
       <Glass style={styles.panel}>
-        <ScrollView contentContainerStyle={styles.plain}>
+        {/* Merging has a list of its own, which a ScrollView must not hold. */}
+        {name === "merge" ? (
           <Content />
-        </ScrollView>
+        ) : (
+          <ScrollView contentContainerStyle={styles.plain}>
+            <Content />
+          </ScrollView>
+        )}
       </Glass>
     );
   }

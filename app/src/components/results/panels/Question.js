@@ -23,7 +23,10 @@ const ASKERS = {
       [t("results.tape.title"), () => commands.start("tape")],
       [t("results.ask.otherSide"), () => openSheet("markerSide")],
     ];
-    const answers = [...others, [t("results.ask.yesSide", { side: format.thickness(markerSideMm) }), keep]];
+    const answers = [
+      ...others,
+      [t("results.ask.yesSide", { side: markerSideText(markerSideMm, "metric", format.language) }), keep],
+    ];
     return tally.questions.includes("scale")
       ? { text: t("results.ask.disagree", { side }), answers: [...others, [t("results.ask.rightAsItIs"), keep]] }
       : { title: t("results.ask.side", { side }), text: t("results.ask.sideWhy"), answers };
