@@ -167,3 +167,25 @@ test("a draft with an open question is not submitted from Detail without being a
   await tap(page, "Submit");
   await expect(question(page)).toBeVisible();
 });
+
+test("choices and answers whose save lost its reply are no conflict, and can still be undone", async ({
+  openDraft,
+}) => {
+  const results = await openDraft({ scene: { leftOut: 8, choiceUnsure: true }, form: { thicknessMm: 47 } });
+  const { page, draft, stored } = results;
+  await tapLeftOut(results);
+  for (const answer of ["That is the bundle", "Use 38 mm"]) await tap(page, answer);
+  await page.route(`**/measurements/${draft.id}`, async (route) => {
+    if (route.request().method() !== "PUT") return route.continue();
+    await route.fetch();
+    return route.abort();
+  });
+  await tap(page, "Submit");
+  await expect.poll(stored).toMatchObject({ boardCount: 20, thicknessMm: 38, questions: [] });
+
+  await page.unrouteAll({ behavior: "wait" });
+  await page.reload();
+  await tap(page, "Undo");
+  await tap(page, "Keep 47 mm");
+  expect(await submit(results)).toMatchObject({ boardCount: 20, thicknessMm: 47, questions: [] });
+});

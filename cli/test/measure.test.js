@@ -51,6 +51,19 @@ test("the readable tally takes sizes as people type them, and names the width ru
   assert.match(stdout, /mean of both faces/);
 });
 
+test("a wrong thickness is a question, in the JSON line and in the readable tally", () => {
+  const sizes = ["--thickness", "47", "--length", "3000"];
+  const [{ questions, leftOut, modelVersion }] = resultsOf(measure(SAMPLE, ...sizes, "--json"));
+  assert.deepEqual([questions, leftOut, typeof modelVersion], [["thickness"], [], "string"]);
+  assert.match(measure(SAMPLE, ...sizes).stdout, /^Question: Is the thickness right\?/m);
+});
+
+test("the markers' side scales every size, and a stack that the photo lacks is refused", () => {
+  const [{ measuredThicknessMm }] = resultsOf(measure(SAMPLE, ...SIZES, "--marker-side", "9,4 cm", "--json"));
+  assert.ok(Math.abs(measuredThicknessMm - 0.94 * 38) < 0.6, `measured ${measuredThicknessMm}`);
+  assert.match(measure(SAMPLE, ...SIZES, "--stacks", "0, 70").stderr, /There is no stack 70/);
+});
+
 test("bad photos get one line each, and the good ones are still measured, in order", async () => {
   writeFileSync(join(folder, "empty.jpg"), "");
   writeFileSync(join(folder, "cut.jpg"), readFileSync(SAMPLE).subarray(0, 50_000));
@@ -86,6 +99,8 @@ for (const [words, cause] of [
   [["--thickness", "thick", "--length", "3000"], /--thickness.*from 5 to 300 mm/],
   [["--thickness", "38", "--length", "12001"], /--length.*from 300 to 12000 mm/],
   [["--thickness", "38"], /--length/],
+  [[...SIZES, "--marker-side", "10"], /--marker-side.*from 50 to 300 mm/],
+  [[...SIZES, "--stacks", "top"], /--stacks.*such as 0,2/],
   [[...SIZES, "--overlay", "tally.txt"], /--overlay.*\.png/],
   [[...SIZES, "--overlay", SAMPLE], /would replace a photo/],
 ]) {
