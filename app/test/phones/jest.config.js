@@ -4,5 +4,7 @@ module.exports = {
   testMatch: ["<rootDir>/test/phones/walks.js"],
   transform: { "\\.js$": ["babel-jest", { presets: ["babel-preset-expo"] }] },
   globals: { __DEV__: true, IS_REACT_NATIVE_TEST_ENVIRONMENT: true },
+  // An app that was stopped in mid-request leaves the timer of that request behind.
+  forceExit: true,
   testTimeout: 120_000,
 };
