@@ -1,10 +1,10 @@
 import { roundTo } from "../core/statistics.js";
-import { tallyByWidth } from "../core/tally.js";
+import { formatAmount, gridLabels, ruleNotes } from "../core/tally-text.js";
 import { TEXTS } from "../core/texts/index.js";
-import { formatBoardFeet, formatLength, formatThickness, formatVolume, formatWidth } from "../core/units.js";
+import { formatLength, formatThickness } from "../core/units.js";
 import { warningText } from "../core/warnings.js";
 
-const { questions: questionTexts, terms, widthRules } = TEXTS.en;
+const { questions: questionTexts, tallyRules, terms } = TEXTS.en;
 
 const HOW_TO_ANSWER = {
   which_boards: "See --overlay, and choose others with --stacks.",
@@ -20,7 +20,7 @@ function reportedBoard({ index, polygon, widthMm, lengthMm, confidence, doubtful
 /** (photo's path, a measurement from `deriveMeasurement` with its `modelVersion`) -> one line of JSON. */
 export function jsonReport(photo, measurement) {
   const { boards, leftOut, scalePxPerMm, referenceType, warnings, questions, modelVersion } = measurement;
-  const { boardCount, volumeM3, boardFeet, measuredThicknessMm } = measurement;
+  const { boardCount, volumeM3, boardFeet, tally, measuredThicknessMm } = measurement;
   return JSON.stringify({
     photo,
     modelVersion,
@@ -33,6 +33,7 @@ export function jsonReport(photo, measurement) {
     boardCount,
     volumeM3: roundTo(volumeM3, 9),
     boardFeet: roundTo(boardFeet, 6),
+    tally,
     measuredThicknessMm,
   });
 }
@@ -50,7 +51,7 @@ const leftOutLines = (leftOut) =>
 
 /** (photo's path, a measurement from `deriveMeasurement`, its form) -> a tally by width, for people. */
 export function textReport(photo, measurement, form) {
-  const { boards, measuredThicknessMm } = measurement;
+  const { boards, tally, measuredThicknessMm } = measurement;
   const remarks = [
     ...leftOutLines(measurement.leftOut),
     ...measurement.warnings.map((code) => `Warning: ${warningText(code)}`),
@@ -62,22 +63,24 @@ export function textReport(photo, measurement, form) {
   const measured = measuredThicknessMm === null ? "" : ` (measured ${thickness(measuredThicknessMm)})`;
   const row = (label, totals) => [
     label,
-    String(totals.boardCount),
-    formatVolume(totals.volumeM3, "en"),
-    formatBoardFeet(totals.boardFeet, "en"),
+    String(totals.pieces),
+    formatAmount(totals, "metric", "en"),
+    formatAmount(totals, "imperial", "en"),
   ];
+  const labels = gridLabels(tally.grid, form, "en");
   const doubtful = boards.filter((board) => board.doubtful).map((board) => board.index);
   return [
     photo,
     `${terms.thickness} ${thickness(form.thicknessMm)}${measured}, length ${formatLength(form.defaultLengthMm, "metric", "en")}`,
     "",
     ...aligned([
-      [terms.width, terms.pieces, terms.volume, terms.boardFeet],
-      ...tallyByWidth(boards, form.thicknessMm).map((group) => row(formatWidth(group.widthMm, "metric", "en"), group)),
-      row(terms.total, measurement),
+      [labels.title, terms.pieces, terms.volume, terms.boardFeet],
+      ...tally.grid.columns.map((group) => row(labels.column(group.column), group)),
+      row(terms.total, tally),
     ]),
     "",
-    widthRules[form.lumberType],
+    `${terms.tallyRule}: ${tallyRules[tally.rule]}`,
+    ...ruleNotes(tally.grid, form, "en"),
     ...(doubtful.length > 0 ? [`Check these boards: ${doubtful.join(", ")} (--overlay draws their numbers)`] : []),
     ...remarks,
     "",

@@ -8,12 +8,13 @@ const MAX_TAPE_FACTOR = 3;
 /**
  * Chooses how a photo is scaled: by its markers, or else by taking a typical board of the chosen stacks to be as thick
  * as was entered. A taped board overrules either.
- * (survey | null, form, choices) -> {plane, scalePxPerMm, referenceType, thicknessMm, tapeFactor, warnings}.
+ * (survey | null, form, choices) -> {plane, scalePxPerMm, referenceType, thicknessMm, unedgedWidth, tapeFactor, warnings}.
  * `referenceType` is the one really used. `plane` and `scalePxPerMm` are null when the photo offers no scale at all.
  * `tapeFactor` is by how much a taped board changed all sizes, or null.
  */
 export function calibrate(survey, form, choices = {}) {
-  const untaped = { ...scaleOfPhoto(survey, form, choices), thicknessMm: form.thicknessMm, tapeFactor: null };
+  const { thicknessMm, unedgedWidth } = form;
+  const untaped = { ...scaleOfPhoto(survey, form, choices), thicknessMm, unedgedWidth, tapeFactor: null };
   if (!choices.tape || !untaped.plane) return untaped;
   const tapeFactor = choices.tape.widthMm / measureOutline(choices.tape.polygon, untaped, form.lumberType).exactWidthMm;
   return { ...untaped, ...enlarged(untaped, tapeFactor), tapeFactor };

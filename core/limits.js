@@ -19,6 +19,8 @@ export const LIMITS = {
   grade: { max: 40 },
   notes: { max: 2000 },
   extraLengths: { max: 20 },
+  nominalWidths: { max: 20 },
+  address: { max: 200 },
   boards: { max: 500 },
   // A list also carries deleted boards, and those over the limit that are still to be deleted.
   boardList: { max: 5000 },

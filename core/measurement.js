@@ -1,11 +1,12 @@
 import { calibrate } from "./calibration.js";
 import { LIMITS } from "./limits.js";
+import { nominalDoubtOf } from "./nominal.js";
 import { orderByLayer } from "./numbering.js";
 import { questionsOf } from "./questions.js";
 import { isHandEdited, isUnchecked, openGaps } from "./review.js";
 import { chosenStackIds, isInBundle } from "./stacks.js";
 import { median, roundTo } from "./statistics.js";
-import { liveBoards, totalsOf } from "./tally.js";
+import { liveBoards, tallyOf, totalsOf } from "./tally.js";
 import { WARNINGS } from "./warnings.js";
 import { measureOutline } from "./widths.js";
 
@@ -32,7 +33,7 @@ export const boardsFromAnalysis = (found) => found.map((board) => ({ ...board, .
  * Works out everything that follows from a photo's survey (null before analysis), the bundle form, the outlines and
  * the user's choices. `boards` and `leftOut` are sorted anew into those of the chosen stacks and the others.
  * -> {boards, leftOut, chosenIds, calibration, plane, scalePxPerMm, referenceType, boardCount, volumeM3, boardFeet,
- * measuredThicknessMm, warnings, questions, subjects, gaps, doubtCount, handEditCount}.
+ * tally, measuredThicknessMm, warnings, questions, subjects, gaps, doubtCount, handEditCount}.
  * Boards keep their order unless a stack joins them, and their identity when nothing about them changes. In each list
  * live boards are numbered from 1, and deleted ones after them. A width or length that was typed is kept; every other
  * is worked out afresh.
@@ -59,6 +60,7 @@ export function deriveMeasurement({ survey, form, choices = NO_CHOICES, ...outli
     scalePxPerMm,
     referenceType,
     ...totals,
+    tally: tallyOf(boards, form),
     measuredThicknessMm: measuredMm,
     warnings: survey ? warningsFor(survey, calibration, totals.boardCount, measuredMm) : [],
     ...questionsOf({ survey, form, choices, calibration, sizes, measuredMm }),
@@ -78,13 +80,15 @@ function sortIntoBundle({ boards, leftOut = [] }, chosenIds, plane) {
 function numberAndSize(boards, sizeOf, form) {
   let lastLiveIndex = 0;
   let lastDeletedIndex = liveBoards(boards).length;
-  return boards.map((board) =>
-    withFields(board, {
+  return boards.map((board) => {
+    const widthMm = board.widthTyped ? board.widthMm : (sizeOf(board)?.widthMm ?? 0);
+    return withFields(board, {
       index: board.deleted ? ++lastDeletedIndex : ++lastLiveIndex,
-      widthMm: board.widthTyped ? board.widthMm : (sizeOf(board)?.widthMm ?? 0),
+      widthMm,
       lengthMm: board.lengthTyped ? board.lengthMm : form.defaultLengthMm,
-    }),
-  );
+      ...nominalDoubtOf(board, widthMm, form),
+    });
+  });
 }
 
 // The app derives a measurement after every edit, and an edit replaces few outlines.
@@ -93,7 +97,8 @@ const lastSizes = new WeakMap();
 
 function boardMeasurer(calibration, lumberType) {
   if (!calibration.plane) return () => null;
-  const basis = [calibration.plane, calibration.scalePxPerMm, calibration.thicknessMm, lumberType].join();
+  const { plane, scalePxPerMm, thicknessMm, unedgedWidth } = calibration;
+  const basis = [plane, scalePxPerMm, thicknessMm, unedgedWidth, lumberType].join();
   return ({ polygon }) => {
     if (lastSizes.get(polygon)?.basis !== basis) {
       lastSizes.set(polygon, { basis, size: measureOutline(polygon, calibration, lumberType) });

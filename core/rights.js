@@ -12,6 +12,9 @@ export const isPublished = ({ status }) => status === "submitted" || status === 
 /** The status, or for an archived measurement the one that it had before. */
 export const statusUnderArchive = ({ status, archivedFrom }) => (status === "archived" ? archivedFrom : status);
 
+/** Whether a tally is still a draft, which may change before anyone invoices from it. */
+export const isUnsubmitted = (measurement) => ["draft", "redo_requested"].includes(statusUnderArchive(measurement));
+
 const SETTLED = STATUSES.filter((status) => status !== "queued" && status !== "analysing");
 const except = (statuses, ...left) => statuses.filter((status) => !left.includes(status));
 

@@ -22,7 +22,7 @@ const UNITS_BY_SPELLING = new Map([
 // `decimals` is how finely the size is stored. Four hold any sixteenth of an inch exactly.
 const SIZES = {
   thickness: { imperialUnit: "in", decimals: 4, thousands: false },
-  width: { imperialUnit: "in", decimals: 0, thousands: true },
+  width: { imperialUnit: "in", decimals: 4, thousands: true },
   length: { imperialUnit: "ft", decimals: 0, thousands: true },
 };
 
@@ -58,15 +58,18 @@ function parseAmount(size, typed, units) {
 /** Typed text to millimetres, or null: mm or inches by the unit system, unless the text names its unit. */
 export const parseThickness = (text, units) => parseSize("thickness", text, units);
 
-/** Typed text to whole millimetres, or null: mm or inches by the unit system, unless the text names its unit. */
+/** Typed text to millimetres, or null: mm or inches by the unit system, unless the text names its unit. */
 export const parseWidth = (text, units) => parseSize("width", text, units);
 
 /** Typed text to whole millimetres, or null: mm or feet by the unit system, unless the text names its unit. */
 export const parseLength = (text, units) => parseSize("length", text, units);
 
-function inchFraction(sixteenths) {
-  const whole = Math.floor(sixteenths / 16);
-  let [numerator, denominator] = [sixteenths % 16, 16];
+/** Whether a thickness is typed the hardwood way, as "4/4" or "5/4 in". */
+export const isInQuarters = (text) => /^\d+ ?\/ ?4(?!\d)/.test(plainText(String(text)));
+
+function inchFraction(thirtySeconds) {
+  const whole = Math.floor(thirtySeconds / 32);
+  let [numerator, denominator] = [thirtySeconds % 32, 32];
   if (numerator === 0) return String(whole);
   while (numerator % 2 === 0) [numerator, denominator] = [numerator / 2, denominator / 2];
   return `${whole || ""} ${numerator}/${denominator}`.trim();
@@ -80,22 +83,27 @@ function spellingsOf(size, mm, unit, language) {
   if (unit === "ft") {
     const wholeInches = Math.round(inches);
     const feetAndInches = { text: `${Math.floor(wholeInches / 12)}' ${wholeInches % 12}"`, hasUnit: true };
-    return [decimal(2), feetAndInches, decimal(3)];
+    return [decimal(0), feetAndInches, decimal(2), decimal(3)];
   }
-  if (size === "width") return [decimal(0), decimal(2)];
-  return [{ text: inchFraction(Math.round(inches * 16)) }, decimal(3), decimal(6)];
+  const fraction = { text: inchFraction(Math.round(inches * 32)) };
+  if (size === "thickness") return [fraction, decimal(3), decimal(6)];
+  // A width in whole millimetres was measured, and is no finer than that in inches.
+  const measured = Math.round(Math.round(inches) * MM_PER_UNIT.in) === mm ? decimal(0) : decimal(2);
+  return [fraction, decimal(3), Number.isInteger(mm) ? measured : decimal(2)];
 }
 
-/** The plainest text that reads back as exactly this size. */
-function exactSpelling(size, mm, units, language) {
+/** The plainest text that reads back as exactly this size. With `quarters`, "5/4" is plainer than "1 1/4". */
+function exactSpelling(size, mm, units, language, { quarters = false } = {}) {
   const spellings = spellingsOf(size, mm, unitOf(size, units), language);
+  if (quarters && units === "imperial") spellings.unshift({ text: `${Math.round((4 * mm) / MM_PER_UNIT.in)}/4` });
   return spellings.find(({ text }) => parseSize(size, text, units) === mm) ?? spellings.at(-1);
 }
 
 /** Text for a thickness field, without the unit. It reads back as the same value. */
-export const thicknessEntry = (mm, units, language) => exactSpelling("thickness", mm, units, language).text;
+export const thicknessEntry = (mm, units, language, style) =>
+  exactSpelling("thickness", mm, units, language, style).text;
 
-/** Text for a width field, without the unit. It reads back as the same value. */
+/** Text for a width field, without the unit. A width that was typed in these units reads back as the same value. */
 export const widthEntry = (mm, units, language) => exactSpelling("width", mm, units, language).text;
 
 /** Text for a length field, without the unit. It reads back as the same value. */
@@ -104,20 +112,20 @@ export const lengthEntry = (mm, units, language) => exactSpelling("length", mm, 
 /** The symbol that goes beside a "thickness", "width" or "length" field. */
 export const unitSymbol = (size, units, language) => TEXTS[language].units[unitOf(size, units)];
 
-function formatSize(size, mm, units, language) {
+function formatSize(size, mm, units, language, style) {
   const unit = unitOf(size, units);
-  const { text, hasUnit } = unit === "mm" ? {} : exactSpelling(size, mm, units, language);
+  const { text, hasUnit } = unit === "mm" ? {} : exactSpelling(size, mm, units, language, style);
   if (hasUnit) return text;
   // A metric size shown in inches or feet has no plain spelling, and two decimals are enough to read.
-  const isPlain = text !== undefined && !/[.,]\d{3}/.test(text);
+  const isPlain = text !== undefined && (size === "width" || !/[.,]\d{3}/.test(text));
   const amount = isPlain ? text : formatShortNumber(mm / MM_PER_UNIT[unit], language, { decimals: 2, grouped: true });
   return `${amount} ${unitSymbol(size, units, language)}`;
 }
 
-/** Such as "25.4 mm" or "1 1/4 in". */
-export const formatThickness = (mm, units, language) => formatSize("thickness", mm, units, language);
+/** Such as "25.4 mm" or "1 1/4 in", or with the style {quarters: true} "5/4 in". */
+export const formatThickness = (mm, units, language, style) => formatSize("thickness", mm, units, language, style);
 
-/** Such as "152 mm" or "6 in". */
+/** Such as "152 mm" or "5 1/2 in". */
 export const formatWidth = (mm, units, language) => formatSize("width", mm, units, language);
 
 /** Such as "3,000 mm", "10 ft" or `8' 7"`. */
@@ -130,6 +138,21 @@ export const formatVolume = (volumeM3, language) =>
 /** Such as "478.74 bf". */
 export const formatBoardFeet = (boardFeet, language) =>
   `${formatNumber(boardFeet, language, 2)} ${TEXTS[language].units.boardFeet}`;
+
+// A comma with no space after it may be a decimal mark, and a space alone may be that of "5 1/2".
+const LIST_SEPARATOR = /[;、\n]|, |,$/;
+
+/** Typed widths such as "100; 150", "100, 150", "100 150" or "3 1/2; 5 1/2", to millimetres. Null marks an unreadable one. */
+export function parseWidths(text, units) {
+  const items = text.replace(/，/g, ", ").replace(/；/g, ";").split(LIST_SEPARATOR).map(plainText).filter(Boolean);
+  // Nobody sells widths by the hundredth of a millimetre, or by the metre: "100,150" and "75 100" are two sizes.
+  const splitFurther = (item) => item.split(units === "metric" ? /,(?=\d\d)| (?=\d)/ : / (?=[\d.,]+(?: |$))/);
+  return items.flatMap(splitFurther).map((item) => parseWidth(item, units));
+}
+
+/** Text for a field of several widths. */
+export const widthsEntry = (widthsMm, units, language) =>
+  widthsMm.map((mm) => widthEntry(mm, units, language)).join("; ");
 
 /** The nearest thickness that a person would enter: whole millimetres, or sixteenths of an inch. */
 export function plainThickness(mm, units) {

@@ -4,8 +4,19 @@ import { z } from "zod";
 import { area } from "./geometry.js";
 import { BOARD_SOURCES, LIMITS, LUMBER_TYPES, REFERENCE_TYPES, UNIT_SYSTEMS } from "./limits.js";
 import { formatNumber } from "./numbers.js";
+import { roundTo } from "./statistics.js";
+import { ruleOf, TALLY_RULES, UNEDGED_WIDTHS } from "./tally-rules.js";
 import { fillIn, TEXTS } from "./texts/index.js";
-import { lengthEntry, parseLength, parseThickness, parseWidth, thicknessEntry } from "./units.js";
+import {
+  isInQuarters,
+  lengthEntry,
+  parseLength,
+  parseThickness,
+  parseWidth,
+  parseWidths,
+  thicknessEntry,
+  widthsEntry,
+} from "./units.js";
 
 const PROBLEM_LIMITS = {
   bundle_code_length: LIMITS.bundleCode,
@@ -17,6 +28,8 @@ const PROBLEM_LIMITS = {
   width_range: LIMITS.widthMm,
   marker_side_range: LIMITS.markerSideMm,
   extra_lengths_count: LIMITS.extraLengths,
+  nominal_widths_count: LIMITS.nominalWidths,
+  address_length: LIMITS.address,
   boards_count: LIMITS.boardList,
   outline_invalid: LIMITS.outlinePoints,
   name_length: LIMITS.name,
@@ -59,7 +72,8 @@ const emptyAsNull = (schema) => schema.nullable().transform((text) => text || nu
 const inRange = ({ min, max }, code) => z.number(code).min(min, code).max(max, code);
 const thicknessMm = inRange(LIMITS.thicknessMm, "thickness_range");
 const lengthMm = inRange(LIMITS.lengthMm, "length_range").int("length_range");
-const widthMm = inRange(LIMITS.widthMm, "width_range").int("width_range");
+const toStoredWidth = (mm) => roundTo(mm, 4);
+const widthMm = inRange(LIMITS.widthMm, "width_range").overwrite(toStoredWidth);
 
 /** The side of a marker's black square. */
 export const markerSideSchema = inRange(LIMITS.markerSideMm, "marker_side_range");
@@ -83,6 +97,57 @@ function parseList(value) {
   }
 }
 
+const nominalWidthsMm = z
+  .array(widthMm, "nominal_widths_count")
+  .max(LIMITS.nominalWidths.max, "nominal_widths_count")
+  .overwrite((widths) => [...new Set(widths)].sort((a, b) => a - b));
+
+/** How a bundle is counted, or an account's new bundles are. Each field may be left out. */
+export const ruleFields = {
+  tallyRule: z.enum(TALLY_RULES, "tally_rule_invalid").optional(),
+  nominalWidthsMm: z.preprocess(parseList, nominalWidthsMm).optional(),
+  unedgedWidth: z.enum(UNEDGED_WIDTHS, "unedged_width_invalid").optional(),
+};
+
+/** Whether these rule fields, taken together, can count a board. */
+export const isCompleteRule = ({ tallyRule, nominalWidthsMm }) =>
+  tallyRule !== "nominal" || nominalWidthsMm?.length > 0;
+
+// The typed widths are out of sight under any other rule, so there a fault in them must not stop the form.
+function typedNominalWidths({ tallyRule, nominalWidths = "", units }) {
+  const widths = parseWidths(nominalWidths, units);
+  return tallyRule === "nominal" || nominalWidthsMm.safeParse(widths).success ? widths : [];
+}
+
+// A list is typed into one field, which takes the fault of any of its items.
+const typedRuleFields = {
+  tallyRule: ruleFields.tallyRule,
+  unedgedWidth: ruleFields.unedgedWidth,
+  nominalWidths: z.any().transform((rule, context) => {
+    const { data, error } = nominalWidthsMm.safeParse(rule.nominalWidthsMm);
+    const message = error?.issues[0].message ?? (isCompleteRule(rule) ? null : "nominal_widths_count");
+    if (message) context.addIssue({ code: "custom", message });
+    return data;
+  }),
+};
+
+const withTypedRule = (entry) => ({
+  ...entry,
+  nominalWidths: { tallyRule: entry.tallyRule, nominalWidthsMm: typedNominalWidths(entry) },
+});
+
+/** A rule as typed, where `nominalWidths` is text in the entry's `units`. Gives the values of `ruleFields`. */
+export const ruleEntrySchema = z.preprocess(
+  withTypedRule,
+  z.object(typedRuleFields).transform(({ nominalWidths, ...rule }) => ({ ...rule, nominalWidthsMm: nominalWidths })),
+);
+
+/** A rule as the text of its fields: the way back from `ruleEntrySchema`. */
+export function ruleEntryOf(fields, units, language) {
+  const { nominalWidthsMm, ...rule } = ruleOf(fields);
+  return { ...rule, units, nominalWidths: widthsEntry(nominalWidthsMm, units, language) };
+}
+
 const describingFields = {
   bundleCode: requiredLine(LIMITS.bundleCode, "bundle_code_length"),
   lumberType: z.enum(LUMBER_TYPES, "lumber_type_invalid"),
@@ -99,6 +164,8 @@ const bundleFields = {
   defaultLengthMm: orMetricText(parseLength, lengthMm),
   extraLengthsMm: z.preprocess(parseList, distinctLengths(lengthMm)),
   markerSideMm: orMetricText(parseThickness, markerSideSchema).optional(),
+  thicknessInQuarters: z.union([z.boolean(), z.stringbool()], "value_invalid").optional(),
+  ...ruleFields,
 };
 
 const optionalFields = {
@@ -141,8 +208,9 @@ export const widthEntrySchema = (units) => entrySchema(parseWidth, units, widthM
  */
 export const bundleEntrySchema = z.preprocess(
   (entry) => ({
-    ...entry,
+    ...withTypedRule(entry),
     thickness: parseThickness(entry.thickness, entry.units),
+    thicknessInQuarters: isInQuarters(entry.thickness),
     defaultLength: parseLength(entry.defaultLength, entry.units),
     // A blank row is no length, and unreadable text is out of range.
     extraLengths: (entry.extraLengths ?? []).map((text) =>
@@ -153,15 +221,18 @@ export const bundleEntrySchema = z.preprocess(
     .object({
       ...describingFields,
       ...optionalFields,
+      ...typedRuleFields,
       thickness: thicknessMm,
+      thicknessInQuarters: z.boolean(),
       defaultLength: lengthMm,
       extraLengths: distinctLengths(lengthMm.nullable()),
     })
-    .transform(({ thickness, defaultLength, extraLengths, ...described }) => ({
+    .transform(({ thickness, defaultLength, extraLengths, nominalWidths, ...described }) => ({
       ...described,
       thicknessMm: thickness,
       defaultLengthMm: defaultLength,
       extraLengthsMm: extraLengths,
+      nominalWidthsMm: nominalWidths,
     })),
 );
 
@@ -173,10 +244,10 @@ export function bundleEntryOf(form, language) {
     lumberType,
     species,
     grade: form.grade ?? "",
-    units,
+    ...ruleEntryOf(form, units, language),
     referenceType,
     notes: form.notes ?? "",
-    thickness: thicknessEntry(form.thicknessMm, units, language),
+    thickness: thicknessEntry(form.thicknessMm, units, language, { quarters: form.thicknessInQuarters }),
     defaultLength: lengthEntry(form.defaultLengthMm, units, language),
     extraLengths: (form.extraLengthsMm ?? []).map((mm) => lengthEntry(mm, units, language)),
   };
@@ -205,8 +276,9 @@ const boardSchema = z
     stack: stackIdSchema.nullish(),
     source: z.enum(BOARD_SOURCES, "value_invalid").optional(),
     doubtful: z.boolean("value_invalid").optional(),
+    doubt: z.string("value_invalid").nullish(),
     deleted: z.boolean("value_invalid").default(false),
-    widthMm: z.number("width_range").overwrite(Math.round).nullish(),
+    widthMm: z.number("width_range").overwrite(toStoredWidth).nullish(),
     lengthMm: lengthMm.nullish(),
     widthTyped: z.boolean("value_invalid").optional(),
     lengthTyped: z.boolean("value_invalid").optional(),
@@ -261,6 +333,9 @@ export const passwordSchema = textSchema((text) => text, LIMITS.password, "passw
 
 /** The name of a person or an account. */
 export const nameSchema = requiredLine(LIMITS.name, "name_length");
+
+/** A mill's address for its tally sheets, on any number of lines; null when empty. */
+export const addressSchema = emptyAsNull(textSchema(cleanText, LIMITS.address, "address_length"));
 
 /** An invite code, in any case and with any spaces or dashes. */
 export const inviteCodeSchema = z

@@ -33,7 +33,7 @@ test("check 9: each export has one row for each board, and the PDF opens in the 
   const { name, bytes } = await download(page, "Share PDF");
   expect(name).toBe("bundle-1042.pdf");
   const printed = (await readPdf(bytes)).map((sheet) => sheet.text).join("\n");
-  expect(printed.match(/\bDetected\b/g)).toHaveLength(bundle.boardCount);
+  expect(printed.match(/^\d+ \d+ 4,000 mm 0\.\d{4}\b/gm)).toHaveLength(bundle.boardCount);
 });
 
 test("Share hands over the PDF, and waits for a connection", async ({ team, openApp }) => {

@@ -10,10 +10,11 @@ const MODULE_DOTS = { min: 2, code128: 5, qr: 10 };
 
 /**
  * The barcode for some text, centred in a box {x, y, width, height}: Code 128, or QR for text that won't fit it.
+ * `scale` is the printer's resolution over 203 dpi.
  * -> {type, symbology: "code128" | "qr", text, x, y, width, height, moduleDots, path (SVG path data)}
  */
-export function layoutBarcode(text, box) {
-  const { symbology, rows, moduleDots, rowDots } = code128(text, box) ?? qr(text, box);
+export function layoutBarcode(text, box, scale) {
+  const { symbology, rows, moduleDots, rowDots } = code128(text, box, scale) ?? qr(text, box);
   const [width, height] = [rows[0].length * moduleDots, rows.length * rowDots];
   const [x, y] = [box.x + (box.width - width) / 2, box.y + (box.height - height) / 2].map(Math.round);
   const bars = rows.flatMap((row, i) =>
@@ -25,15 +26,15 @@ export function layoutBarcode(text, box) {
   return { type: "barcode", symbology, text, x, y, width, height, moduleDots, path: bars.join("") };
 }
 
-const largestModule = (symbology, modules, room) =>
-  Math.min(MODULE_DOTS[symbology], Math.floor(room / (modules + 2 * QUIET_ZONE[symbology])));
+const largestModule = (symbology, modules, room, scale = 1) =>
+  Math.min(Math.floor(MODULE_DOTS[symbology] * scale), Math.floor(room / (modules + 2 * QUIET_ZONE[symbology])));
 
-function code128(text, box) {
+function code128(text, box, scale) {
   if (!CODE_128_TEXT.test(text)) return null;
   const encoded = {};
   JsBarcode(encoded, text, { format: "CODE128B" });
   const bars = encoded.encodings[0].data;
-  const moduleDots = largestModule("code128", bars.length, box.width);
+  const moduleDots = largestModule("code128", bars.length, box.width, scale);
   if (moduleDots < MODULE_DOTS.min) return null;
   return { symbology: "code128", rows: [bars], moduleDots, rowDots: Math.round(box.height * 0.7) };
 }

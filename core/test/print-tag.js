@@ -8,9 +8,9 @@ const wasmPath = createRequire(import.meta.url).resolve("zxing-wasm/reader/zxing
 prepareZXingModule({ overrides: { wasmBinary: readFileSync(wasmPath) } });
 
 /** Resolves to a PNG of the 4 x 6 in label. */
-export async function printTag(zpl) {
+export async function printTag(zpl, dotsPerMm = 8) {
   const { api } = await ready;
-  return Buffer.from(await api.zplToBase64Async(zpl, 101.6, 152.4, 8), "base64");
+  return Buffer.from(await api.zplToBase64Async(zpl, 101.6, 152.4, dotsPerMm), "base64");
 }
 
 /** Resolves to [{format, text, position}] for the barcodes in a PNG. */

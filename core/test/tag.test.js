@@ -38,10 +38,36 @@ function previewOf({ width, height, items }) {
 test("a tag shows the code, species, sizes, pieces and volume", () => {
   const zpl = tagToZpl(layoutTag(bundle(), "en"));
   assert.match(zpl, /^\^XA.*\^XZ$/s);
-  for (const text of ["1042", "Oak", "25.4 mm", "90–257 mm", "3,000–4,200 mm", "2", "0.034 m³", "14.52 bf"]) {
+  for (const text of ["1042", "Oak", "25.4 mm", "90–257 mm", "1 × 3,000 mm", "1 × 4,200 mm", "2", "0.034 m³"]) {
     assert.ok(zpl.includes(`^FD${text}^FS`), text);
   }
 });
+
+const textsOf = (layout) => layout.items.filter((item) => item.type === "text");
+
+test("a tag leads with the bundle's own unit under its rule, and names the mill and the day", () => {
+  const fields = { units: "imperial", tallyRule: "nhla", thicknessInQuarters: true, createdAt: "2027-01-06T12:00:00" };
+  const items = textsOf(layoutTag(bundle(fields), "en", { millName: "North Mill" }));
+  const sizeOf = (text) => items.find((item) => item.text === text).size;
+  assert.ok(sizeOf("14 bf") > 2 * sizeOf("0.033 m³ · NHLA surface measure"));
+  for (const text of ["North Mill", "Jan 6, 2027", "4/4 in", "1 × 9 ft", "1 × 13 ft"]) assert.ok(sizeOf(text) >= 24);
+});
+
+test("a tag marks a draft and a tally with no reference, and nothing else", () => {
+  const marksOf = (fields) =>
+    textsOf(layoutTag(bundle(fields), "en")).filter(({ text }) => /DRAFT|REFERENCE/.test(text));
+  assert.equal(marksOf({ status: "draft", warnings: ["no_reference"] })[0].text, "DRAFT · NO REFERENCE");
+  assert.equal(marksOf({ status: "archived", archivedFrom: "redo_requested" })[0].text, "DRAFT");
+  assert.deepEqual(marksOf({ status: "submitted", warnings: ["blurred"] }), []);
+});
+
+for (const bundleCode of ["1042", "Дуб-7"]) {
+  test(`at 300 dpi the tag of ${bundleCode} is still 4 x 6 in, and scans`, async () => {
+    const zpl = zplOf(layoutTag(bundle({ bundleCode }), "en", { dpi: 300 }));
+    assert.match(zpl, /\^PW1200\n\^LL1800/);
+    assert.equal((await scan(await printTag(zpl, 12)))[0].text, bundleCode);
+  });
+}
 
 const CODES = {
   7: "Code128",

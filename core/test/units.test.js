@@ -8,10 +8,12 @@ import {
   formatThickness,
   formatVolume,
   formatWidth,
+  isInQuarters,
   lengthEntry,
   parseLength,
   parseThickness,
   parseWidth,
+  parseWidths,
   thicknessEntry,
   widthEntry,
 } from "../units.js";
@@ -98,16 +100,34 @@ test("every stored size goes into a field and comes back unchanged", () => {
     (thickness, length, width, units, language) => {
       assert.equal(parseThickness(thicknessEntry(thickness, units, language), units), thickness);
       assert.equal(parseLength(lengthEntry(length, units, language), units), length);
-      assert.equal(parseWidth(widthEntry(width, units, language), units), width);
+      // Whole millimetres are shown to a hundredth of an inch, or as the whole inch that they are nearest to.
+      assert.equal(Math.round(parseWidth(widthEntry(width, units, language), units)), width);
+      const typed = parseWidth(units === "metric" ? `${width}.25` : `${width}/32`, units);
+      assert.equal(parseWidth(widthEntry(typed, units, language), units), typed);
     },
   );
 });
 
 test("feet and inches read back as they were typed", () => {
-  for (const text of ["8", "8.5", "12.25", "16.1", "8' 7\""])
+  for (const text of ["8", "8' 6\"", "12' 3\"", "16.1", "8' 7\""])
     assert.equal(lengthEntry(parseLength(text, "imperial"), "imperial", "en"), text);
   for (const text of ["1", "3/4", "1 5/16", "0.9"])
     assert.equal(thicknessEntry(parseThickness(text, "imperial"), "imperial", "en"), text);
+  for (const text of ["5 1/2", "7 1/4", "6 1/8", "6", "5 17/32", "5.3"])
+    assert.equal(widthEntry(parseWidth(text, "imperial"), "imperial", "en"), text);
+  assert.equal(widthEntry(parseWidth("7.25", "imperial"), "imperial", "en"), "7 1/4");
+  for (const text of ["4/4", "5/4", "12/4", "1 1/4", "1"]) {
+    const style = { quarters: isInQuarters(text) };
+    assert.equal(thicknessEntry(parseThickness(text, "imperial"), "imperial", "en", style), text);
+  }
+});
+
+test("a list of widths reads the same however it is typed", () => {
+  for (const text of ["100; 150", "100,150", "100, 150", "100 150", "100 mm, 15 cm;", "１００，１５０", "100,0; 150,0"])
+    assert.deepEqual(parseWidths(text, "metric"), [100, 150], text);
+  for (const text of ["3 1/2; 5 1/2", "3 1/2, 5 1/2", "3.5 5.5", "3,5; 5,5", "3½, 5½", '3.5", 5.5 in'])
+    assert.deepEqual(parseWidths(text, "imperial"), [88.9, 139.7], text);
+  assert.deepEqual(parseWidths("100; wide", "metric"), [100, null]);
 });
 
 test("sizes are shown with the language's separators and the chosen units", () => {

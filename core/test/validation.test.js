@@ -61,7 +61,14 @@ describe("the bundle form", () => {
 
   test("the typed form gives what the server accepts, in either unit system", () => {
     for (const units of ["metric", "imperial"]) {
-      const form = bundleSchema.parse({ ...FORM, units, extraLengthsMm: [2500] });
+      const rule = { tallyRule: "nominal", nominalWidthsMm: [88.9, 139.7], unedgedWidth: "narrow" };
+      const form = bundleSchema.parse({
+        ...FORM,
+        ...rule,
+        units,
+        extraLengthsMm: [2500],
+        thicknessInQuarters: units === "imperial",
+      });
       const entry = bundleEntryOf(form, "de");
       assert.deepEqual(bundleEntrySchema.parse({ ...entry, extraLengths: [...entry.extraLengths, " "] }), form);
     }

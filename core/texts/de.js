@@ -40,6 +40,29 @@ export default {
     edged: "Jede Breite ist die volle Brettbreite an der fotografierten Stirnseite, auf 1 mm gerundet.",
     unedged:
       "Jede Breite ist das Mittel aus Schmal- und Breitseite an der fotografierten Stirnseite, auf 1 mm gerundet.",
+    narrow: "Jede Breite ist die der Schmalseite an der fotografierten Stirnseite, auf 1 mm gerundet.",
+  },
+  unedgedWidths: {
+    mean: "Mittel beider Seiten",
+    narrow: "Schmalseite",
+  },
+  tallyRules: {
+    measured: "Wie gemessen",
+    nhla: "NHLA-Flächenmaß",
+    whole_inch: "Stirnmaß, volle Zoll",
+    cm_down: "Auf volle cm abgerundet",
+    cm_nearest: "Auf cm gerundet",
+    nominal: "Nennbreiten",
+  },
+  tallyRuleNotes: {
+    measured:
+      "Jedes Brett zählt mit seiner eigenen Breite. Die Tabelle fasst die Breiten auf {{step}} gerundet zusammen, mit ihrem genauen Volumen.",
+    nhla: "Das Flächenmaß ist Zoll × volle Fuß ÷ 12, ganzzahlig gerundet; Halbe abwechselnd auf und ab. Die Summe × {{thickness}} ergibt volle Board Feet.",
+    whole_inch:
+      "Jedes Brett zählt als gerundete Zoll × volle Fuß ÷ 12; halbe Zoll abwechselnd auf und ab. Die Summe × {{thickness}} ergibt volle Board Feet.",
+    cm_down: "Jede Breite zählt auf volle Zentimeter abgerundet.",
+    cm_nearest: "Jede Breite zählt auf Zentimeter gerundet, ab 5 mm aufwärts.",
+    nominal: "Jedes Brett zählt mit der nächsten Nennbreite: {{widths}}.",
   },
   sources: {
     ai: "Erkannt",
@@ -76,8 +99,22 @@ export default {
     measuredBy: "Gemessen von",
     draftNotice: "Entwurf — dieses Aufmaß ist nicht eingereicht und kann sich noch ändern",
     typedWidthNotice: "* Breite von Hand eingegeben",
+    tallyRule: "Aufmaßregel",
+    nominalWidths: "Nennbreiten",
+    unedgedWidth: "Breite unbesäumter Bretter",
+    surfaceMeasure: "Flächenmaß (sq ft)",
+    averageWidth: "Mittlere Breite",
+    counted: "Gezählt",
+    piecesByLength: "Stück nach Länge",
+    address: "Anschrift",
+    noReference: "Keine Referenz",
+    addedBoardNotice: "+ Brett von Hand ergänzt",
   },
   problems: {
+    tally_rule_invalid: "Aufmaßregel wählen: measured, nhla, whole_inch, cm_down, cm_nearest oder nominal.",
+    unedged_width_invalid: "Die Breite unbesäumter Bretter muss mean oder narrow sein.",
+    nominal_widths_count: "1 bis {{max}} Nennbreiten eingeben.",
+    address_length: "Die Anschrift darf bis zu {{max}} Zeichen haben.",
     bundle_code_length: "Paketnummer mit 1 bis {{max}} Zeichen eingeben.",
     species_length: "Holzart mit höchstens {{max}} Zeichen eingeben.",
     grade_length: "Die Güteklasse darf höchstens {{max}} Zeichen haben.",

@@ -37,6 +37,29 @@ export default {
   widthRules: {
     edged: "Each width is the full width of the board at the photographed end, rounded to 1 mm.",
     unedged: "Each width is the mean of both faces at the photographed end, rounded to 1 mm.",
+    narrow: "Each width is that of the narrower face at the photographed end, rounded to 1 mm.",
+  },
+  unedgedWidths: {
+    mean: "Mean of faces",
+    narrow: "Narrow face",
+  },
+  tallyRules: {
+    measured: "As measured",
+    nhla: "NHLA surface measure",
+    whole_inch: "End tally, whole inches",
+    cm_down: "Down to whole cm",
+    cm_nearest: "Nearest cm",
+    nominal: "Nominal widths",
+  },
+  tallyRuleNotes: {
+    measured:
+      "Each board counts at its own width. The grid groups widths to the nearest {{step}}, with their exact volume.",
+    nhla: "Surface measure is inches × whole feet ÷ 12, to the nearest whole number; halves go up and down in turn. Its sum × {{thickness}} gives whole board feet.",
+    whole_inch:
+      "Each board is the nearest inch × whole feet ÷ 12; half inches go up and down in turn. The sum × {{thickness}} gives whole board feet.",
+    cm_down: "Each width counts rounded down to a whole centimetre.",
+    cm_nearest: "Each width counts as the nearest centimetre; 5 mm goes up.",
+    nominal: "Each board counts as the nearest nominal width: {{widths}}.",
   },
   sources: {
     ai: "Detected",
@@ -73,8 +96,22 @@ export default {
     measuredBy: "Measured by",
     draftNotice: "Draft — this tally has not been submitted and may still change",
     typedWidthNotice: "* Width entered by hand",
+    tallyRule: "Tally rule",
+    nominalWidths: "Nominal widths",
+    unedgedWidth: "Width of unedged boards",
+    surfaceMeasure: "Surface measure (sq ft)",
+    averageWidth: "Average width",
+    counted: "Counted",
+    piecesByLength: "Pieces by length",
+    address: "Address",
+    noReference: "No reference",
+    addedBoardNotice: "+ Board added by hand",
   },
   problems: {
+    tally_rule_invalid: "Choose a tally rule: measured, nhla, whole_inch, cm_down, cm_nearest or nominal.",
+    unedged_width_invalid: "The width of unedged boards must be mean or narrow.",
+    nominal_widths_count: "Enter 1 to {{max}} nominal widths.",
+    address_length: "The address can have up to {{max}} characters.",
     bundle_code_length: "Enter a bundle code of 1 to {{max}} characters.",
     species_length: "Enter a species of up to {{max}} characters.",
     grade_length: "The grade can have up to {{max}} characters.",

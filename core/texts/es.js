@@ -37,6 +37,29 @@ export default {
   widthRules: {
     edged: "Cada ancho es el ancho total de la tabla en la testa fotografiada, redondeado a 1 mm.",
     unedged: "Cada ancho es la media de las dos caras en la testa fotografiada, redondeada a 1 mm.",
+    narrow: "Cada ancho es el de la cara estrecha en la testa fotografiada, redondeado a 1 mm.",
+  },
+  unedgedWidths: {
+    mean: "Media de caras",
+    narrow: "Cara estrecha",
+  },
+  tallyRules: {
+    measured: "Según medida",
+    nhla: "Medida superficial NHLA",
+    whole_inch: "Por testa, pulgadas enteras",
+    cm_down: "Al cm inferior",
+    cm_nearest: "Al cm más próximo",
+    nominal: "Anchos nominales",
+  },
+  tallyRuleNotes: {
+    measured:
+      "Cada tabla cuenta con su propio ancho. El cuadro agrupa los anchos redondeados a {{step}}, con su volumen exacto.",
+    nhla: "La medida superficial es pulgadas × pies enteros ÷ 12, al entero más próximo; las mitades suben y bajan por turno. La suma × {{thickness}} da pies tablares enteros.",
+    whole_inch:
+      "Cada tabla es la pulgada más próxima × pies enteros ÷ 12; las medias pulgadas suben y bajan por turno. La suma × {{thickness}} da pies tablares enteros.",
+    cm_down: "Cada ancho se redondea al centímetro inferior.",
+    cm_nearest: "Cada ancho se redondea al centímetro más próximo; 5 mm sube.",
+    nominal: "Cada tabla cuenta con el ancho nominal más próximo: {{widths}}.",
   },
   sources: {
     ai: "Detectada",
@@ -73,8 +96,22 @@ export default {
     measuredBy: "Medido por",
     draftNotice: "Borrador — esta lista no se ha enviado y aún puede cambiar",
     typedWidthNotice: "* Ancho introducido a mano",
+    tallyRule: "Regla de cubicación",
+    nominalWidths: "Anchos nominales",
+    unedgedWidth: "Ancho de tablas sin cantear",
+    surfaceMeasure: "Medida superficial (pies²)",
+    averageWidth: "Ancho medio",
+    counted: "Contado",
+    piecesByLength: "Piezas por largo",
+    address: "Dirección",
+    noReference: "Sin referencia",
+    addedBoardNotice: "+ Tabla añadida a mano",
   },
   problems: {
+    tally_rule_invalid: "Elija una regla de cubicación: measured, nhla, whole_inch, cm_down, cm_nearest o nominal.",
+    unedged_width_invalid: "El ancho de tablas sin cantear debe ser mean o narrow.",
+    nominal_widths_count: "Escriba de 1 a {{max}} anchos nominales.",
+    address_length: "La dirección puede tener hasta {{max}} caracteres.",
     bundle_code_length: "Escriba un código de paquete de 1 a {{max}} caracteres.",
     species_length: "Escriba una especie de hasta {{max}} caracteres.",
     grade_length: "La calidad admite hasta {{max}} caracteres.",

@@ -38,6 +38,29 @@ export default {
   widthRules: {
     edged: "Chaque largeur est la largeur totale de la planche au bout photographié, arrondie à 1 mm.",
     unedged: "Chaque largeur est la moyenne des deux faces au bout photographié, arrondie à 1 mm.",
+    narrow: "Chaque largeur est celle de la face étroite au bout photographié, arrondie à 1 mm.",
+  },
+  unedgedWidths: {
+    mean: "Moyenne des faces",
+    narrow: "Face étroite",
+  },
+  tallyRules: {
+    measured: "Tel que mesuré",
+    nhla: "Mesure de surface NHLA",
+    whole_inch: "En bout, pouces entiers",
+    cm_down: "Au cm couvert",
+    cm_nearest: "Au cm le plus proche",
+    nominal: "Largeurs nominales",
+  },
+  tallyRuleNotes: {
+    measured:
+      "Chaque planche compte pour sa propre largeur. Le tableau regroupe les largeurs arrondies à {{step}}, avec leur volume exact.",
+    nhla: "La mesure de surface est pouces × pieds entiers ÷ 12, à l’entier le plus proche ; les demis montent et descendent tour à tour. La somme × {{thickness}} donne des pieds-planche entiers.",
+    whole_inch:
+      "Chaque planche vaut le pouce le plus proche × pieds entiers ÷ 12 ; les demi-pouces montent et descendent tour à tour. La somme × {{thickness}} donne des pieds-planche entiers.",
+    cm_down: "Chaque largeur est arrondie au centimètre inférieur.",
+    cm_nearest: "Chaque largeur est arrondie au centimètre le plus proche ; 5 mm monte.",
+    nominal: "Chaque planche compte pour la largeur nominale la plus proche : {{widths}}.",
   },
   sources: {
     ai: "Détectée",
@@ -74,8 +97,22 @@ export default {
     measuredBy: "Mesuré par",
     draftNotice: "Brouillon — ce bordereau n’a pas été soumis et peut encore changer",
     typedWidthNotice: "* Largeur saisie à la main",
+    tallyRule: "Règle de cubage",
+    nominalWidths: "Largeurs nominales",
+    unedgedWidth: "Largeur des planches non délignées",
+    surfaceMeasure: "Mesure de surface (pi²)",
+    averageWidth: "Largeur moyenne",
+    counted: "Compté",
+    piecesByLength: "Pièces par longueur",
+    address: "Adresse",
+    noReference: "Sans référence",
+    addedBoardNotice: "+ Planche ajoutée à la main",
   },
   problems: {
+    tally_rule_invalid: "Choisissez une règle de cubage : measured, nhla, whole_inch, cm_down, cm_nearest ou nominal.",
+    unedged_width_invalid: "La largeur des planches non délignées doit être mean ou narrow.",
+    nominal_widths_count: "Saisissez de 1 à {{max}} largeurs nominales.",
+    address_length: "L’adresse peut compter jusqu’à {{max}} caractères.",
     bundle_code_length: "Saisissez un code de colis de 1 à {{max}} caractères.",
     species_length: "Saisissez une essence de {{max}} caractères au plus.",
     grade_length: "Le choix est limité à {{max}} caractères.",

@@ -37,6 +37,29 @@ export default {
   widthRules: {
     edged: "Ogni larghezza è la larghezza totale della tavola sulla testata fotografata, arrotondata a 1 mm.",
     unedged: "Ogni larghezza è la media delle due facce sulla testata fotografata, arrotondata a 1 mm.",
+    narrow: "Ogni larghezza è quella della faccia stretta sulla testata fotografata, arrotondata a 1 mm.",
+  },
+  unedgedWidths: {
+    mean: "Media delle facce",
+    narrow: "Faccia stretta",
+  },
+  tallyRules: {
+    measured: "Come misurato",
+    nhla: "Misura di superficie NHLA",
+    whole_inch: "In testa, pollici interi",
+    cm_down: "Al cm inferiore",
+    cm_nearest: "Al cm più vicino",
+    nominal: "Larghezze nominali",
+  },
+  tallyRuleNotes: {
+    measured:
+      "Ogni tavola conta con la propria larghezza. La tabella raggruppa le larghezze arrotondate a {{step}}, con il volume esatto.",
+    nhla: "La misura di superficie è pollici × piedi interi ÷ 12, all’intero più vicino; le metà salgono e scendono a turno. La somma × {{thickness}} dà board feet interi.",
+    whole_inch:
+      "Ogni tavola vale il pollice più vicino × piedi interi ÷ 12; i mezzi pollici salgono e scendono a turno. La somma × {{thickness}} dà board feet interi.",
+    cm_down: "Ogni larghezza è arrotondata al centimetro inferiore.",
+    cm_nearest: "Ogni larghezza è arrotondata al centimetro più vicino; 5 mm sale.",
+    nominal: "Ogni tavola conta con la larghezza nominale più vicina: {{widths}}.",
   },
   sources: {
     ai: "Rilevata",
@@ -73,8 +96,22 @@ export default {
     measuredBy: "Misurato da",
     draftNotice: "Bozza — questa distinta non è stata inviata e può ancora cambiare",
     typedWidthNotice: "* Larghezza inserita a mano",
+    tallyRule: "Regola di misura",
+    nominalWidths: "Larghezze nominali",
+    unedgedWidth: "Larghezza delle tavole non refilate",
+    surfaceMeasure: "Misura di superficie (ft²)",
+    averageWidth: "Larghezza media",
+    counted: "Contato",
+    piecesByLength: "Pezzi per lunghezza",
+    address: "Indirizzo",
+    noReference: "Senza riferimento",
+    addedBoardNotice: "+ Tavola aggiunta a mano",
   },
   problems: {
+    tally_rule_invalid: "Scegli una regola di misura: measured, nhla, whole_inch, cm_down, cm_nearest o nominal.",
+    unedged_width_invalid: "La larghezza delle tavole non refilate deve essere mean o narrow.",
+    nominal_widths_count: "Inserisci da 1 a {{max}} larghezze nominali.",
+    address_length: "L’indirizzo può avere fino a {{max}} caratteri.",
     bundle_code_length: "Inserisci un codice pacco da 1 a {{max}} caratteri.",
     species_length: "Inserisci una specie di al massimo {{max}} caratteri.",
     grade_length: "La qualità può avere al massimo {{max}} caratteri.",

@@ -38,6 +38,29 @@ export default {
   widthRules: {
     edged: "Fiecare lățime este lățimea totală a scândurii la capătul fotografiat, rotunjită la 1 mm.",
     unedged: "Fiecare lățime este media celor două fețe la capătul fotografiat, rotunjită la 1 mm.",
+    narrow: "Fiecare lățime este cea a feței înguste la capătul fotografiat, rotunjită la 1 mm.",
+  },
+  unedgedWidths: {
+    mean: "Media fețelor",
+    narrow: "Fața îngustă",
+  },
+  tallyRules: {
+    measured: "Conform măsurării",
+    nhla: "Măsură de suprafață NHLA",
+    whole_inch: "La capăt, țoli întregi",
+    cm_down: "La cm inferior",
+    cm_nearest: "La cel mai apropiat cm",
+    nominal: "Lățimi nominale",
+  },
+  tallyRuleNotes: {
+    measured:
+      "Fiecare scândură contează cu lățimea ei. Tabelul grupează lățimile rotunjite la {{step}}, cu volumul lor exact.",
+    nhla: "Măsura de suprafață este țoli × picioare întregi ÷ 12, la cel mai apropiat întreg; jumătățile urcă și coboară pe rând. Suma × {{thickness}} dă board feet întregi.",
+    whole_inch:
+      "Fiecare scândură este cel mai apropiat țol × picioare întregi ÷ 12; jumătățile de țol urcă și coboară pe rând. Suma × {{thickness}} dă board feet întregi.",
+    cm_down: "Fiecare lățime se rotunjește în jos la centimetru.",
+    cm_nearest: "Fiecare lățime se rotunjește la cel mai apropiat centimetru; 5 mm urcă.",
+    nominal: "Fiecare scândură contează cu cea mai apropiată lățime nominală: {{widths}}.",
   },
   sources: {
     ai: "Detectată",
@@ -74,8 +97,22 @@ export default {
     measuredBy: "Măsurat de",
     draftNotice: "Ciornă — această specificație nu a fost trimisă și se mai poate modifica",
     typedWidthNotice: "* Lățime introdusă manual",
+    tallyRule: "Regulă de cubare",
+    nominalWidths: "Lățimi nominale",
+    unedgedWidth: "Lățimea scândurilor netivite",
+    surfaceMeasure: "Măsură de suprafață (ft²)",
+    averageWidth: "Lățime medie",
+    counted: "Socotit",
+    piecesByLength: "Bucăți pe lungimi",
+    address: "Adresă",
+    noReference: "Fără referință",
+    addedBoardNotice: "+ Scândură adăugată manual",
   },
   problems: {
+    tally_rule_invalid: "Alegeți o regulă de cubare: measured, nhla, whole_inch, cm_down, cm_nearest sau nominal.",
+    unedged_width_invalid: "Lățimea scândurilor netivite trebuie să fie mean sau narrow.",
+    nominal_widths_count: "Introduceți între 1 și {{max}} lățimi nominale.",
+    address_length: "Adresa poate avea cel mult {{max}} de caractere.",
     bundle_code_length: "Introduceți un cod de pachet de la 1 la {{max}} de caractere.",
     species_length: "Introduceți o specie de cel mult {{max}} de caractere.",
     grade_length: "Clasa de calitate poate avea cel mult {{max}} de caractere.",

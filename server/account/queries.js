@@ -19,12 +19,14 @@ export async function loadAccount(db, id) {
     .selectFrom("accounts")
     .select(["id", "name", "defaultUnits", "species", "nextBundleNo", "createdAt"])
     .select(["markerSideMm", "markerSideConfirmed", "keptThicknesses"])
+    .select(["address", "tallyRule", "nominalWidthsMm", "unedgedWidth"])
     .where("id", "=", id)
     .executeTakeFirstOrThrow();
   return {
     ...row,
     species: JSON.parse(row.species),
     markerSideConfirmed: row.markerSideConfirmed === 1,
+    nominalWidthsMm: JSON.parse(row.nominalWidthsMm),
     keptThicknesses: JSON.parse(row.keptThicknesses),
   };
 }
@@ -40,6 +42,10 @@ export async function updateAccount(db, id, changes) {
     markerSideMm,
     markerSideConfirmed,
     keptThicknesses,
+    address,
+    tallyRule,
+    nominalWidthsMm,
+    unedgedWidth,
   } = changes;
   await db
     .updateTable("accounts")
@@ -52,6 +58,10 @@ export async function updateAccount(db, id, changes) {
       markerSideMm,
       markerSideConfirmed: markerSideConfirmed === undefined ? undefined : Number(markerSideConfirmed),
       keptThicknesses: keptThicknesses && JSON.stringify(keptThicknesses),
+      address,
+      tallyRule,
+      nominalWidthsMm: nominalWidthsMm && JSON.stringify(nominalWidthsMm),
+      unedgedWidth,
     })
     .where("id", "=", id)
     .execute();

@@ -1,7 +1,9 @@
 import { z } from "zod";
 import { UNIT_SYSTEMS } from "../../core/limits.js";
-import { bundleSchema, markerSideSchema, nameSchema } from "../../core/validation.js";
-import { boolean, integer, listOf, number, object, oneOf, text, timestamp, uuid } from "../http/schema.js";
+import { addressSchema, bundleSchema, markerSideSchema, nameSchema, ruleFields } from "../../core/validation.js";
+import { boolean, integer, listOf, nullable, number, object, oneOf, text, timestamp, uuid } from "../http/schema.js";
+import { requireCompleteRule } from "../measurements/rule.js";
+import { ruleReplyFields } from "../measurements/schemas.js";
 import { reserveBundleNumbers } from "./bundle-numbers.js";
 import { actAs, actAsSupervisor } from "./lock.js";
 import { loadAccount, updateAccount } from "./queries.js";
@@ -14,6 +16,8 @@ const account = {
   200: object({
     id: uuid,
     name: text,
+    address: nullable(text),
+    ...ruleReplyFields,
     defaultUnits: oneOf(UNIT_SYSTEMS),
     species: listOf(text),
     markerSideMm: number,
@@ -25,6 +29,8 @@ const account = {
 const accountChanges = z
   .object({
     name: nameSchema,
+    address: addressSchema,
+    ...ruleFields,
     defaultUnits: z.enum(UNIT_SYSTEMS),
     species: z
       .array(bundleSchema.shape.species)
@@ -47,6 +53,7 @@ export async function accountRoutes(app) {
     ({ user, body }) =>
       actAsSupervisor(app.db, user, async (trx) => {
         const changed = { ...(await loadAccount(trx, user.accountId)), ...body };
+        requireCompleteRule(changed);
         await updateAccount(trx, user.accountId, changed);
         return changed;
       }),

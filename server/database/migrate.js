@@ -4,6 +4,7 @@ import * as measurements from "./migrations/002-measurements.js";
 import * as integrationAndHelp from "./migrations/003-integration-and-help.js";
 import * as stacksAndQuestions from "./migrations/004-stacks-and-questions.js";
 import * as safeHosting from "./migrations/005-safe-hosting.js";
+import * as tallyRules from "./migrations/006-tally-rules.js";
 
 const MIGRATIONS = {
   "001-accounts": accounts,
@@ -11,6 +12,7 @@ const MIGRATIONS = {
   "003-integration-and-help": integrationAndHelp,
   "004-stacks-and-questions": stacksAndQuestions,
   "005-safe-hosting": safeHosting,
+  "006-tally-rules": tallyRules,
 };
 
 /** Applies the migrations that the database lacks. Refuses a database that a later release has migrated. */

@@ -1,6 +1,6 @@
 /**
  * For each export format, its media type and its module.
- * A module exports `render({measurement, accountName, language, photoPath})`, which gives the file as a Buffer.
+ * A module exports `render({measurement, account, language, timeZone, photoPath})`, which gives a Buffer.
  */
 export const FORMATS = {
   csv: { contentType: "text/csv; charset=utf-8", load: () => import("./csv.js") },

@@ -15,9 +15,18 @@ const RENDERERS = { size: 2, timeoutSeconds: 60 };
 // More than the distinct characters that all of a tag's fields can hold.
 const MAX_GLYPHS = 500;
 
+function isTimeZone(name) {
+  try {
+    return Boolean(new Intl.DateTimeFormat("en", { timeZone: name }));
+  } catch {
+    return false;
+  }
+}
+
 const tags = ["exports"];
 const format = z.enum(EXPORT_FORMATS);
 const language = z.enum(LANGUAGES);
+const timeZone = z.string().trim().refine(isTimeZone, "Give a time zone such as Europe/Berlin.");
 const glyph = object({ advance: integer, contours: listOf(listOf(listOf(integer))) });
 
 /** A header holds only ASCII, so the name goes in twice: plainly for old clients, and encoded as RFC 6266 says. */
@@ -36,7 +45,11 @@ export async function exportRoutes(app) {
         summary: "The address of a measurement's tally as CSV, XLS or PDF",
         tags,
         params: idParams,
-        body: z.object({ format: z.string().trim().toLowerCase().pipe(format), language: optional(language) }),
+        body: z.object({
+          format: z.string().trim().toLowerCase().pipe(format),
+          language: optional(language),
+          timeZone: optional(timeZone),
+        }),
         response: { 200: object({ url: text, fileName: text, contentType: text }) },
       },
     },
@@ -44,9 +57,10 @@ export async function exportRoutes(app) {
       const measurement = await loadSummary(app.db, user.accountId, params.id);
       requireAllowed("export", user, measurement);
       const { id, version, bundleCode } = measurement;
+      // The version is there only for clients that cache by address.
+      const query = new URLSearchParams({ version, ...(body.timeZone && { timeZone: body.timeZone }) });
       return {
-        // The version is there only for clients that cache by address.
-        url: `/measurements/${id}/exports/${body.language ?? "en"}/${body.format}?version=${version}`,
+        url: `/measurements/${id}/exports/${body.language ?? "en"}/${body.format}?${query}`,
         fileName: fileNameFor(bundleCode, body.format),
         contentType: FORMATS[body.format].contentType,
       };
@@ -60,16 +74,17 @@ export async function exportRoutes(app) {
         summary: "The exported file, showing the measurement as it is now",
         tags,
         params: idParams.extend({ language, format }),
+        querystring: z.object({ timeZone: optional(timeZone) }),
         response: { 200: file("application/octet-stream") },
       },
     },
-    async ({ user, params }, reply) => {
+    async ({ user, params, query }, reply) => {
       const measurement = await loadMeasurement(app.db, user.accountId, params.id);
       requireAllowed("export", user, measurement);
       const { contentType, showsPhoto } = FORMATS[params.format];
       const photoPath = showsPhoto ? await app.photos.rendition(measurement, "preview") : null;
-      const { name: accountName } = await loadAccount(app.db, user.accountId);
-      const content = { measurement, accountName, language: params.language, photoPath };
+      const account = await loadAccount(app.db, user.accountId);
+      const content = { measurement, account, language: params.language, timeZone: query.timeZone, photoPath };
       const base64 = await renderers.run("render", params.format, content);
       return reply
         .type(contentType)

@@ -13,6 +13,7 @@ const MEASUREMENT_FIELDS = [
   ...["id", "version", "status", "bundleCode", "lumberType", "species", "grade", "notes", "units", "referenceType"],
   ...["thicknessMm", "measuredThicknessMm", "defaultLengthMm", "boardCount", "volumeM3", "boardFeet", "warnings"],
   ...["questions", "doubtCount", "handEditCount", "markerSideMm", "modelVersion"],
+  ...["tallyRule", "nominalWidthsMm", "unedgedWidth", "tally"],
   ...["createdAt", "submittedAt", "updatedAt"],
 ];
 const BOARD_FIELDS = ["id", "index", "widthMm", "lengthMm", "source"];

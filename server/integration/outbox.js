@@ -2,6 +2,7 @@
 // sent for a change that was rolled back. `dueAt` is in milliseconds since 1970.
 import { randomUUID } from "node:crypto";
 import { isPublished } from "../../core/rights.js";
+import { headlineOf } from "../../core/tally.js";
 
 function eventOf(before, after) {
   const [wasPublished, published] = [before, after].map((summary) => summary !== null && isPublished(summary));
@@ -22,7 +23,7 @@ export async function queueWebhookMessage(trx, { before, after }) {
   const payload = JSON.stringify({
     type: `measurement.${event}`,
     timestamp: new Date().toISOString(),
-    data: { id, accountId, bundleCode, status, version, boardCount, volumeM3, boardFeet },
+    data: { id, accountId, bundleCode, status, version, boardCount, volumeM3, boardFeet, tally: headlineOf(current) },
   });
   await trx
     .insertInto("webhookMessages")

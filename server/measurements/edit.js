@@ -5,6 +5,7 @@ import { actAs } from "../account/lock.js";
 import { ApiError } from "../errors.js";
 import { loadMeasurement } from "./queries.js";
 import { saveChange } from "./records.js";
+import { requireCompleteRule } from "./rule.js";
 import { mergeSentBoards, requireKnownStacks, requireMeasurable } from "./sent-boards.js";
 import { deriveTally, loadDetections, saveTally } from "./tallies.js";
 import { requireAllowed } from "./workflow.js";
@@ -31,6 +32,7 @@ export function editMeasurement({ db }, caller, id, changes) {
     requireKnownStacks(survey, changes);
 
     const form = { ...before, ...formChanges };
+    requireCompleteRule(form);
     const choices = choicesAfter(before, { chosenStacks, answers, tape, emptyGaps });
     const detections = boards || leftOut ? await loadDetections(trx, id) : [];
     const outlines = mergeSentBoards({ boards, leftOut }, { before, detections, form, choices });

@@ -1,6 +1,12 @@
 import { randomUUID } from "node:crypto";
+import { headlineOf } from "../../core/tally.js";
 
-const totalsAsJson = ({ boardCount, volumeM3, boardFeet }) => JSON.stringify({ boardCount, volumeM3, boardFeet });
+/** As measured, the totals are the tally. Any other rule adds its own figures. */
+function totalsAsJson(measurement) {
+  const { boardCount, volumeM3, boardFeet } = measurement;
+  const tally = measurement.tallyRule === "measured" ? undefined : headlineOf(measurement);
+  return JSON.stringify({ boardCount, volumeM3, boardFeet, tally });
+}
 
 /** Adds the change from `before` to `after` to the history. `kind` is "status", "retake" or "edit". */
 export async function recordEvent(trx, before, after, { kind, byUser = null, comment = null }) {

@@ -1,4 +1,5 @@
 // A summary is a measurement's own row. Its details are its tally and history.
+import { tallyOf } from "../../core/tally.js";
 import { bundleCodeKey } from "../../core/validation.js";
 import { inSnapshot } from "../database/snapshot.js";
 import { ApiError } from "../errors.js";
@@ -14,11 +15,14 @@ function selectSummaries(db) {
     .select(["users.displayName as createdByName", "users.active as creatorActive"]);
 }
 
-function toSummary(row) {
+function toSummary({ tallyVolumeM3, tallyBoardFeet, ...row }) {
   return {
     ...row,
     ...photoUrls(row),
     extraLengthsMm: JSON.parse(row.extraLengthsMm),
+    nominalWidthsMm: JSON.parse(row.nominalWidthsMm),
+    thicknessInQuarters: row.thicknessInQuarters === 1,
+    tally: { rule: row.tallyRule, pieces: row.boardCount, volumeM3: tallyVolumeM3, boardFeet: tallyBoardFeet },
     warnings: JSON.parse(row.warnings),
     questions: JSON.parse(row.questions),
     creatorActive: row.creatorActive === 1,
@@ -45,17 +49,17 @@ export async function loadSummary(db, accountId, id) {
   return summary;
 }
 
-/** Resolves to the summaries with their tallies' fields and `statusEvents` added. */
+/** Resolves to the summaries with their tallies' fields, `tally.grid` and `statusEvents` added. */
 export async function withDetails(db, summaries) {
   if (summaries.length === 0) return [];
   const ids = summaries.map(({ id }) => id);
   const tallies = await findTallies(db, ids);
   const histories = await findHistories(db, ids);
-  return summaries.map((summary) => ({
-    ...summary,
-    ...(tallies.get(summary.id) ?? NO_TALLY),
-    statusEvents: histories.get(summary.id),
-  }));
+  return summaries.map((summary) => {
+    const details = tallies.get(summary.id) ?? NO_TALLY;
+    const { grid } = tallyOf(details.boards, summary);
+    return { ...summary, ...details, tally: { ...summary.tally, grid }, statusEvents: histories.get(summary.id) };
+  });
 }
 
 /** Resolves to the measurement with its details, or throws `not_found`. */

@@ -10,11 +10,15 @@ import { CHANGE_LISTENERS } from "./listeners.js";
 import { loadSummary, takenBundleCodes } from "./queries.js";
 
 /** Columns that are left undefined are not written. */
-function toColumns(fields) {
+function toColumns({ tally, ...fields }) {
   return {
     ...fields,
     bundleCodeKey: fields.bundleCode && bundleCodeKey(fields.bundleCode),
     extraLengthsMm: fields.extraLengthsMm && JSON.stringify(fields.extraLengthsMm),
+    nominalWidthsMm: fields.nominalWidthsMm && JSON.stringify(fields.nominalWidthsMm),
+    thicknessInQuarters: fields.thicknessInQuarters === undefined ? undefined : Number(fields.thicknessInQuarters),
+    tallyVolumeM3: tally?.volumeM3,
+    tallyBoardFeet: tally?.boardFeet,
     warnings: fields.warnings && JSON.stringify(fields.warnings),
     questions: fields.questions && JSON.stringify(fields.questions),
     updatedAt: new Date().toISOString(),

@@ -1,13 +1,34 @@
 // The shapes of measurements in replies.
 import { DOUBTS } from "../../core/analysis.js";
 import { BOARD_SOURCES, LUMBER_TYPES, REFERENCE_TYPES, UNIT_SYSTEMS } from "../../core/limits.js";
+import { OFF_NOMINAL } from "../../core/nominal.js";
 import { QUESTIONS } from "../../core/questions.js";
 import { STATUSES } from "../../core/rights.js";
+import { GRID_UNITS, TALLY_RULES, UNEDGED_WIDTHS } from "../../core/tally-rules.js";
 import { WARNINGS } from "../../core/warnings.js";
 import { boolean, integer, listOf, nullable, number, object, oneOf, text, timestamp, uuid } from "../http/schema.js";
 
 const status = oneOf(STATUSES);
 const totalsFields = { boardCount: integer, volumeM3: number, boardFeet: number };
+
+export const ruleReplyFields = {
+  tallyRule: oneOf(TALLY_RULES),
+  nominalWidthsMm: listOf(number),
+  unedgedWidth: oneOf(UNEDGED_WIDTHS),
+};
+
+const amountFields = { pieces: integer, volumeM3: number, boardFeet: number };
+const cells = listOf(object({ column: number, ...amountFields }));
+const grid = object({
+  unit: oneOf(GRID_UNITS),
+  thicknessMm: number,
+  columns: cells,
+  rows: listOf(object({ lengthMm: integer, ...amountFields, cells })),
+});
+const tally = {
+  ...object({ rule: oneOf(TALLY_RULES), ...amountFields }, { grid }),
+  description: "What the bundle comes to under its rule. The grid comes with the boards.",
+};
 
 const polygon = listOf(listOf(number));
 
@@ -20,8 +41,8 @@ export const boardReply = object(
     source: oneOf(BOARD_SOURCES),
     confidence: nullable(number),
     doubtful: boolean,
-    doubt: nullable(oneOf(DOUBTS)),
-    widthMm: integer,
+    doubt: nullable(oneOf([...DOUBTS, OFF_NOMINAL])),
+    widthMm: number,
     lengthMm: integer,
     widthTyped: boolean,
     lengthTyped: boolean,
@@ -40,8 +61,8 @@ const eventReply = object({
   byUserName: nullable(text),
   comment: nullable(text),
   at: timestamp,
-  totalsBefore: nullable(object(totalsFields)),
-  totalsAfter: nullable(object(totalsFields)),
+  totalsBefore: nullable(object(totalsFields, { tally })),
+  totalsAfter: nullable(object(totalsFields, { tally })),
 });
 
 export const summaryFields = {
@@ -55,6 +76,8 @@ export const summaryFields = {
   species: text,
   grade: nullable(text),
   thicknessMm: number,
+  thicknessInQuarters: boolean,
+  ...ruleReplyFields,
   defaultLengthMm: integer,
   extraLengthsMm: listOf(integer),
   units: oneOf(UNIT_SYSTEMS),
@@ -74,6 +97,7 @@ export const summaryFields = {
   handEditCount: integer,
   modelVersion: nullable(text),
   ...totalsFields,
+  tally,
   photoId: uuid,
   photoWidth: integer,
   photoHeight: integer,

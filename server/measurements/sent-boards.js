@@ -3,6 +3,7 @@
 import { isDeepStrictEqual } from "node:util";
 import { calibrate, isBelievableTape } from "../../core/calibration.js";
 import { LIMITS } from "../../core/limits.js";
+import { OFF_NOMINAL } from "../../core/nominal.js";
 import { chosenStackIds, isInBundle } from "../../core/stacks.js";
 import { problemText } from "../../core/validation.js";
 import { measureOutline } from "../../core/widths.js";
@@ -30,6 +31,12 @@ function mergeLength(sent, stored, defaultLengthMm) {
   return { lengthMm, lengthTyped: isNewLength || (sent.lengthTyped ?? stored?.lengthTyped ?? false) };
 }
 
+/** A doubt's reason is the model's. Only the rule's own doubt comes and goes with a client's edits. */
+function mergeDoubt(sent, stored, detected) {
+  if ((sent.doubt === undefined ? stored?.doubt : sent.doubt) === OFF_NOMINAL) return OFF_NOMINAL;
+  return detected?.doubt === OFF_NOMINAL ? null : (detected?.doubt ?? null);
+}
+
 function mergeBoard(sent, stored, detected, { widthOf, form }) {
   return {
     id: sent.id,
@@ -38,7 +45,7 @@ function mergeBoard(sent, stored, detected, { widthOf, form }) {
     source: detected ? (sent.source ?? stored?.source ?? "ai") : "manual",
     confidence: detected?.confidence ?? null,
     doubtful: sent.doubtful ?? stored?.doubtful ?? false,
-    doubt: detected?.doubt ?? null,
+    doubt: mergeDoubt(sent, stored, detected),
     joint: detected?.joint,
     ...mergeWidth(sent, stored, widthOf),
     ...mergeLength(sent, stored, form.defaultLengthMm),

@@ -15,6 +15,7 @@ export const NO_FIGURES = {
   boardCount: 0,
   volumeM3: 0,
   boardFeet: 0,
+  tally: { volumeM3: 0, boardFeet: 0 },
 };
 
 const eachOf = (shape, valueOf) => Object.fromEntries(Object.keys(shape).map((name) => [name, valueOf(name)]));

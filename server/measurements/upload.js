@@ -14,6 +14,7 @@ import { creationTime } from "./creation-time.js";
 import { findOwningAccount } from "./feed.js";
 import { findSummary, loadMeasurement, loadSummary } from "./queries.js";
 import { saveChange, saveNew } from "./records.js";
+import { requireCompleteRule, ruleOfUpload } from "./rule.js";
 import { clearTally, NO_FIGURES } from "./tallies.js";
 import { analysisFields, requireAllowed } from "./workflow.js";
 
@@ -50,8 +51,9 @@ export async function uploadMeasurement(services, caller, incomingFolder, sent) 
       const takenAt = await creationTime(trx, accountId, { createdAt, sentAt, arrivedMs });
       // The first photo takes the measurement's id, so a repeat after a crash overwrites whatever was left of it.
       const identity = { id, accountId, createdBy, createdAt: takenAt, photoId: id };
-      const markerSideMm = form.markerSideMm ?? (await loadAccount(trx, accountId)).markerSideMm;
-      const fields = { ...form, markerSideMm, ...identity, ...photoSize, ...unanalysed() };
+      const account = await loadAccount(trx, accountId);
+      const settled = { markerSideMm: form.markerSideMm ?? account.markerSideMm, ...ruleOfUpload(form, account) };
+      const fields = { ...form, ...settled, ...identity, ...photoSize, ...unanalysed() };
       const created = await saveNew(trx, fields, { kind: "status", byUser: caller.id });
       await requireWithinStorageLimit(trx, accountId, settings);
       await files.adopt(incomingFolder, photoFolder(created));
@@ -76,6 +78,7 @@ export async function retakePhoto(services, caller, id, incomingFolder, sent) {
     const isRepeat = before.photoId === photoId;
     if (!isRepeat) {
       requireAllowed("retake", user, before, version);
+      requireCompleteRule({ ...before, ...form });
       await clearTally(trx, id);
       const fields = { ...form, photoId, ...photoSize, ...unanalysed() };
       const after = await saveChange(trx, before, fields, { kind: "retake", byUser: user.id });

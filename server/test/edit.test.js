@@ -84,7 +84,7 @@ describe("widths", () => {
 
       const boards = prepare(changeBoard(first, 0, { widthMm: 152.4 }));
       const second = await client.edit(first, { thicknessMm: 19, boards });
-      assert.deepEqual(firstThree(second, "widthMm"), [152, 60, 75]);
+      assert.deepEqual(firstThree(second, "widthMm"), [152.4, 60, 75]);
       assert.deepEqual(firstThree(second, "widthTyped"), [true, false, false]);
     });
   }

@@ -30,7 +30,8 @@ async function pdfText(client, measurement, language) {
 }
 
 /** The numbers in the PDF's list of boards. */
-const listedBoards = (text) => [...text.matchAll(/^(\d+) .*(Detected|By hand)/gm)].map((match) => Number(match[1]));
+const listedBoards = (text) =>
+  [...text.matchAll(/^(\d+) [\d* ]+ 4,000 mm 0\.\d{4}\s*$/gm)].map((match) => Number(match[1]));
 
 test("CSV, XLS and PDF each have one row for each of 500 boards", async () => {
   const { measurer } = await server.newTeam();
@@ -83,7 +84,7 @@ test("an export shows the latest edit, at a new address, and goes with its measu
   assert.notEqual(await exportUrl(), firstUrl);
   const lines = await csvLines(measurer, draft, "csv");
   assert.deepEqual([lines.length, lines[1]], [20, "1,77,4000,38,0.011704,ai"]);
-  assert.match(await pdfText(measurer, draft), /^1 \* 77 mm.*Width entered by hand/ms);
+  assert.match(await pdfText(measurer, draft), /Width entered by hand.*^1 \* 77 /ms);
 
   accepted(await supervisor.delete(`/measurements/${draft.id}`));
   assertRefused(await measurer.get(firstUrl), 404, "not_found");

@@ -84,6 +84,16 @@ for (const release of releases) {
     }
   });
 
+  test(`the bundles of release ${release} are counted as measured, to the same figures`, async (t) => {
+    const { server, expected } = await openRelease(t, release);
+    const supervisor = new Client(server, expected);
+    for (const { id, boardCount, volumeM3, boardFeet } of expected.feed.measurements) {
+      const { grid, ...headline } = (await supervisor.reload({ id })).tally;
+      assert.deepEqual(headline, { rule: "measured", pieces: boardCount, volumeM3, boardFeet });
+      assert.ok(Math.abs(grid.rows.reduce((total, row) => total + row.volumeM3, 0) - volumeM3) < 1e-12);
+    }
+  });
+
   test(`work can go on with the data of release ${release}`, async (t) => {
     const { server, expected } = await openRelease(t, release);
     const measurer = await signIn(server, expected.email, expected.password);

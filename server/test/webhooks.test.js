@@ -77,7 +77,18 @@ describe("deliveries", () => {
       ],
     );
     const { id, accountId, bundleCode, status, version, boardCount, volumeM3, boardFeet } = bundle;
-    assert.deepEqual(messages[0].data, { id, accountId, bundleCode, status, version, boardCount, volumeM3, boardFeet });
+    const tally = { rule: "measured", pieces: boardCount, volumeM3, boardFeet };
+    assert.deepEqual(messages[0].data, {
+      id,
+      accountId,
+      bundleCode,
+      status,
+      version,
+      boardCount,
+      volumeM3,
+      boardFeet,
+      tally,
+    });
     assert.equal(messages[1].data.volumeM3, volumeM3 / 2);
     assert.deepEqual([lastResult.ok, lastResult.httpStatus], [true, 204]);
   });

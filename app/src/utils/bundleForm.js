@@ -1,5 +1,13 @@
 import { LIMITS } from "../../../core/limits.js";
-import { lengthEntry, parseLength, parseThickness, thicknessEntry } from "../../../core/units.js";
+import { ruleOf } from "../../../core/tally-rules.js";
+import {
+  lengthEntry,
+  parseLength,
+  parseThickness,
+  parseWidths,
+  thicknessEntry,
+  widthsEntry,
+} from "../../../core/units.js";
 import { bundleEntryOf, bundleSchema } from "../../../core/validation.js";
 import { distinctSpecies, speciesKey } from "./species";
 
@@ -7,8 +15,12 @@ const FORM_FIELDS = Object.keys(bundleSchema.shape);
 
 const SPECIES_SUGGESTED = 8;
 
-/** The fields of a measurement that the bundle form sets. */
-export const formOf = (measurement) => Object.fromEntries(FORM_FIELDS.map((name) => [name, measurement[name]]));
+/** The fields of a measurement that the bundle form sets. One that was stored without a rule is as measured. */
+export const formOf = (measurement) => ({
+  ...Object.fromEntries(FORM_FIELDS.map((name) => [name, measurement[name]])),
+  thicknessInQuarters: measurement.thicknessInQuarters ?? false,
+  ...ruleOf(measurement),
+});
 
 /** A form as the text of its fields, with blanks for sizes that it lacks. */
 export function entryOf(form, language) {
@@ -29,7 +41,10 @@ export function sizesInUnits(entry, units, language) {
       return mm >= min && mm <= max ? write(mm, units, language) : text;
     };
   const convertLength = convert(parseLength, lengthEntry, LIMITS.lengthMm);
+  const nominalWidthsMm = parseWidths(entry.nominalWidths ?? "", entry.units);
+  const areWidths = nominalWidthsMm.length > 0 && nominalWidthsMm.every((mm) => mm >= LIMITS.widthMm.min);
   return {
+    ...(areWidths && { nominalWidths: widthsEntry(nominalWidthsMm, units, language) }),
     thickness: convert(parseThickness, thicknessEntry, LIMITS.thicknessMm)(entry.thickness),
     defaultLength: convertLength(entry.defaultLength),
     extraLengths: entry.extraLengths.map(convertLength),

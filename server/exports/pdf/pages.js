@@ -1,21 +1,24 @@
 // Pages that are filled from the top down. All sizes are in points.
 import { buffer } from "node:stream/consumers";
 import PDFDocument from "pdfkit";
+import { sum } from "../../../core/statistics.js";
 import { Typesetter } from "./typesetter.js";
 
 const MARGIN = 42;
 const FOOTER_HEIGHT = 14;
 const LINE_HEIGHT = 1.4;
 const PADDING = 6;
-const ROW_HEIGHT = 15;
+const CELL_PADDING = 2;
+
+export const ROW_HEIGHT = 12;
 
 export const STYLES = {
   title: { size: 20, bold: true },
   heading: { size: 12, bold: true },
   figure: { size: 15, bold: true },
-  body: { size: 9.5 },
+  strong: { size: 9, bold: true },
+  body: { size: 9 },
   label: { size: 8, colour: "#5B5B60" },
-  cell: { size: 9, align: "right" },
 };
 const NOTICE = { fill: "#FEF3C7", style: { ...STYLES.body, bold: true, colour: "#92400E" } };
 const SHADE = "#F2F2F7";
@@ -36,12 +39,14 @@ export class Pages {
     return this.pdf.page.height - MARGIN - FOOTER_HEIGHT - this.y;
   }
 
-  /** Turns the page unless `height` still fits on it, and says whether it did. */
-  makeRoom(height) {
-    if (height <= this.room) return false;
+  turn() {
     this.pdf.addPage();
     this.y = MARGIN;
-    return true;
+  }
+
+  /** Turns the page unless `height` still fits on it. */
+  makeRoom(height) {
+    if (height > this.room) this.turn();
   }
 
   skip(height) {
@@ -79,19 +84,26 @@ export class Pages {
     }
   }
 
-  /** A titled table of short texts. The columns' `titles` are repeated on each page. */
-  table({ title, titles, rows, totals }) {
-    this.skip(2 * PADDING);
-    this.makeRoom(STYLES.heading.size * LINE_HEIGHT + 4 * ROW_HEIGHT);
-    this.paragraph(title, STYLES.heading);
-    const emphasis = { bold: true, ruled: true };
-    this.#drawRow(titles, emphasis);
-    rows.forEach((cells, i) => {
-      // The totals stay with the last row.
-      if (this.makeRoom(ROW_HEIGHT * (i === rows.length - 1 ? 2 : 1))) this.#drawRow(titles, emphasis);
-      this.#drawRow(cells, { shaded: i % 2 === 1, ruled: i === rows.length - 1 });
+  /** Has `draw` fill a block of this `height`, and shrinks it by `zoom` towards its top left corner. */
+  zoomed(zoom, height, draw) {
+    const top = this.y;
+    this.pdf.save().scale(zoom, { origin: [this.left, top] });
+    draw();
+    this.pdf.restore();
+    this.y = top + height * zoom;
+  }
+
+  /** A table's row, set flush right in columns of these `widths`. A cell is a text, or {text} with a style of its own. */
+  row(cells, widths, { left = this.left, size = 8, bold, shaded, ruled } = {}) {
+    if (shaded) this.pdf.rect(left, this.y, sum(widths), ROW_HEIGHT).fill(SHADE);
+    let right = left;
+    cells.forEach((cell, i) => {
+      const { text = cell, ...style } = typeof cell === "string" ? {} : cell;
+      right += widths[i];
+      this.type.draw(text, right - CELL_PADDING, this.y + ROW_HEIGHT - 3.2, { size, bold, align: "right", ...style });
     });
-    this.#drawRow(totals, { bold: true });
+    this.y += ROW_HEIGHT;
+    if (ruled) this.pdf.rect(left, this.y - 0.5, sum(widths), 0.5).fill(STYLES.label.colour);
   }
 
   /** Puts a footer and the page number on every page, and resolves to the file. */
@@ -111,15 +123,5 @@ export class Pages {
   #drawLines(lines, x, top, style) {
     lines.forEach((line, i) => this.type.draw(line, x, top + style.size * (1 + i * LINE_HEIGHT), style));
     return lines.length * style.size * LINE_HEIGHT;
-  }
-
-  #drawRow(cells, { bold, shaded, ruled }) {
-    if (shaded) this.pdf.rect(this.left, this.y, this.width, ROW_HEIGHT).fill(SHADE);
-    cells.forEach((cell, i) => {
-      const right = this.left + ((i + 1) * this.width) / cells.length;
-      this.type.draw(cell, right - PADDING, this.y + ROW_HEIGHT - 4, { ...STYLES.cell, bold });
-    });
-    this.y += ROW_HEIGHT;
-    if (ruled) this.pdf.rect(this.left, this.y - 0.5, this.width, 0.5).fill(STYLES.label.colour);
   }
 }

@@ -7,9 +7,11 @@ import { liveBoards } from "../../../core/tally.js";
 // Enough around the boards to show markers that stand on or beside the bundle.
 const SURROUND_MM = 260;
 const LONGEST_SIDE_PX = 1800;
-const MIN_HEIGHT = 300;
 const NUMBER_SIZE = { min: 2.5, max: 9 };
 const OUTLINE_COLOUR = "#3B82F6";
+
+/** In points. With less room than this, the photo goes on the next page. */
+export const MIN_PHOTO_HEIGHT = 110;
 
 /** Resolves to {jpeg, frame}: the part of the photo that holds the bundle, and where that lies in photo pixels. */
 export async function cropToBundle(photoPath, { boards, scalePxPerMm, photoWidth, photoHeight }) {
@@ -35,7 +37,7 @@ export async function cropToBundle(photoPath, { boards, scalePxPerMm, photoWidth
 
 /** Draws a result of `cropToBundle` as large as the page allows. */
 export function drawPhoto(pages, { jpeg, frame }, boards) {
-  pages.makeRoom(Math.min(MIN_HEIGHT, (frame.height * pages.width) / frame.width));
+  pages.makeRoom(Math.min(MIN_PHOTO_HEIGHT, (frame.height * pages.width) / frame.width));
   const scale = Math.min(pages.width / frame.width, pages.room / frame.height);
   const [width, height] = [frame.width * scale, frame.height * scale];
   const [left, top] = [pages.left + (pages.width - width) / 2, pages.y];

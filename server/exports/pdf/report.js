@@ -1,51 +1,68 @@
-// The tally report: header, totals, warnings, numbered photo, tally by width and the list of boards.
-import { statusUnderArchive } from "../../../core/rights.js";
+// The tally sheet. Its first page holds all that an invoice needs, and the list of boards follows.
 import { formatNumber } from "../../../core/numbers.js";
-import { liveBoards, tallyByWidth } from "../../../core/tally.js";
+import { isUnsubmitted } from "../../../core/rights.js";
+import { mean } from "../../../core/statistics.js";
+import { liveBoards } from "../../../core/tally.js";
+import { bundleThickness, formatAmount, otherUnits, ruleNotes } from "../../../core/tally-text.js";
 import { TEXTS } from "../../../core/texts/index.js";
-import { formatBoardFeet, formatLength, formatThickness, formatVolume, formatWidth } from "../../../core/units.js";
+import { formatThickness, unitSymbol } from "../../../core/units.js";
 import { warningText } from "../../../core/warnings.js";
-import { boardRows, VOLUME_DECIMALS } from "../rows.js";
+import { drawBoardList } from "./board-list.js";
+import { drawGrid } from "./grid.js";
 import { Pages, STYLES } from "./pages.js";
-import { cropToBundle, drawPhoto } from "./photo.js";
+import { cropToBundle, drawPhoto, MIN_PHOTO_HEIGHT } from "./photo.js";
 
-const UNSUBMITTED = ["draft", "redo_requested"];
+// Longer notes would crowd the first page, and follow it.
+const FIRST_PAGE_NOTE_LINES = 3;
 
 /** Resolves to the PDF. `photoPath` is an upright JPEG of the photo, in any size. */
-export async function render({ measurement, accountName, language, photoPath }) {
-  const { terms, widthRules } = TEXTS[language];
-  const { bundleCode, boards, units, lumberType, notes } = measurement;
+export async function render({ measurement, account, language, timeZone, photoPath }) {
+  const { terms, statuses } = TEXTS[language];
+  const { bundleCode, boards, units } = measurement;
   const title = `${terms.tally} ${bundleCode}`;
-  const isDraft = UNSUBMITTED.includes(statusUnderArchive(measurement));
+  const isDraft = isUnsubmitted(measurement);
   const photo = await cropToBundle(photoPath, measurement);
   const pages = new Pages({
     size: units === "imperial" ? "LETTER" : "A4",
     lang: language,
     info: { Title: title, Creator: "Lumber Measurement" },
   });
+  const notes = measurement.notes && `${terms.notes}: ${measurement.notes}`;
+  const hasLongNotes = notes && pages.type.wrap(notes, pages.width, STYLES.body).length > FIRST_PAGE_NOTE_LINES;
 
-  pages.paragraph(accountName, STYLES.body);
+  pages.paragraph(account.name, STYLES.heading);
+  if (account.address) pages.paragraph(account.address.replace(/,?\s*\n\s*/g, ", "), STYLES.label);
+  pages.skip(4);
   pages.paragraph(title, STYLES.title);
-  pages.skip(6);
-  if (isDraft) pages.notice(terms.draftNotice);
-  for (const code of measurement.warnings) pages.notice(warningText(code, language));
-  pages.facts(bundleFacts(measurement, language), 3, STYLES.body);
-  pages.facts(totalFacts(measurement, language), 3, STYLES.figure);
-  pages.paragraph(widthRules[lumberType], STYLES.label);
-  if (notes) pages.paragraph(`${terms.notes}: ${notes}`, STYLES.body);
+  pages.skip(4);
+  const notices = measurement.warnings.map((code) => warningText(code, language));
+  if (isDraft) notices.unshift(terms.draftNotice);
+  if (notices.length > 0) pages.notice(notices.join("\n"));
+  pages.facts(bundleFacts(measurement, language, timeZone), 4, STYLES.body);
+  pages.facts(totalFacts(measurement, language), 4, STYLES.figure);
+  drawRule(pages, measurement, language);
+  if (notes && !hasLongNotes) pages.paragraph(notes, STYLES.body);
+
   pages.skip(8);
+  drawGrid(pages, measurement, language, MIN_PHOTO_HEIGHT);
   drawPhoto(pages, photo, boards);
 
-  pages.table(widthTable(measurement, language));
-  pages.table(boardTable(measurement, language));
-  if (liveBoards(boards).some((board) => board.widthTyped)) pages.paragraph(terms.typedWidthNotice, STYLES.label);
-  return pages.finish(isDraft ? `${title} · ${TEXTS[language].statuses.draft}` : title);
+  pages.turn();
+  if (hasLongNotes) pages.paragraph(`${notes}\n`, STYLES.body);
+  drawBoardList(pages, measurement, language);
+  return pages.finish(isDraft ? `${title} · ${statuses.draft}` : title);
 }
 
-function bundleFacts(measurement, language) {
+function drawRule(pages, measurement, language) {
+  const { terms, tallyRules } = TEXTS[language];
+  pages.paragraph(`${terms.tallyRule}: ${tallyRules[measurement.tally.rule]}`, STYLES.strong);
+  pages.paragraph(ruleNotes(measurement.tally.grid, measurement, language).join(" "), STYLES.label);
+}
+
+function bundleFacts(measurement, language, timeZone) {
   const { terms, lumberTypes, statuses } = TEXTS[language];
-  const thickness = (mm) => mm && formatThickness(mm, measurement.units, language);
-  // The server's time zone may not be the reader's, so it is named.
+  const { measuredThicknessMm, units } = measurement;
+  // A partner may read the sheet in another time zone, so it is named.
   const date = new Intl.DateTimeFormat(language, {
     year: "numeric",
     month: "short",
@@ -53,13 +70,14 @@ function bundleFacts(measurement, language) {
     hour: "numeric",
     minute: "numeric",
     timeZoneName: "short",
+    timeZone,
   });
   const facts = [
     [terms.species, measurement.species],
     [terms.grade, measurement.grade],
     [terms.lumberType, lumberTypes[measurement.lumberType]],
-    [terms.thickness, thickness(measurement.thicknessMm)],
-    [terms.measuredThickness, thickness(measurement.measuredThicknessMm)],
+    [terms.thickness, bundleThickness(measurement, language)],
+    [terms.measuredThickness, measuredThicknessMm && formatThickness(measuredThicknessMm, units, language)],
     [terms.status, statuses[measurement.status]],
     [terms.measuredBy, measurement.createdByName],
     [terms.date, date.format(new Date(measurement.createdAt))],
@@ -67,50 +85,19 @@ function bundleFacts(measurement, language) {
   return facts.filter(([, value]) => value);
 }
 
-function totalFacts({ boardCount, volumeM3, boardFeet }, language) {
+function totalFacts({ tally, boards, units }, language) {
   const { terms } = TEXTS[language];
+  const amount = (system) => [
+    system === "metric" ? terms.volume : terms.boardFeet,
+    formatAmount(tally, system, language),
+  ];
+  const averageMm = mean(liveBoards(boards).map((board) => board.widthMm));
+  const average =
+    units === "metric" ? formatNumber(averageMm, language, 1) : formatNumber(averageMm / 25.4, language, 2);
   return [
-    [terms.pieces, formatNumber(boardCount, language)],
-    [terms.volume, formatVolume(volumeM3, language)],
-    [terms.boardFeet, formatBoardFeet(boardFeet, language)],
+    amount(units),
+    [terms.pieces, formatNumber(tally.pieces, language)],
+    [terms.averageWidth, `${average} ${unitSymbol("width", units, language)}`],
+    amount(otherUnits(units)),
   ];
-}
-
-const volumeTitle = (language) => `${TEXTS[language].terms.volume} (${TEXTS[language].units.m3})`;
-
-/** A width that comes in several lengths gets a row for each, so that every row can be checked by multiplying. */
-function widthTable(measurement, language) {
-  const { terms } = TEXTS[language];
-  const { boards, thicknessMm, units } = measurement;
-  const amounts = ({ boardCount, volumeM3, boardFeet }) => [
-    formatNumber(boardCount, language),
-    formatNumber(volumeM3, language, 3),
-    formatNumber(boardFeet, language, 2),
-  ];
-  const rows = tallyByWidth(boards, thicknessMm).flatMap(({ widthMm, lengths }) =>
-    lengths.map((row) => [
-      formatWidth(widthMm, units, language),
-      formatLength(row.lengthMm, units, language),
-      ...amounts(row),
-    ]),
-  );
-  const titles = [terms.width, terms.length, terms.pieces, volumeTitle(language), terms.boardFeet];
-  return { title: terms.tallyByWidth, titles, rows, totals: [terms.total, "", ...amounts(measurement)] };
-}
-
-function boardTable(measurement, language) {
-  const { terms, sources } = TEXTS[language];
-  const { boards, units, volumeM3 } = measurement;
-  const typed = new Set(boards.filter((board) => board.widthTyped).map((board) => board.index));
-  const volume = (m3) => formatNumber(m3, language, VOLUME_DECIMALS);
-  const rows = boardRows(measurement).map((row) => [
-    String(row.index),
-    `${typed.has(row.index) ? "* " : ""}${formatWidth(row.widthMm, units, language)}`,
-    formatLength(row.lengthMm, units, language),
-    formatThickness(row.thicknessMm, units, language),
-    volume(row.volumeM3),
-    sources[row.source],
-  ]);
-  const titles = [terms.number, terms.width, terms.length, terms.thickness, volumeTitle(language), terms.source];
-  return { title: terms.boards, titles, rows, totals: [terms.total, "", "", "", volume(volumeM3), ""] };
 }
