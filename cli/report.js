@@ -59,7 +59,7 @@ export function textReport(photo, measurement, form) {
   ];
   if (boards.length === 0) return [photo, ...remarks, ""].join("\n");
 
-  const thickness = (mm) => formatThickness(mm, "metric", "en");
+  const thickness = (mm) => formatThickness(mm, form.units, "en");
   const measured = measuredThicknessMm === null ? "" : ` (measured ${thickness(measuredThicknessMm)})`;
   const row = (label, totals) => [
     label,
@@ -71,7 +71,7 @@ export function textReport(photo, measurement, form) {
   const doubtful = boards.filter((board) => board.doubtful).map((board) => board.index);
   return [
     photo,
-    `${terms.thickness} ${thickness(form.thicknessMm)}${measured}, length ${formatLength(form.defaultLengthMm, "metric", "en")}`,
+    `${terms.thickness} ${thickness(form.thicknessMm)}${measured}, length ${formatLength(form.defaultLengthMm, form.units, "en")}`,
     "",
     ...aligned([
       [labels.title, terms.pieces, terms.volume, terms.boardFeet],

@@ -7,6 +7,7 @@ import { LIMITS, MARKER_SIDE_MM } from "../../core/limits.js";
 import { deriveMeasurement } from "../../core/measurement.js";
 import { parseLength, parseThickness } from "../../core/units.js";
 import { jsonReport, textReport } from "../report.js";
+import { RULE_OPTIONS, ruleOfOptions } from "../rule-options.js";
 
 const OVERLAY_EXTENSIONS = [".jpg", ".jpeg", ".png", ".webp"];
 
@@ -61,7 +62,7 @@ async function measurePhoto(path, form, { json, overlayPath, chosenStacks }) {
 const causeOf = (error) => getSystemErrorMap().get(error.errno)?.[1] ?? error.message.replaceAll("\n", "; ");
 
 export function register(program) {
-  program
+  const command = program
     .command("measure")
     .description("find and measure the boards in photos of bundle ends")
     .argument("<photo...>", "JPEG, PNG, WebP or HEIC files")
@@ -71,7 +72,7 @@ export function register(program) {
       sizeWithin(parseThickness, LIMITS.thicknessMm),
     )
     .requiredOption("--length <size>", 'board length: 3000, "3 m" or "10 ft"', sizeWithin(parseLength, LIMITS.lengthMm))
-    .option("--unedged", "take each width as the mean of both faces")
+    .option("--unedged", "the boards have wane; see --unedged-width")
     .option("--no-markers", "ignore any markers, and take the scale from the thickness")
     .option(
       "--marker-side <size>",
@@ -82,13 +83,14 @@ export function register(program) {
     .option("--stacks <ids>", "count these stacks as the bundle: 0,2", stackIds)
     .option("--json", "print one line of JSON for each photo")
     .option("--overlay <file>", "draw the numbered outlines on a copy of the photo", overlayFile)
-    .action(async (photos, { thickness, length, unedged, markers, markerSide, stacks, json, overlay }) => {
+    .action(async (photos, { thickness, length, unedged, markers, markerSide, stacks, json, overlay, ...rule }) => {
       const form = {
         thicknessMm: thickness,
         defaultLengthMm: length,
         lumberType: unedged ? "unedged" : "edged",
         referenceType: markers ? "marker_pair" : "none",
         markerSideMm: markerSide,
+        ...ruleOfOptions(rule),
       };
       const overlays = overlay ? overlayPaths(overlay, photos) : [];
       for (const [i, photo] of photos.entries()) {
@@ -100,4 +102,5 @@ export function register(program) {
         }
       }
     });
+  for (const option of RULE_OPTIONS) command.addOption(option);
 }

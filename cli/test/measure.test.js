@@ -51,6 +51,17 @@ test("the readable tally takes sizes as people type them, and names the width ru
   assert.match(stdout, /mean of both faces/);
 });
 
+test("a tally rule gives the total to bill, beside the measured one", () => {
+  const [{ tally, volumeM3 }] = resultsOf(
+    measure(SAMPLE, ...SIZES, "--rule", "nominal", "--nominal-widths", "100,900", "--json"),
+  );
+  assert.deepEqual([tally.rule, tally.pieces, tally.volumeM3], ["nominal", 20, 0.228]);
+  assert.ok(volumeM3 > 0.3);
+  const { stdout } = measure(SAMPLE, "--thickness", "6/4 in", "--length", "8 ft", "--rule", "nhla");
+  assert.match(stdout, /Thickness 1 1\/2 in .*, length 8 ft/);
+  assert.match(stdout, /Surface measure \(sq ft\).*Total +20 +0\.\d+ m³ +\d+ bf$/ms);
+});
+
 test("a wrong thickness is a question, in the JSON line and in the readable tally", () => {
   const sizes = ["--thickness", "47", "--length", "3000"];
   const [{ questions, leftOut, modelVersion }] = resultsOf(measure(SAMPLE, ...sizes, "--json"));
@@ -101,6 +112,9 @@ for (const [words, cause] of [
   [["--thickness", "38"], /--length/],
   [[...SIZES, "--marker-side", "10"], /--marker-side.*from 50 to 300 mm/],
   [[...SIZES, "--stacks", "top"], /--stacks.*such as 0,2/],
+  [[...SIZES, "--rule", "scribner"], /--rule.*measured, nhla/],
+  [[...SIZES, "--rule", "nominal"], /needs --nominal-widths/],
+  [[...SIZES, "--nominal-widths", "wide"], /--nominal-widths.*mm/],
   [[...SIZES, "--overlay", "tally.txt"], /--overlay.*\.png/],
   [[...SIZES, "--overlay", SAMPLE], /would replace a photo/],
 ]) {
