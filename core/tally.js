@@ -59,18 +59,6 @@ export function headlineOf({ tally, boardCount, volumeM3, boardFeet }) {
   return headline;
 }
 
-/** One row for each length, shortest first: [{lengthMm, boardCount, volumeM3, boardFeet}]. */
-export const tallyByLength = (boards, thicknessMm) =>
-  groupsOf(liveBoards(boards), "lengthMm").map(([lengthMm, group]) => ({ lengthMm, ...totalsOf(group, thicknessMm) }));
-
-/** One row for each width, narrowest first: [{widthMm, boardCount, volumeM3, boardFeet, lengths: tallyByLength}]. */
-export const tallyByWidth = (boards, thicknessMm) =>
-  groupsOf(liveBoards(boards), "widthMm").map(([widthMm, group]) => ({
-    widthMm,
-    ...totalsOf(group, thicknessMm),
-    lengths: tallyByLength(group, thicknessMm),
-  }));
-
 function groupsOf(items, key) {
   const groups = new Map();
   for (const item of items) {

@@ -1,6 +1,6 @@
 // Sizes are millimetres inside the product. They become inches and feet only here, on the way in and out.
 import { LIMITS } from "./limits.js";
-import { formatNumber, formatShortNumber, parseNumber, plainText } from "./numbers.js";
+import { formatShortNumber, parseNumber, plainText } from "./numbers.js";
 import { clamp, roundTo } from "./statistics.js";
 import { TEXTS } from "./texts/index.js";
 
@@ -130,14 +130,6 @@ export const formatWidth = (mm, units, language) => formatSize("width", mm, unit
 
 /** Such as "3,000 mm", "10 ft" or `8' 7"`. */
 export const formatLength = (mm, units, language) => formatSize("length", mm, units, language);
-
-/** Such as "1.130 m³". */
-export const formatVolume = (volumeM3, language) =>
-  `${formatNumber(volumeM3, language, 3)} ${TEXTS[language].units.m3}`;
-
-/** Such as "478.74 bf". */
-export const formatBoardFeet = (boardFeet, language) =>
-  `${formatNumber(boardFeet, language, 2)} ${TEXTS[language].units.boardFeet}`;
 
 // A comma with no space after it may be a decimal mark, and a space alone may be that of "5 1/2".
 const LIST_SEPARATOR = /[;、\n]|, |,$/;

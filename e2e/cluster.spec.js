@@ -1,6 +1,6 @@
 import { centroid } from "../core/geometry.js";
 import { sum } from "../core/statistics.js";
-import { formatVolume } from "../core/units.js";
+import { formatAmount } from "../core/tally-text.js";
 import { expect, test } from "./support/fixtures.js";
 import { SMALL_PHONE } from "./support/phone.js";
 import { centreOf, lassoAround, resultsOn } from "./support/results.js";
@@ -29,7 +29,7 @@ test("check 3: five circled boards take 3,000 mm, and the total follows", async 
   await expect(results.legend).toContainText("3,000 mm × 5");
   await results.showTiles();
   await expect(results.tile(1)).toHaveAccessibleName(/3,000 mm long/);
-  await expect(results.volume).toHaveText(formatVolume(volumeM3, "en"));
+  await expect(results.volume).toHaveText(formatAmount({ volumeM3 }, "metric", "en"));
 
   await tap(page, "Submit");
   await expectStatus(page, "Submitted");

@@ -50,14 +50,11 @@ test("a photo with markers gives a draft of about 20 boards, whose volume follow
   await expect(button(page, "Submit")).toBeEnabled();
   await tap(page, "Details and history");
   await expectStatus(page, "Draft");
-  await tap(page, /Show all widths/);
 
   const table = page.getByRole("table", { name: "Tally by width" }).filter({ visible: true });
-  const lines = await table.getByRole("row").allInnerTexts();
-  const numbersOf = (line) => line.match(/[\d.]+/g).map(Number);
-  const widths = lines.slice(1, -1).map(numbersOf);
-  const [pieces, volumeM3] = numbersOf(lines.at(-1));
-  const volumeByFormula = widths.reduce((sum, [widthMm, count]) => sum + (count * widthMm * 38 * 4000) / 1e9, 0);
+  const [pieces, volumeM3] = (await table.getByRole("row").last().innerText()).match(/[\d.]+/g).map(Number);
+  const { boards } = await team.measurer.reload(await onlyBundleOf(team.measurer));
+  const volumeByFormula = boards.reduce((sum, { widthMm }) => sum + (widthMm * 38 * 4000) / 1e9, 0);
   expect(Math.abs(pieces - 20)).toBeLessThanOrEqual(1);
   expect(volumeM3.toFixed(3)).toBe(volumeByFormula.toFixed(3));
   expect((await onlyBundleOf(team.measurer)).volumeM3).toBeCloseTo(volumeByFormula, 6);

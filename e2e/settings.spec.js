@@ -1,6 +1,6 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
-import { formatVolume } from "../core/units.js";
+import { formatAmount } from "../core/tally-text.js";
 import { Client } from "../server/test/support/client.js";
 import { expect, test } from "./support/fixtures.js";
 import {
@@ -32,7 +32,7 @@ test("check 11: in Romanian the labels change, and decimals take a comma", async
   await expect(button(page, "Măsurătoare nouă")).toBeVisible();
   await bundleRows(page).tap();
   await expect(button(page, "Trimite")).toBeVisible();
-  await expect(page.getByTestId("volume")).toHaveText(formatVolume(draft.volumeM3, "en").replace(".", ","));
+  await expect(page.getByTestId("volume")).toHaveText(formatAmount(draft, "metric", "en").replace(".", ","));
 });
 
 test("the language follows the phone's, and is English when that is not one of the eight", async ({

@@ -4,8 +4,8 @@ import fc from "fast-check";
 import { boardsFromAnalysis, deriveMeasurement } from "../measurement.js";
 import { IDENTITY_PLANE, scalePlane } from "../plane.js";
 import { sum } from "../statistics.js";
-import { tallyByLength, tallyByWidth, totalsOf } from "../tally.js";
-import { formatBoardFeet, formatVolume } from "../units.js";
+import { tallyOf, totalsOf } from "../tally.js";
+import { formatAmount } from "../tally-text.js";
 import { assertNear, forAll, rectangle } from "./support.js";
 
 // 2 px to the millimetre, and boards 25 mm thick.
@@ -87,7 +87,10 @@ describe("deriving a measurement", () => {
 describe("tallies", () => {
   test("96 boards of 152 x 25.4 x 3,048 mm are 478.74 board feet and 1.130 m³", () => {
     const { volumeM3, boardFeet } = totalsOf(Array(96).fill({ widthMm: 152, lengthMm: 3048 }), 25.4);
-    assert.deepEqual([formatBoardFeet(boardFeet, "en"), formatVolume(volumeM3, "en")], ["478.74 bf", "1.130 m³"]);
+    assert.deepEqual(
+      ["imperial", "metric"].map((units) => formatAmount({ boardFeet, volumeM3 }, units, "en")),
+      ["478.74 bf", "1.130 m³"],
+    );
   });
 
   const boardLists = fc.array(
@@ -109,11 +112,12 @@ describe("tallies", () => {
 
   test("a tally's rows rise, and add up to the totals", () =>
     forAll(boardLists, (boards) => {
-      const byWidth = tallyByWidth(boards, 27);
-      assert.ok(byWidth.every((row, i) => i === 0 || row.widthMm > byWidth[i - 1].widthMm));
-      for (const rows of [byWidth, byWidth.flatMap((row) => row.lengths), tallyByLength(boards, 27)]) {
-        for (const [key, total] of Object.entries(totalsOf(boards, 27)))
-          assertNear(sum(rows.map((row) => row[key])), total, 1e-9);
+      const { columns, rows } = tallyOf(boards, { thicknessMm: 27 }).grid;
+      const { boardCount, ...amounts } = totalsOf(boards, 27);
+      assert.ok(columns.every(({ column }, i) => i === 0 || column > columns[i - 1].column));
+      for (const groups of [columns, rows.flatMap((row) => row.cells), rows]) {
+        for (const [key, total] of Object.entries({ pieces: boardCount, ...amounts }))
+          assertNear(sum(groups.map((group) => group[key])), total, 1e-9);
       }
     }));
 });

@@ -3,10 +3,10 @@ import { test } from "node:test";
 import fc from "fast-check";
 import { LANGUAGES } from "../languages.js";
 import { UNIT_SYSTEMS } from "../limits.js";
+import { formatAmount } from "../tally-text.js";
 import {
   formatLength,
   formatThickness,
-  formatVolume,
   formatWidth,
   isInQuarters,
   lengthEntry,
@@ -139,7 +139,7 @@ test("sizes are shown with the language's separators and the chosen units", () =
     [formatThickness(31.75, "imperial", "en"), "1 1/4 in"],
     [formatWidth(152, "imperial", "en"), "6 in"],
     [formatWidth(150, "imperial", "en"), "5.91 in"],
-    [formatVolume(1.1297, "ru"), "1,130 м³"],
+    [formatAmount({ volumeM3: 1.1297 }, "metric", "ru"), "1,130 м³"],
   ];
   for (const [actual, expected] of shown) assert.equal(actual, expected);
 });

@@ -64,10 +64,6 @@ export default {
     cm_nearest: "Jede Breite zählt auf Zentimeter gerundet, ab 5 mm aufwärts.",
     nominal: "Jedes Brett zählt mit der nächsten Nennbreite: {{widths}}.",
   },
-  sources: {
-    ai: "Erkannt",
-    manual: "Von Hand",
-  },
   units: {
     mm: "mm",
     in: "in",
@@ -94,7 +90,6 @@ export default {
     tallyByWidth: "Aufmaß nach Breite",
     boards: "Bretter",
     number: "Nr.",
-    source: "Quelle",
     date: "Datum",
     measuredBy: "Gemessen von",
     draftNotice: "Entwurf — dieses Aufmaß ist nicht eingereicht und kann sich noch ändern",

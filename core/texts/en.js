@@ -61,10 +61,6 @@ export default {
     cm_nearest: "Each width counts as the nearest centimetre; 5 mm goes up.",
     nominal: "Each board counts as the nearest nominal width: {{widths}}.",
   },
-  sources: {
-    ai: "Detected",
-    manual: "By hand",
-  },
   units: {
     mm: "mm",
     in: "in",
@@ -91,7 +87,6 @@ export default {
     tallyByWidth: "Tally by width",
     boards: "Boards",
     number: "No.",
-    source: "Source",
     date: "Date",
     measuredBy: "Measured by",
     draftNotice: "Draft — this tally has not been submitted and may still change",

@@ -61,10 +61,6 @@ export default {
     cm_nearest: "Cada ancho se redondea al centímetro más próximo; 5 mm sube.",
     nominal: "Cada tabla cuenta con el ancho nominal más próximo: {{widths}}.",
   },
-  sources: {
-    ai: "Detectada",
-    manual: "A mano",
-  },
   units: {
     mm: "mm",
     in: "pulg",
@@ -91,7 +87,6 @@ export default {
     tallyByWidth: "Recuento por ancho",
     boards: "Tablas",
     number: "N.º",
-    source: "Origen",
     date: "Fecha",
     measuredBy: "Medido por",
     draftNotice: "Borrador — esta lista no se ha enviado y aún puede cambiar",

@@ -62,10 +62,6 @@ export default {
     cm_nearest: "Chaque largeur est arrondie au centimètre le plus proche ; 5 mm monte.",
     nominal: "Chaque planche compte pour la largeur nominale la plus proche : {{widths}}.",
   },
-  sources: {
-    ai: "Détectée",
-    manual: "À la main",
-  },
   units: {
     mm: "mm",
     in: "po",
@@ -92,7 +88,6 @@ export default {
     tallyByWidth: "Cubage par largeur",
     boards: "Planches",
     number: "N°",
-    source: "Origine",
     date: "Date",
     measuredBy: "Mesuré par",
     draftNotice: "Brouillon — ce bordereau n’a pas été soumis et peut encore changer",

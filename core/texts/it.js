@@ -61,10 +61,6 @@ export default {
     cm_nearest: "Ogni larghezza è arrotondata al centimetro più vicino; 5 mm sale.",
     nominal: "Ogni tavola conta con la larghezza nominale più vicina: {{widths}}.",
   },
-  sources: {
-    ai: "Rilevata",
-    manual: "A mano",
-  },
   units: {
     mm: "mm",
     in: "in",
@@ -91,7 +87,6 @@ export default {
     tallyByWidth: "Distinta per larghezza",
     boards: "Tavole",
     number: "N.",
-    source: "Origine",
     date: "Data",
     measuredBy: "Misurato da",
     draftNotice: "Bozza — questa distinta non è stata inviata e può ancora cambiare",

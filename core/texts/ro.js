@@ -62,10 +62,6 @@ export default {
     cm_nearest: "Fiecare lățime se rotunjește la cel mai apropiat centimetru; 5 mm urcă.",
     nominal: "Fiecare scândură contează cu cea mai apropiată lățime nominală: {{widths}}.",
   },
-  sources: {
-    ai: "Detectată",
-    manual: "Manual",
-  },
   units: {
     mm: "mm",
     in: "in",
@@ -92,7 +88,6 @@ export default {
     tallyByWidth: "Specificație pe lățimi",
     boards: "Scânduri",
     number: "Nr.",
-    source: "Sursă",
     date: "Data",
     measuredBy: "Măsurat de",
     draftNotice: "Ciornă — această specificație nu a fost trimisă și se mai poate modifica",

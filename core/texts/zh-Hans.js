@@ -57,10 +57,6 @@ export default {
     cm_nearest: "宽度取最接近的整厘米，满 5 毫米进位。",
     nominal: "每片按最接近的名义宽度计：{{widths}}。",
   },
-  sources: {
-    ai: "自动识别",
-    manual: "手动添加",
-  },
   units: {
     mm: "mm",
     in: "英寸",
@@ -87,7 +83,6 @@ export default {
     tallyByWidth: "按宽度汇总",
     boards: "板材",
     number: "序号",
-    source: "来源",
     date: "日期",
     measuredBy: "测量人",
     draftNotice: "草稿 — 本码单尚未提交，仍可能更改",

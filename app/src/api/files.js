@@ -8,7 +8,8 @@ const EXPORT_TIMEOUT_MS = 60_000;
 
 /** A measurement's tally as "csv", "xls" or "pdf". */
 export async function fetchExport(id, format, language) {
-  const { url, fileName, contentType } = await api.post(`/measurements/${id}/exports`, { format, language });
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  const { url, fileName, contentType } = await api.post(`/measurements/${id}/exports`, { format, language, timeZone });
   return { name: fileName, contentType, content: await api.bytes(url, { timeoutMs: EXPORT_TIMEOUT_MS }) };
 }
 

@@ -38,7 +38,9 @@ export function SizeSheet({ title, size, mm, units, hint, actions: [main, ...oth
 
   async function submit({ take }) {
     const { success, data, error } = schema(units).safeParse(text);
-    const found = success ? await take(data) : problemText(firstProblem(error).code, i18n.language);
+    // Inches show a measured width only roughly, so text that was not touched stands for the size itself.
+    const isUntouched = size === "width" && text === entry(mm, units, i18n.language);
+    const found = success ? await take(isUntouched ? mm : data) : problemText(firstProblem(error).code, i18n.language);
     if (found) setProblem(found);
     else onClose();
   }

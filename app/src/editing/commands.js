@@ -6,7 +6,7 @@
 import { centroid } from "../../../core/geometry.js";
 import { splitOutline } from "../../../core/outlines.js";
 import { boardAt, boardsInLasso } from "../../../core/selection.js";
-import { liveBoards } from "../../../core/tally.js";
+import { boardsInCell, liveBoards } from "../../../core/tally.js";
 import { formChanges } from "./edits";
 import { additionOf, canMerge, likelyCut, mergeCandidates, mergeOf, splitOf } from "./mending";
 
@@ -98,9 +98,10 @@ export const COMMANDS = {
     return board ? pick(state, board, true) : {};
   },
 
-  /** Lights up the boards of one width, or puts them out again. */
-  pickWidth({ tally, selection }, widthMm) {
-    const boards = selection[0]?.widthMm === widthMm ? [] : tally.live.filter((board) => board.widthMm === widthMm);
+  /** Lights up the boards of one cell of the grid, or puts them out again. */
+  pickCell({ tally, selection }, cell) {
+    const counted = boardsInCell(tally.live, tally.form, cell);
+    const boards = counted.includes(selection[0]) ? [] : counted;
     return { mode: { ...BROWSING, ids: idsOf(boards) } };
   },
 

@@ -11,6 +11,7 @@ import { calibrate } from "../../../core/calibration.js";
 import { centroid } from "../../../core/geometry.js";
 import { LIMITS, MARKER_SIDE_MM } from "../../../core/limits.js";
 import { choicesOf, deriveMeasurement } from "../../../core/measurement.js";
+import { OFF_NOMINAL } from "../../../core/nominal.js";
 import { orderByLayer } from "../../../core/numbering.js";
 import { boardAt } from "../../../core/selection.js";
 import { chosenStackIds } from "../../../core/stacks.js";
@@ -79,7 +80,9 @@ const APPLIERS = {
   },
 
   confirm(sheet, { ids, gaps = [] }) {
-    const confirmed = patchBoards(sheet, ids, { doubtful: false });
+    // The rule's doubt is raised after the edits, and this reason on a settled board keeps it from being raised again.
+    const reason = sheet.form.tallyRule === "nominal" && { doubt: OFF_NOMINAL };
+    const confirmed = patchBoards(sheet, ids, { doubtful: false, ...reason });
     if (gaps.length === 0) return confirmed;
     return withChoices(confirmed ?? sheet, { emptyGaps: inOrder([...sheet.choices.emptyGaps, ...gaps]) });
   },

@@ -2,21 +2,20 @@ import { format } from "date-fns/format";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { formatNumber } from "../../../core/numbers.js";
-import { formatBoardFeet, formatLength, formatThickness, formatVolume, formatWidth } from "../../../core/units.js";
+import { bundleThickness, formatAmount, otherUnits } from "../../../core/tally-text.js";
+import { formatLength, formatThickness, formatWidth } from "../../../core/units.js";
 import { dateLocaleOf } from "../i18n/dateLocales";
 import { useSettingsStore } from "../state/settingsStore";
 
 function formatsFor(units, language) {
   const locale = dateLocaleOf(language);
-  const volume = (m3) => formatVolume(m3, language);
-  const boardFeet = (feet) => formatBoardFeet(feet, language);
-  const metric = units === "metric";
+  // A bundle's amount is that of its tally, where it has one.
+  const amountIn = (system) => (totals) => formatAmount(totals.tally ?? totals, system, language);
   return {
     language,
-    volume,
-    boardFeet,
-    amount: (totals) => (metric ? volume(totals.volumeM3) : boardFeet(totals.boardFeet)),
-    otherAmount: (totals) => (metric ? boardFeet(totals.boardFeet) : volume(totals.volumeM3)),
+    amount: amountIn(units),
+    otherAmount: amountIn(otherUnits(units)),
+    bundleThickness: (bundle) => bundleThickness(bundle, language),
     thickness: (mm) => formatThickness(mm, units, language),
     width: (mm) => formatWidth(mm, units, language),
     length: (mm) => formatLength(mm, units, language),

@@ -3,27 +3,23 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Banner } from "../components/Banner";
-import { Card } from "../components/Card";
 import { ActionBar } from "../components/detail/ActionBar";
 import { Facts } from "../components/detail/Facts";
 import { History } from "../components/detail/History";
 import { Notices } from "../components/detail/Notices";
 import { PhotoHeader } from "../components/detail/PhotoHeader";
 import { Summary } from "../components/detail/Summary";
-import { TallyTable } from "../components/detail/TallyTable";
+import { TallyCard } from "../components/detail/TallyCard";
 import { TopBar } from "../components/detail/TopBar";
 import { ErrorBanner } from "../components/ErrorBanner";
 import { FocusedStatusBar } from "../components/FocusedStatusBar";
 import { OfflineBanner } from "../components/OfflineBanner";
 import { AwaitingResults } from "../components/progress/AwaitingResults";
 import { ShareActions } from "../components/sharing/ShareActions";
-import { Text } from "../components/Text";
 import { useMeasurement } from "../hooks/useMeasurement";
 import { useUnsentEdits } from "../hooks/useUnsentEdits";
 import { colors, column, sheet, space } from "../theme";
 
-// A bundle can have a hundred widths, which would bury the history.
-const WIDTHS_SHOWN = 8;
 // Points of scrolling, after which the sheet is about to reach the Back button.
 const SOLID_BAR_FROM = 140;
 
@@ -33,12 +29,7 @@ function Tally({ measurement, error, reload }) {
     return error ? <ErrorBanner error={error} onRetry={reload} /> : <Banner text={t("common.loading")} />;
   }
   if (measurement.boardCount === 0) return null;
-  return (
-    <Card title={t("trade.terms.tallyByWidth")}>
-      <TallyTable measurement={measurement} foldAfter={WIDTHS_SHOWN} />
-      <Text variant="caption">{t(`trade.widthRules.${measurement.lumberType}`)}</Text>
-    </Card>
-  );
+  return <TallyCard measurement={measurement} />;
 }
 
 function Detail({ route }) {

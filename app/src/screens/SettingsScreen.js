@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { LANGUAGE_NAMES, LANGUAGES } from "../../../core/languages.js";
 import { REFERENCE_TYPES, UNIT_SYSTEMS } from "../../../core/limits.js";
+import { TAG_DPIS } from "../../../core/tag/layout.js";
 import { updateAccount } from "../api/account";
 import { Card } from "../components/Card";
 import { Chip, ChipGroup } from "../components/Chip";
@@ -8,6 +9,7 @@ import { Screen } from "../components/Screen";
 import { Segmented } from "../components/Segmented";
 import { MarkerSide } from "../components/settings/MarkerSide";
 import { SpeciesList } from "../components/settings/SpeciesList";
+import { TeamTally } from "../components/settings/TeamTally";
 import { Text } from "../components/Text";
 import { useOnline } from "../state/connectionStore";
 import { useAccount, useUser } from "../state/sessionStore";
@@ -52,6 +54,16 @@ export function SettingsScreen() {
         {choice("units", UNIT_SYSTEMS, "bundle.units", "bundle.unitSystems")}
         {choice("referenceType", REFERENCE_TYPES, "bundle.reference", "bundle.referenceTypes")}
         <Text variant="caption">{t("settings.newBundlesNote")}</Text>
+      </Card>
+      {user.role === "supervisor" && account && <TeamTally account={account} units={settings.units} online={online} />}
+      <Card title={t("rule.printer")}>
+        <Segmented
+          hidesLabel
+          label={t("rule.printer")}
+          options={TAG_DPIS.map((dpi) => ({ value: dpi, label: t("rule.dpi", { dpi }) }))}
+          value={settings.tagDpi}
+          onChange={(tagDpi) => changeSettings({ tagDpi })}
+        />
       </Card>
       {account?.markerSideMm && (
         <MarkerSide markerSideMm={account.markerSideMm} units={settings.units} online={online} />

@@ -10,13 +10,20 @@ import { TagPreview } from "../components/sharing/TagPreview";
 import { Text } from "../components/Text";
 import { useMeasurement } from "../hooks/useMeasurement";
 import { useOnline } from "../state/connectionStore";
+import { useAccount } from "../state/sessionStore";
+import { useSettingsStore } from "../state/settingsStore";
 
 export function TagScreen({ route }) {
   const { t, i18n } = useTranslation();
   const { language } = i18n;
   const online = useOnline();
   const { measurement, error, reload } = useMeasurement(route.params.id);
-  const layout = useMemo(() => measurement?.boards && layoutTag(measurement, language), [measurement, language]);
+  const millName = useAccount()?.name;
+  const dpi = useSettingsStore((settings) => settings.tagDpi);
+  const layout = useMemo(
+    () => measurement?.boards && layoutTag(measurement, language, { millName, dpi }),
+    [measurement, language, millName, dpi],
+  );
 
   const footer = (
     <ShareButton
@@ -31,7 +38,7 @@ export function TagScreen({ route }) {
       <OfflineBanner />
       {layout ? <TagPreview layout={layout} /> : <Pending error={error} reload={reload} />}
       <Text variant="caption" style={{ textAlign: "center" }}>
-        {t("sharing.tag.size")}
+        {t("sharing.tag.size", { dpi })}
       </Text>
     </Screen>
   );

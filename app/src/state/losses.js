@@ -1,9 +1,9 @@
 // What a restore of the server took away: bundles that this phone knew, and that are now "gone" or "setBack".
 import { changeWork, currentWork } from "./workStore";
 
-const describe = (fate, { id, bundleCode, species, status, units, boardCount, volumeM3, boardFeet }) => ({
+const describe = (fate, { id, bundleCode, species, status, units, boardCount, volumeM3, boardFeet, tally }) => ({
   ...{ id, fate, bundleCode, species, status, units },
-  ...{ boardCount, volumeM3, boardFeet },
+  ...{ boardCount, volumeM3, boardFeet, tally },
 });
 
 /** From now until `endRestore`, across restarts, what the server's list lacks counts as lost. */

@@ -1,4 +1,5 @@
 import { create } from "zustand";
+import { headlineOf } from "../../../core/tally.js";
 import { inTurn } from "../utils/concurrency";
 import { detailFiles, readList, shardOf, writeList } from "./measurementFiles";
 import { forgetPhotos } from "./photoCache";
@@ -35,7 +36,7 @@ const summaryOf = ({
   tape,
   emptyGaps,
   ...summary
-}) => summary;
+}) => ({ ...summary, ...(summary.tally && { tally: headlineOf(summary) }) });
 
 /** Switches the store to the bundles stored for a user, or empties it when `userId` is null. */
 export async function openCache(userId) {

@@ -11,6 +11,7 @@ export const useSettingsStore = persistedStore("settings", {
   hasUnits: false,
   referenceType: "marker_pair",
   speciesList: [],
+  tagDpi: 203,
 });
 
 export const changeSettings = (changes) =>

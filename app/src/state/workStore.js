@@ -19,6 +19,8 @@ const NO_WORK = {
   lastId: null,
   // Whether the last bundle's code was typed, and not one of `numbers`.
   isOwnCode: false,
+  // The account's tally rule when the last bundle was made.
+  accountRule: null,
   // What has been typed into the form of the next bundle.
   entry: null,
   numbers: [],

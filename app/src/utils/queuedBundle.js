@@ -7,7 +7,7 @@ export function withUpload(stored, item) {
   const hasArrived = stored && (item?.kind === "new" || item?.localId === stored.photoId);
   if (!item || hasArrived) return stored ?? null;
   const { measurementId: id, payload, form, createdBy, createdByName, createdAt } = item;
-  const { boards, ...known } = stored ?? { id, bundleCode: "", ...form, createdBy, createdByName, createdAt };
+  const { boards, tally, ...known } = stored ?? { id, bundleCode: "", ...form, createdBy, createdByName, createdAt };
   return { ...known, ...payload, status: "queued", boardCount: 0, volumeM3: 0, boardFeet: 0, upload: item };
 }
 

@@ -9,11 +9,12 @@ import { FormField } from "../FormField";
 import { Segmented } from "../Segmented";
 import { Text } from "../Text";
 import { ExtraLengths } from "./ExtraLengths";
+import { RuleFields } from "./RuleFields";
 import { SizeField } from "./SizeField";
 import { SpeciesField } from "./SpeciesField";
 
 /** The fields of BundleForm. Those that decide the volume show without scrolling, also on a small phone. */
-export function BundleFields({ form }) {
+export function BundleFields({ form, measuredWidthsMm }) {
   const { t, i18n } = useTranslation();
   const { control, getValues, setValue } = form;
   const [lumberType, units, referenceType] = useWatch({ control, name: ["lumberType", "units", "referenceType"] });
@@ -73,6 +74,9 @@ export function BundleFields({ form }) {
           />
         </View>
         <ExtraLengths control={control} onChange={setter("extraLengths")} />
+      </Card>
+      <Card>
+        <RuleFields control={control} hasUnedged={lumberType === "unedged"} measuredWidthsMm={measuredWidthsMm} />
       </Card>
       <Card>
         <Segmented

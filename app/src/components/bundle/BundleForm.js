@@ -11,12 +11,13 @@ import { BundleFields } from "./BundleFields";
  * The bundle form, for a page or a sheet: `renderFrame({fields, submit, isDirty})` places its parts. `initial` and the
  * argument of `onSubmit` are core's Form. `measurementId` names the bundle whose own code is no clash.
  * `onEntry` hears the text of the fields as it is typed, and `entry` starts the form from such a text.
+ * `measuredWidthsMm` are those of the photo's boards, once there are any.
  */
-export function BundleForm({ initial, entry, onEntry, measurementId, onSubmit, renderFrame }) {
+export function BundleForm({ initial, entry, onEntry, measurementId, measuredWidthsMm, onSubmit, renderFrame }) {
   const { t, i18n } = useTranslation();
   const form = useForm({
     resolver: zodResolver(bundleEntrySchema),
-    defaultValues: entry ?? entryOf(initial, i18n.language),
+    defaultValues: { ...entryOf(initial, i18n.language), ...entry },
   });
   const { subscribe } = form;
   useEffect(
@@ -30,5 +31,9 @@ export function BundleForm({ initial, entry, onEntry, measurementId, onSubmit, r
     return form.setError("bundleCode", clash, { shouldFocus: true });
   });
 
-  return renderFrame({ fields: <BundleFields form={form} />, submit, isDirty: form.formState.isDirty });
+  return renderFrame({
+    fields: <BundleFields form={form} measuredWidthsMm={measuredWidthsMm} />,
+    submit,
+    isDirty: form.formState.isDirty,
+  });
 }

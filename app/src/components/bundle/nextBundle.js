@@ -1,4 +1,5 @@
 import { LIMITS } from "../../../../core/limits.js";
+import { DEFAULT_RULE, ruleOf } from "../../../../core/tally-rules.js";
 import { bundleCodeKey } from "../../../../core/validation.js";
 
 /** The code with its last number raised by one, at the same number of digits or more; null when it has none. */
@@ -14,6 +15,12 @@ function nextCode(ownCode, numbers, takenCodes) {
   let code = ownCode && codeAfter(ownCode);
   while (code && !isFree(code)) code = codeAfter(code);
   return code ?? numbers.map(String).find(isFree) ?? "";
+}
+
+/** The next bundle's rule: the last one's, unless the account's is no longer the `accountRule` that it was then. */
+export function nextRule({ accountRule }, last, account) {
+  const isAccountNews = account && JSON.stringify(ruleOf(account)) !== JSON.stringify(accountRule ?? DEFAULT_RULE);
+  return ruleOf(last.tallyRule && !isAccountNews ? last : account);
 }
 
 /**

@@ -1,18 +1,19 @@
 // What the bundle form can be about: {id, initial (core's Form), send(form)}, with the `photoPath` of a photo on the
 // phone. Each function gives null when its subject is gone.
+import { ruleOf } from "../../../../core/tally-rules.js";
 import { saveMeasurement } from "../../api/measurements";
 import { formChanges, tallyAfter } from "../../editing/edits";
 import { hasUnsent } from "../../editing/history";
 import { currentBundle } from "../../state/currentBundle";
 import { currentHistory } from "../../state/editsStore";
 import { useQueueStore } from "../../state/queueStore";
-import { currentUser } from "../../state/sessionStore";
+import { currentUser, useSessionStore } from "../../state/sessionStore";
 import { useSettingsStore } from "../../state/settingsStore";
 import { takenCodes } from "../../state/takenCodes";
 import { captureFor, changeWork, currentWork } from "../../state/workStore";
 import { queueBundle, resend } from "../../sync/outbox";
 import { formOf } from "../../utils/bundleForm";
-import { nextForm } from "./nextBundle";
+import { nextForm, nextRule } from "./nextBundle";
 
 function presentForm(id) {
   const history = currentHistory(currentUser().id, id);
@@ -25,12 +26,17 @@ export function newBundle() {
   const work = currentWork();
   const capture = captureFor(work, null);
   if (!capture) return null;
+  const { account } = useSessionStore.getState();
+  const next = nextForm(work, useSettingsStore.getState(), takenCodes(), work.lastId && presentForm(work.lastId));
   return {
     ...capture,
-    initial: nextForm(work, useSettingsStore.getState(), takenCodes(), work.lastId && presentForm(work.lastId)),
+    initial: { ...next, ...nextRule(work, next, account) },
     entry: work.entry,
     keepEntry: (entry) => changeWork({ entry }),
-    send: (form) => queueBundle(capture, form),
+    async send(form) {
+      await queueBundle(capture, form);
+      if (account) await changeWork({ accountRule: ruleOf(account) });
+    },
   };
 }
 

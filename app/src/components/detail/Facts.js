@@ -23,7 +23,7 @@ function Fact({ label, value, color }) {
 export function Facts({ measurement }) {
   const { t } = useTranslation();
   const format = useFormat(measurement.units);
-  const { thicknessMm, measuredThicknessMm, boards, createdByName, createdAt, notes } = measurement;
+  const { measuredThicknessMm, boards, createdByName, createdAt, notes } = measurement;
   const lengths = lengthsOf({ form: measurement, live: liveBoards(boards ?? []) });
   return (
     <Card title={t("bundle.title")}>
@@ -37,7 +37,7 @@ export function Facts({ measurement }) {
             value={t("common.pieces", { count: boardCount })}
           />
         ))}
-      <Fact label={t("trade.terms.thickness")} value={format.thickness(thicknessMm)} />
+      <Fact label={t("trade.terms.thickness")} value={format.bundleThickness(measurement)} />
       {measuredThicknessMm > 0 && (
         <Fact label={t("trade.terms.measuredThickness")} value={format.thickness(measuredThicknessMm)} />
       )}

@@ -7,7 +7,7 @@ import { boardAt } from "../../../../core/selection.js";
 import { liveBoards } from "../../../../core/tally.js";
 import { lengthsOf } from "../../editing/lengths";
 import { usePhotoUri } from "../../hooks/usePhotoUri";
-import { outline } from "../../theme";
+import { colors, outline } from "../../theme";
 import { padRect } from "../../utils/viewport";
 import { CasedPath } from "../results/CasedPath";
 import { outlinesPath } from "../results/sketch";
@@ -19,6 +19,7 @@ const LINE_WIDTH = 1 / 300;
 // The middle of a board that was split can lie on the cut.
 const SEAM_PX = 2;
 const ODD_LENGTH_OPACITY = 0.5;
+const LIT_OPACITY = 0.6;
 
 function viewOf({ photoWidth, photoHeight }, boards) {
   if (boards.length === 0) return { left: 0, top: 0, right: photoWidth, bottom: photoHeight };
@@ -52,8 +53,11 @@ function ReviewMarks({ measurement, lineWidth }) {
   ));
 }
 
-/** Fills its parent with the bundle's photo, framed on the boards and outlined in the colours of their lengths. */
-export function OutlinedPhoto({ measurement }) {
+/**
+ * Fills its parent with the bundle's photo, framed on the boards and outlined in the colours of their lengths.
+ * Any boards in `lit` stand out.
+ */
+export function OutlinedPhoto({ measurement, lit }) {
   const thumbnail = usePhotoUri(measurement, "thumbnail");
   const uri = usePhotoUri(measurement, "preview") ?? thumbnail;
   const live = liveBoards(measurement.boards ?? []);
@@ -79,6 +83,17 @@ export function OutlinedPhoto({ measurement }) {
           strokeLinejoin="round"
         />
       ))}
+      {lit && (
+        <Path
+          testID="lit-boards"
+          d={outlinesPath(lit.map((board) => board.polygon))}
+          fill={colors.action}
+          fillOpacity={LIT_OPACITY}
+          stroke={colors.onDark}
+          strokeWidth={2 * (right - left) * LINE_WIDTH}
+          strokeLinejoin="round"
+        />
+      )}
       <ReviewMarks measurement={measurement} lineWidth={1.5 * (right - left) * LINE_WIDTH} />
     </Svg>
   );

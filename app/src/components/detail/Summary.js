@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { headlineOf } from "../../../../core/tally.js";
 import { useFormat } from "../../hooks/useFormat";
 import { hasResults } from "../../navigation/shortcuts";
 import { colors, space } from "../../theme";
@@ -22,7 +23,7 @@ function Figure({ label, value, note }) {
 export function Summary({ measurement, children }) {
   const { t } = useTranslation();
   const format = useFormat(measurement.units);
-  const { bundleCode, status, species, grade, lumberType, boardCount, thicknessMm, defaultLengthMm } = measurement;
+  const { bundleCode, status, species, grade, lumberType, boardCount, defaultLengthMm } = measurement;
   return (
     <>
       <View style={styles.heading}>
@@ -49,8 +50,11 @@ export function Summary({ measurement, children }) {
           <Figure
             label={t("trade.terms.pieces")}
             value={format.number(boardCount)}
-            note={`${format.thickness(thicknessMm)} × ${format.length(defaultLengthMm)}`}
+            note={`${format.bundleThickness(measurement)} × ${format.length(defaultLengthMm)}`}
           />
+          <Text variant="label" style={styles.rule}>
+            {`${t("trade.terms.tallyRule")}: ${t(`trade.tallyRules.${headlineOf(measurement).rule}`)}`}
+          </Text>
         </View>
       )}
     </>
@@ -68,5 +72,6 @@ const styles = StyleSheet.create({
   },
   code: { maxWidth: "100%" },
   figures: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  rule: { width: "100%", paddingHorizontal: space.xs },
   figure: { flexGrow: 1, gap: 0, paddingVertical: space.md },
 });

@@ -2,6 +2,7 @@ import { isSameDay } from "date-fns/isSameDay";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { headlineOf } from "../../../../core/tally.js";
 import { useFormat } from "../../hooks/useFormat";
 import { usePhotoUri } from "../../hooks/usePhotoUri";
 import { hasResults } from "../../navigation/shortcuts";
@@ -38,7 +39,12 @@ function State({ bundle, isReviewing }) {
 export const BundleRow = memo(function BundleRow({ bundle, height, today, isReviewing, onOpen }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const thickness = useFormat(bundle.units).thickness(bundle.thicknessMm);
+  const { rule } = headlineOf(bundle);
+  const product = [
+    bundle.species,
+    format.bundleThickness(bundle),
+    rule !== "measured" && t(`trade.tallyRules.${rule}`),
+  ];
   const thumbnail = usePhotoUri(bundle, "thumbnail");
   const isOwn = bundle.createdBy === useUser().id;
   const isMeasured = hasResults(bundle);
@@ -56,7 +62,7 @@ export const BundleRow = memo(function BundleRow({ bundle, height, today, isRevi
         </View>
         <View style={styles.line}>
           <Text variant="caption" color={colors.textSecondary} numberOfLines={1} style={styles.wide}>
-            {`${bundle.species} · ${thickness}`}
+            {product.filter(Boolean).join(" · ")}
           </Text>
           {isMeasured && <Marks bundle={bundle} />}
           {isMeasured && <Text variant="label">{t("common.pieces", { count: bundle.boardCount })}</Text>}

@@ -90,11 +90,12 @@ export function filterBundles(bundles, filter, user, now) {
   return search ? closestFirst(ordered, search) : ordered;
 }
 
+/** Each bundle counts by its own rule. */
 export function totalsOfBundles(bundles) {
-  const total = (field) => bundles.reduce((sum, bundle) => sum + bundle[field], 0);
+  const total = (field) => bundles.reduce((sum, bundle) => sum + (bundle.tally ?? bundle)[field], 0);
   return {
     bundleCount: bundles.length,
-    boardCount: total("boardCount"),
+    boardCount: bundles.reduce((sum, bundle) => sum + bundle.boardCount, 0),
     volumeM3: total("volumeM3"),
     boardFeet: total("boardFeet"),
   };

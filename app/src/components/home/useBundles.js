@@ -18,7 +18,16 @@ function unsentAmong(bundles, entries, user) {
     });
 }
 
-const FIGURES = ["boardCount", "volumeM3", "boardFeet", "warnings", "questions", "doubtCount", "handEditCount"];
+const FIGURES = [
+  "boardCount",
+  "volumeM3",
+  "boardFeet",
+  "tally",
+  "warnings",
+  "questions",
+  "doubtCount",
+  "handEditCount",
+];
 const figuresByHistory = new WeakMap();
 
 function correctedFigures(history) {

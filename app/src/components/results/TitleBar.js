@@ -49,12 +49,12 @@ const Bar = memo(function Bar({ measurementId, name, sizes, isEditable, openShee
 /** The bundle's name, which opens its form, between the ways back and to its Detail. */
 export function TitleBar() {
   const { measurement, tally, isEditable, format, openSheet } = useResults();
-  const { bundleCode, species, thicknessMm, defaultLengthMm } = tally.form;
+  const { bundleCode, species, defaultLengthMm } = tally.form;
   return (
     <Bar
       measurementId={measurement.id}
       name={`${bundleCode} · ${species}`}
-      sizes={`${format.thickness(thicknessMm)} × ${format.length(defaultLengthMm)}`}
+      sizes={`${format.bundleThickness(tally.form)} × ${format.length(defaultLengthMm)}`}
       isEditable={isEditable}
       openSheet={openSheet}
     />

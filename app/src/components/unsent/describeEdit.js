@@ -10,6 +10,10 @@ const FIELDS = {
   units: ["bundle.units", (value, t) => t(`bundle.unitSystems.${value}`)],
   referenceType: ["bundle.reference", (value, t) => t(`bundle.referenceTypes.${value}`)],
   thicknessMm: ["trade.terms.thickness", (mm, _, format) => format.thickness(mm)],
+  tallyRule: ["trade.terms.tallyRule", (value, t) => t(`trade.tallyRules.${value}`)],
+  unedgedWidth: ["trade.terms.unedgedWidth", (value, t) => t(`trade.unedgedWidths.${value}`)],
+  nominalWidthsMm: ["trade.terms.nominalWidths", (widths, _, format) => widths.map(format.width).join("; ")],
+  thicknessInQuarters: ["rule.quarters", (isInQuarters) => (isInQuarters ? "✓" : "–")],
   defaultLengthMm: ["bundle.defaultLength", (mm, _, format) => format.length(mm)],
   extraLengthsMm: ["unsent.extraLengths", (lengths, _, format) => lengths.map(format.length).join(", ")],
 };

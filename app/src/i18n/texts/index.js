@@ -11,6 +11,7 @@ import integration from "./integration.json";
 import progress from "./progress.json";
 import results from "./results.json";
 import review from "./review.json";
+import rule from "./rule.json";
 import server from "./server.json";
 import settings from "./settings.json";
 import sharing from "./sharing.json";
@@ -31,6 +32,7 @@ const TOPICS = {
   progress,
   results,
   review,
+  rule,
   server,
   settings,
   sharing,

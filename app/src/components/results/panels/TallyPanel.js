@@ -77,7 +77,7 @@ export function TallyControls() {
   );
 }
 
-/** The totals at the top of the panel at rest. Each unfolds a list: of the boards' widths, or the tally by width. */
+/** The totals at the top of the panel at rest. Each unfolds a list: of the boards' widths, or the tally's grid. */
 export function TallyHeader() {
   const { t } = useTranslation();
   const { tally, format, commands, listed, setListed } = useResults();
@@ -99,7 +99,7 @@ export function TallyHeader() {
         />
         <TotalTab
           figure={format.amount(tally)}
-          caption={t("results.byWidth")}
+          caption={tally.tally.rule === "measured" ? t("results.byWidth") : t(`trade.tallyRules.${tally.tally.rule}`)}
           selected={listed === "widths"}
           onPress={() => show("widths")}
           testID="volume"

@@ -1,56 +1,35 @@
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { tallyByWidth } from "../../../../../core/tally.js";
-import { colors } from "../../../theme";
-import { Text } from "../../Text";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { countBoards } from "../../../../../core/tally.js";
+import { colors, space, TOUCH } from "../../../theme";
+import { TallyGrid } from "../../TallyGrid";
 import { useResults } from "../ResultsContext";
-import { Tile, TILE_FONT_SCALE, TileGrid } from "./TileGrid";
 
-const MIN_TILE_WIDTH = 104;
-
-/** The tally by width. A tap lights up that width's boards on the photo. */
+/** The tally's grid, in whatever height the panel has left. A tap lights up a cell's boards on the photo. */
 export function WidthGrid() {
-  const { t } = useTranslation();
-  const { tally, selection, format, commands } = useResults();
-  const groups = useMemo(() => tallyByWidth(tally.live, tally.form.thicknessMm), [tally]);
-  const text = { numberOfLines: 1, maxFontSizeMultiplier: TILE_FONT_SCALE };
-
-  function renderTile(group) {
-    const { widthMm, boardCount } = group;
-    const selected = selection[0]?.widthMm === widthMm;
-    const [width, amount] = [format.width(widthMm), format.amount(group)];
-    const ink = selected ? colors.onDark : colors.text;
-    return (
-      <Tile
-        key={widthMm}
-        label={`${width}, ${t("common.pieces", { count: boardCount })}, ${amount}`}
-        selected={selected}
-        onPress={() => commands.pickWidth(widthMm)}
-      >
-        <View style={styles.line}>
-          <Text variant="strong" color={ink} {...text}>
-            {width}
-          </Text>
-          <Text variant="strong" color={selected ? ink : colors.actionInk} {...text}>{`×${boardCount}`}</Text>
-        </View>
-        <Text variant="caption" color={selected ? colors.onDarkMuted : undefined} {...text}>
-          {amount}
-        </Text>
-      </Tile>
-    );
-  }
-
+  const { tally, selection, commands } = useResults();
+  const { live, form } = tally;
+  const picked = useMemo(
+    () => countBoards(live, form).find(({ board }) => board === selection[0]),
+    [live, form, selection],
+  );
   return (
-    <TileGrid
-      label={t("trade.terms.tallyByWidth")}
-      items={groups}
-      renderTile={renderTile}
-      minTileWidth={MIN_TILE_WIDTH}
-    />
+    <View style={styles.room}>
+      <ScrollView style={styles.list} contentContainerStyle={styles.content}>
+        <TallyGrid
+          tally={tally.tally}
+          form={form}
+          picked={picked}
+          onPick={commands.pickCell}
+          cellFill={colors.surface}
+        />
+      </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: "row", justifyContent: "space-between" },
+  room: { flexGrow: 1, minHeight: TOUCH },
+  list: { position: "absolute", inset: 0 },
+  content: { paddingHorizontal: space.xs },
 });

@@ -1,6 +1,7 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { OFF_NOMINAL } from "../../../../../core/nominal.js";
 import { colors, radius, space, TOUCH } from "../../../theme";
 import { Button } from "../../Button";
 import { IconButton } from "../../IconButton";
@@ -15,7 +16,8 @@ export const DoubtCard = memo(function DoubtCard({ doubt, verdict, photo, format
   const { reason, boards, polygon } = doubt;
   const name = boards.map((board) => `${board.index} · ${format.width(board.widthMm)}`).join("  +  ");
   // A doubted width can be mended in one tap only where the other boards say what it should be.
-  const needsEditor = reason === "width" && [null, boards[0].widthMm].includes(usualWidthMm);
+  const needsEditor =
+    reason === OFF_NOMINAL || (reason === "width" && [null, boards[0].widthMm].includes(usualWidthMm));
   const fixLabel = needsEditor
     ? t("results.check.adjust")
     : t(`results.check.fixes.${reason}`, { width: usualWidthMm && format.width(usualWidthMm) });

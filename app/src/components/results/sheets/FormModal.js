@@ -35,5 +35,13 @@ export function FormModal({ onClose }) {
     </SheetModal>
   );
 
-  return <BundleForm initial={shown} measurementId={measurement.id} onSubmit={apply} renderFrame={renderFrame} />;
+  return (
+    <BundleForm
+      initial={shown}
+      measurementId={measurement.id}
+      measuredWidthsMm={tally.live.map((board) => board.widthMm)}
+      onSubmit={apply}
+      renderFrame={renderFrame}
+    />
+  );
 }

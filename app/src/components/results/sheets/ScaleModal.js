@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { widthRuleOf } from "../../../../../core/tally-text.js";
 import { markerSideText } from "../../../../../core/units.js";
 import { warningText } from "../../../../../core/warnings.js";
 import { Banner } from "../../Banner";
@@ -59,7 +60,7 @@ export function ScaleModal({ onClose }) {
         {measuredThicknessMm !== null && (
           <ListRow title={t("trade.terms.measuredThickness")} right={figure(format.thickness(measuredThicknessMm))} />
         )}
-        <Text variant="caption">{t(`trade.widthRules.${form.lumberType}`)}</Text>
+        <Text variant="caption">{t(`trade.widthRules.${widthRuleOf(form)}`)}</Text>
       </Card>
       {isEditable && <Remedies onClose={onClose} />}
     </SheetModal>
