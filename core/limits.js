@@ -6,7 +6,6 @@ export const UNIT_SYSTEMS = ["metric", "imperial"];
 export const REFERENCE_TYPES = ["marker_pair", "none"];
 export const BOARD_SOURCES = ["ai", "manual"];
 export const PAPER_SIZES = ["a4", "letter"];
-export const EXPORT_FORMATS = ["csv", "xls", "pdf"];
 
 /** What inputs may hold. Texts are counted in characters and lists in items. */
 export const LIMITS = {
@@ -26,6 +25,8 @@ export const LIMITS = {
   boardList: { max: 5000 },
   outlinePoints: { min: 3, max: 200 },
   analysisAttempts: { max: 3 },
+  loadText: { max: 120 },
+  loadBundles: { max: 500 },
   comment: { max: 1000 },
   name: { max: 80 },
   email: { max: 254 },

@@ -1,6 +1,6 @@
 // Who may do what to a measurement, and where it leads.
 // The app hides buttons by this table and the server decides by it.
-// user = {id, role}; measurement = {status, createdBy, archivedFrom, creatorActive, attempts, boardCount}
+// user = {id, role}; measurement = {status, createdBy, archivedFrom, creatorActive, attempts, boardCount, shippedAt}
 import { LIMITS } from "./limits.js";
 
 export const ROLES = ["measurer", "supervisor"];
@@ -58,6 +58,7 @@ const RULES = {
   delete: { from: { supervisor: STATUSES } },
   export: {
     from: { anyone: except(SETTLED, "failed") },
+    onlyReads: true,
     check: ({ boardCount }) => (boardCount > 0 ? null : "no_boards"),
   },
 };
@@ -73,12 +74,13 @@ const startingStatuses = (rule) => Object.values(rule.from).flat();
 function rightsRefusal(rule, user, measurement) {
   if (rule.changesContent && isLocked(measurement)) return "locked";
   const grants = Object.entries(rule.from).filter(([who]) => WHO[who](user, measurement));
-  if (grants.some(([, statuses]) => statuses.includes(measurement.status))) return null;
+  const isGranted = grants.some(([, statuses]) => statuses.includes(measurement.status));
+  if (isGranted) return measurement.shippedAt && !rule.onlyReads ? "shipped" : null;
   // It is a matter of rights when this person never may, or when somebody else may right now.
   return grants.length === 0 || startingStatuses(rule).includes(measurement.status) ? "forbidden" : "wrong_status";
 }
 
-/** Null, or why not: forbidden, locked, wrong_status, attempts_exhausted, no_boards or too_many_boards. */
+/** Null, or why not: forbidden, locked, shipped, wrong_status, attempts_exhausted, no_boards or too_many_boards. */
 export function refusalOf(action, user, measurement) {
   const rule = RULES[action];
   return rightsRefusal(rule, user, measurement) ?? rule.check?.(measurement) ?? null;

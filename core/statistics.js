@@ -25,3 +25,14 @@ export const clamp = (value, min, max) => Math.min(Math.max(value, min), max);
 
 /** The value rounded to a number of decimals. */
 export const roundTo = (value, decimals) => Math.round(value * 10 ** decimals) / 10 ** decimals;
+
+/** A Map from each key to the items that have it, in their order. */
+export function groupBy(items, keyOf) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(item);
+  }
+  return groups;
+}

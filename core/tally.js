@@ -1,4 +1,4 @@
-import { sum } from "./statistics.js";
+import { groupBy, sum } from "./statistics.js";
 import { counterFor, ruleOf } from "./tally-rules.js";
 
 /** The boards that count: those not deleted. */
@@ -59,11 +59,4 @@ export function headlineOf({ tally, boardCount, volumeM3, boardFeet }) {
   return headline;
 }
 
-function groupsOf(items, key) {
-  const groups = new Map();
-  for (const item of items) {
-    if (!groups.has(item[key])) groups.set(item[key], []);
-    groups.get(item[key]).push(item);
-  }
-  return [...groups].sort(([a], [b]) => a - b);
-}
+const groupsOf = (items, key) => [...groupBy(items, (item) => item[key])].sort(([a], [b]) => a - b);

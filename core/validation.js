@@ -35,6 +35,9 @@ const PROBLEM_LIMITS = {
   name_length: LIMITS.name,
   password_length: LIMITS.password,
   invite_code_invalid: LIMITS.inviteCode,
+  customer_length: LIMITS.loadText,
+  load_text_length: LIMITS.loadText,
+  load_bundles_count: LIMITS.loadBundles,
   comment_length: LIMITS.comment,
   message_length: LIMITS.supportMessage,
 };
@@ -54,6 +57,16 @@ export function firstProblem({ issues: [issue] }) {
 
 /** Two bundle codes are the same when their keys are. */
 export const bundleCodeKey = (code) => cleanLine(code).normalize("NFKC").toUpperCase().toLowerCase();
+
+/** Two species, or two grades, are the same when their keys are: whatever their case and spaces. */
+export const nameKey = (name) => bundleCodeKey(name).replaceAll(" ", "");
+
+/** Each name once, as it is first written. */
+export function distinctNames(names) {
+  const byKey = new Map();
+  for (const name of names) if (name && !byKey.has(nameKey(name))) byKey.set(nameKey(name), name);
+  return [...byKey.values()];
+}
 
 // Pasted text brings along control characters, invisible marks and broken
 // surrogates, which no export or database wants.
@@ -320,6 +333,18 @@ export const choicesSchema = z
     emptyGaps: idList,
   })
   .partial();
+
+const loadText = emptyAsNull(textSchema(cleanLine, LIMITS.loadText, "load_text_length")).optional();
+
+/** Whom a load is for, and how it travels. `reference` is that of a waybill or a seal. */
+export const loadSchema = z.object({
+  customer: requiredLine(LIMITS.loadText, "customer_length"),
+  order: loadText,
+  vehicle: loadText,
+  reference: loadText,
+});
+
+export const LOAD_TEXTS = Object.keys(loadSchema.shape);
 
 /** An e-mail address, trimmed and in lower case. Letters of any alphabet are allowed. */
 export const emailSchema = z

@@ -14,9 +14,11 @@ import { siteRoutes } from "./http/site-routes.js";
 import { validateRequests } from "./http/validation.js";
 import { inventoryRoutes } from "./integration/inventory-routes.js";
 import { integrationRoutes } from "./integration/routes.js";
+import { loadRoutes } from "./loads/routes.js";
 import { measurementRoutes } from "./measurements/routes.js";
 import { uploadRoutes } from "./measurements/upload-routes.js";
 import { photoRoutes } from "./photos/routes.js";
+import { stockRoutes } from "./stock/routes.js";
 import { firstSyncRoutes } from "./sync/routes.js";
 import { teamRoutes } from "./team/routes.js";
 import { userRoutes } from "./users/routes.js";
@@ -30,6 +32,8 @@ const ROUTES = [
   firstSyncRoutes,
   uploadRoutes,
   photoRoutes,
+  stockRoutes,
+  loadRoutes,
   exportRoutes,
   integrationRoutes,
   inventoryRoutes,

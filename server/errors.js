@@ -50,6 +50,14 @@ export const ERRORS = {
     "This cursor is not from this server, or is from before it was restored. Start again without one.",
   ],
 
+  shipped: [409, "This bundle has been shipped. Undo the shipping of its load first."],
+  load_shipped: [409, "This load has been shipped. Undo the shipping first."],
+  load_empty: [409, "A load needs at least one bundle to be shipped."],
+  // The bundles' names follow these three.
+  unknown_bundle: [422, "This account has no such bundle"],
+  already_on_load: [409, "Already on another load"],
+  not_in_stock: [409, "Neither submitted nor locked"],
+
   api_key_invalid: [401, "The API key is missing, wrong or revoked. Send it as: Authorization: Bearer KEY"],
   webhook_url_private: [
     422,

@@ -17,7 +17,7 @@ export async function insertAccount(db, { id, name, defaultUnits, supervisorId }
 export async function loadAccount(db, id) {
   const row = await db
     .selectFrom("accounts")
-    .select(["id", "name", "defaultUnits", "species", "nextBundleNo", "createdAt"])
+    .select(["id", "name", "defaultUnits", "species", "grades", "nextBundleNo", "createdAt"])
     .select(["markerSideMm", "markerSideConfirmed", "keptThicknesses"])
     .select(["address", "tallyRule", "nominalWidthsMm", "unedgedWidth"])
     .where("id", "=", id)
@@ -25,10 +25,22 @@ export async function loadAccount(db, id) {
   return {
     ...row,
     species: JSON.parse(row.species),
+    grades: JSON.parse(row.grades),
     markerSideConfirmed: row.markerSideConfirmed === 1,
     nominalWidthsMm: JSON.parse(row.nominalWidthsMm),
     keptThicknesses: JSON.parse(row.keptThicknesses),
   };
+}
+
+/** Resolves to a number that no other load of the account has had. */
+export async function takeLoadNumber(trx, id) {
+  const { nextLoadNo } = await trx
+    .updateTable("accounts")
+    .set((row) => ({ nextLoadNo: row("nextLoadNo", "+", 1) }))
+    .where("id", "=", id)
+    .returning("nextLoadNo")
+    .executeTakeFirstOrThrow();
+  return nextLoadNo - 1;
 }
 
 /** Sets whichever of the values are given; at least one must be. */
@@ -37,6 +49,7 @@ export async function updateAccount(db, id, changes) {
     name,
     defaultUnits,
     species,
+    grades,
     nextBundleNo,
     supervisorId,
     markerSideMm,
@@ -53,6 +66,7 @@ export async function updateAccount(db, id, changes) {
       name,
       defaultUnits,
       species: species && JSON.stringify(species),
+      grades: grades && JSON.stringify(grades),
       nextBundleNo,
       supervisorId,
       markerSideMm,

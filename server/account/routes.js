@@ -1,6 +1,13 @@
 import { z } from "zod";
 import { UNIT_SYSTEMS } from "../../core/limits.js";
-import { addressSchema, bundleSchema, markerSideSchema, nameSchema, ruleFields } from "../../core/validation.js";
+import {
+  addressSchema,
+  bundleSchema,
+  distinctNames,
+  markerSideSchema,
+  nameSchema,
+  ruleFields,
+} from "../../core/validation.js";
 import { boolean, integer, listOf, nullable, number, object, oneOf, text, timestamp, uuid } from "../http/schema.js";
 import { requireCompleteRule } from "../measurements/rule.js";
 import { ruleReplyFields } from "../measurements/schemas.js";
@@ -8,7 +15,7 @@ import { reserveBundleNumbers } from "./bundle-numbers.js";
 import { actAs, actAsSupervisor } from "./lock.js";
 import { loadAccount, updateAccount } from "./queries.js";
 
-const MAX_SPECIES = 200;
+const MAX_LISTED_NAMES = 200;
 const MAX_RESERVE = 500;
 
 const tags = ["account"];
@@ -20,11 +27,14 @@ const account = {
     ...ruleReplyFields,
     defaultUnits: oneOf(UNIT_SYSTEMS),
     species: listOf(text),
+    grades: listOf(text),
     markerSideMm: number,
     markerSideConfirmed: boolean,
     createdAt: timestamp,
   }),
 };
+
+const nameList = (name) => z.array(name).max(MAX_LISTED_NAMES).transform(distinctNames);
 
 const accountChanges = z
   .object({
@@ -32,10 +42,8 @@ const accountChanges = z
     address: addressSchema,
     ...ruleFields,
     defaultUnits: z.enum(UNIT_SYSTEMS),
-    species: z
-      .array(bundleSchema.shape.species)
-      .max(MAX_SPECIES)
-      .overwrite((names) => [...new Set(names)]),
+    species: nameList(bundleSchema.shape.species),
+    grades: nameList(bundleSchema.shape.grade),
   })
   .partial();
 

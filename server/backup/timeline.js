@@ -3,7 +3,7 @@
 import { randomBytes } from "node:crypto";
 import { recordTeamEvent } from "../team/log.js";
 
-// What was handed out after the backup is unknown. These are more than a mill uses of either in that time.
+// What was handed out after the backup is unknown. These are more than a mill uses of any number in that time.
 const JUMP = { atLeast: 10_000, perMinute: 1 };
 
 /** Resolves to the present timeline's name. */
@@ -15,20 +15,22 @@ export async function timelineName(db) {
 /** Has the next start treat the database as a restored one. */
 export const markAsRestored = (db) => db.deleteFrom("timeline").execute();
 
-/** Moves bundle numbers and versions past any that may be on a tag, a phone or an invoice. */
+/** Moves versions, and bundle and load numbers, past any that may be on a tag, a phone or an invoice. */
 async function jumpAhead(trx, { id, createdAt, lastChangeMs }) {
   const minutesLost = Math.max(0, Date.now() - (lastChangeMs ?? Date.parse(createdAt))) / 60_000;
   const jump = JUMP.atLeast + Math.floor(minutesLost * JUMP.perMinute);
   await trx
     .updateTable("accounts")
-    .set((row) => ({ nextBundleNo: row("nextBundleNo", "+", jump) }))
+    .set((row) => ({ nextBundleNo: row("nextBundleNo", "+", jump), nextLoadNo: row("nextLoadNo", "+", jump) }))
     .where("id", "=", id)
     .execute();
-  await trx
-    .updateTable("measurements")
-    .set((row) => ({ version: row("version", "+", jump) }))
-    .where("accountId", "=", id)
-    .execute();
+  for (const table of ["measurements", "loads"]) {
+    await trx
+      .updateTable(table)
+      .set((row) => ({ version: row("version", "+", jump) }))
+      .where("accountId", "=", id)
+      .execute();
+  }
 }
 
 function listAccounts(trx) {

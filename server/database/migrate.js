@@ -5,6 +5,7 @@ import * as integrationAndHelp from "./migrations/003-integration-and-help.js";
 import * as stacksAndQuestions from "./migrations/004-stacks-and-questions.js";
 import * as safeHosting from "./migrations/005-safe-hosting.js";
 import * as tallyRules from "./migrations/006-tally-rules.js";
+import * as stockAndLoads from "./migrations/007-stock-and-loads.js";
 
 const MIGRATIONS = {
   "001-accounts": accounts,
@@ -13,6 +14,7 @@ const MIGRATIONS = {
   "004-stacks-and-questions": stacksAndQuestions,
   "005-safe-hosting": safeHosting,
   "006-tally-rules": tallyRules,
+  "007-stock-and-loads": stockAndLoads,
 };
 
 /** Applies the migrations that the database lacks. Refuses a database that a later release has migrated. */

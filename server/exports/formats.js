@@ -1,9 +1,26 @@
+export const CONTENT_TYPES = {
+  csv: "text/csv; charset=utf-8",
+  xls: "application/vnd.ms-excel",
+  pdf: "application/pdf",
+};
+
 /**
- * For each export format, its media type and its module.
- * A module exports `render({measurement, account, language, timeZone, photoPath})`, which gives a Buffer.
+ * For each document, the module of each of its formats. A module exports `render(content)`, which gives a Buffer. The
+ * content is `{account, language, timeZone}` and what documents.js reads.
  */
 export const FORMATS = {
-  csv: { contentType: "text/csv; charset=utf-8", load: () => import("./csv.js") },
-  xls: { contentType: "application/vnd.ms-excel", load: () => import("./xls.js") },
-  pdf: { contentType: "application/pdf", load: () => import("./pdf/report.js"), showsPhoto: true },
+  tally: {
+    csv: () => import("./csv.js"),
+    xls: () => import("./xls.js"),
+    pdf: () => import("./pdf/report.js"),
+  },
+  packingList: {
+    csv: () => import("./packing-list/csv.js"),
+    xls: () => import("./packing-list/xls.js"),
+    pdf: () => import("./packing-list/pdf.js"),
+  },
+  stock: {
+    csv: () => import("./stock/csv.js"),
+    xls: () => import("./stock/xls.js"),
+  },
 };

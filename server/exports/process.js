@@ -4,8 +4,8 @@ import { FORMATS } from "./formats.js";
 
 workerpool.worker({
   /** Resolves to the file in base64, since messages between processes are JSON. */
-  async render(format, content) {
-    const { render } = await FORMATS[format].load();
+  async render(document, format, content) {
+    const { render } = await FORMATS[document][format]();
     return (await render(content)).toString("base64");
   },
 

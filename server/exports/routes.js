@@ -1,15 +1,13 @@
-// An export is made afresh for each download and never stored, so it can't go stale or outlive its measurement.
+// An export is made afresh for each download and never stored, so it can't go stale or outlive what it shows.
 import { z } from "zod";
 import { fileNameFor } from "../../core/file-name.js";
 import { LANGUAGES } from "../../core/languages.js";
-import { EXPORT_FORMATS } from "../../core/limits.js";
 import { loadAccount } from "../account/queries.js";
 import { file, integer, listOf, object, text } from "../http/schema.js";
-import { idParams, optional } from "../http/validation.js";
-import { loadMeasurement, loadSummary } from "../measurements/queries.js";
-import { requireAllowed } from "../measurements/workflow.js";
+import { optional } from "../http/validation.js";
 import { createProcessPool } from "../process-pool.js";
-import { FORMATS } from "./formats.js";
+import { DOCUMENTS } from "./documents.js";
+import { CONTENT_TYPES, FORMATS } from "./formats.js";
 
 const RENDERERS = { size: 2, timeoutSeconds: 60 };
 // More than the distinct characters that all of a tag's fields can hold.
@@ -24,7 +22,6 @@ function isTimeZone(name) {
 }
 
 const tags = ["exports"];
-const format = z.enum(EXPORT_FORMATS);
 const language = z.enum(LANGUAGES);
 const timeZone = z.string().trim().refine(isTimeZone, "Give a time zone such as Europe/Berlin.");
 const glyph = object({ advance: integer, contours: listOf(listOf(listOf(integer))) });
@@ -33,65 +30,67 @@ const glyph = object({ advance: integer, contours: listOf(listOf(listOf(integer)
 const attachment = (name) =>
   `attachment; filename="${name.replace(/[^\w.-]/gu, "_")}"; filename*=UTF-8''${encodeURIComponent(name)}`;
 
-export async function exportRoutes(app) {
-  const renderers = createProcessPool(new URL("./process.js", import.meta.url), RENDERERS);
-  app.addHook("onClose", () => renderers.close());
+function serveDocument(app, renderers, document) {
+  const { title, path, params, access, identify, read } = DOCUMENTS[document];
+  const format = z.enum(Object.keys(FORMATS[document]));
+  const options = z.object({ timeZone: optional(timeZone), ...DOCUMENTS[document].options });
 
   app.post(
-    "/measurements/:id/exports",
+    `${path}/exports`,
     {
-      config: { worksWhenFull: true },
+      config: { access, worksWhenFull: true },
       schema: {
-        summary: "The address of a measurement's tally as CSV, XLS or PDF",
+        summary: `The address of ${title} as a file`,
         tags,
-        params: idParams,
-        body: z.object({
-          format: z.string().trim().toLowerCase().pipe(format),
-          language: optional(language),
-          timeZone: optional(timeZone),
-        }),
+        params,
+        body: options.extend({ format: z.string().trim().toLowerCase().pipe(format), language: optional(language) }),
         response: { 200: object({ url: text, fileName: text, contentType: text }) },
       },
     },
-    async ({ user, params, body }) => {
-      const measurement = await loadSummary(app.db, user.accountId, params.id);
-      requireAllowed("export", user, measurement);
-      const { id, version, bundleCode } = measurement;
+    async ({ user, params, body: { format, language = "en", ...options } }) => {
+      const { kind, name, version } = await identify(app, user, { ...params, ...options });
       // The version is there only for clients that cache by address.
-      const query = new URLSearchParams({ version, ...(body.timeZone && { timeZone: body.timeZone }) });
+      const query = new URLSearchParams(Object.entries({ version, ...options }).filter(([, value]) => value));
       return {
-        url: `/measurements/${id}/exports/${body.language ?? "en"}/${body.format}?${query}`,
-        fileName: fileNameFor(bundleCode, body.format),
-        contentType: FORMATS[body.format].contentType,
+        url: `${path.replace(":id", params.id)}/exports/${language}/${format}?${query}`,
+        fileName: fileNameFor(name, format, kind),
+        contentType: CONTENT_TYPES[format],
       };
     },
   );
 
   app.get(
-    "/measurements/:id/exports/:language/:format",
+    `${path}/exports/:language/:format`,
     {
+      config: { access },
       schema: {
-        summary: "The exported file, showing the measurement as it is now",
+        summary: `The file of ${title}, made now`,
         tags,
-        params: idParams.extend({ language, format }),
-        querystring: z.object({ timeZone: optional(timeZone) }),
+        params: params.extend({ language, format }),
+        querystring: options,
         response: { 200: file("application/octet-stream") },
       },
     },
     async ({ user, params, query }, reply) => {
-      const measurement = await loadMeasurement(app.db, user.accountId, params.id);
-      requireAllowed("export", user, measurement);
-      const { contentType, showsPhoto } = FORMATS[params.format];
-      const photoPath = showsPhoto ? await app.photos.rendition(measurement, "preview") : null;
+      const request = { ...params, ...query };
+      const { format, language, timeZone } = request;
+      const { kind, name } = await identify(app, user, request);
       const account = await loadAccount(app.db, user.accountId);
-      const content = { measurement, account, language: params.language, timeZone: query.timeZone, photoPath };
-      const base64 = await renderers.run("render", params.format, content);
+      const content = { ...(await read(app, user, request, account)), account, language, timeZone };
+      const base64 = await renderers.run("render", document, format, content);
       return reply
-        .type(contentType)
-        .header("content-disposition", attachment(fileNameFor(measurement.bundleCode, params.format)))
+        .type(CONTENT_TYPES[format])
+        .header("content-disposition", attachment(fileNameFor(name, format, kind)))
         .send(Buffer.from(base64, "base64"));
     },
   );
+}
+
+export async function exportRoutes(app) {
+  const renderers = createProcessPool(new URL("./process.js", import.meta.url), RENDERERS);
+  app.addHook("onClose", () => renderers.close());
+
+  for (const document of Object.keys(DOCUMENTS)) serveDocument(app, renderers, document);
 
   app.post(
     "/glyphs",

@@ -14,7 +14,7 @@ const MEASUREMENT_FIELDS = [
   ...["thicknessMm", "measuredThicknessMm", "defaultLengthMm", "boardCount", "volumeM3", "boardFeet", "warnings"],
   ...["questions", "doubtCount", "handEditCount", "markerSideMm", "modelVersion"],
   ...["tallyRule", "nominalWidthsMm", "unedgedWidth", "tally"],
-  ...["createdAt", "submittedAt", "updatedAt"],
+  ...["createdAt", "submittedAt", "updatedAt", "shippedAt", "loadNumber"],
 ];
 const BOARD_FIELDS = ["id", "index", "widthMm", "lengthMm", "source"];
 

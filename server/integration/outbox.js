@@ -7,6 +7,7 @@ import { headlineOf } from "../../core/tally.js";
 function eventOf(before, after) {
   const [wasPublished, published] = [before, after].map((summary) => summary !== null && isPublished(summary));
   if (!published) return wasPublished ? "withdrawn" : null;
+  if (after.shippedAt !== before.shippedAt) return after.shippedAt ? "shipped" : "unshipped";
   if (after.status === "locked" && before.status !== "locked") return "locked";
   return wasPublished ? "changed" : "submitted";
 }
@@ -16,14 +17,27 @@ export async function queueWebhookMessage(trx, { before, after }) {
   const event = eventOf(before, after);
   if (!event) return;
   const current = after ?? { ...before, status: "deleted", version: before.version + 1 };
-  const { id, accountId, bundleCode, status, version, boardCount, volumeM3, boardFeet } = current;
+  const { id, accountId, bundleCode, status, version, boardCount, volumeM3, boardFeet, shippedAt, loadNumber } =
+    current;
   const webhook = await trx.selectFrom("webhooks").select("url").where("accountId", "=", accountId).executeTakeFirst();
   if (!webhook) return;
 
   const payload = JSON.stringify({
     type: `measurement.${event}`,
     timestamp: new Date().toISOString(),
-    data: { id, accountId, bundleCode, status, version, boardCount, volumeM3, boardFeet, tally: headlineOf(current) },
+    data: {
+      id,
+      accountId,
+      bundleCode,
+      status,
+      version,
+      boardCount,
+      volumeM3,
+      boardFeet,
+      tally: headlineOf(current),
+      shippedAt,
+      loadNumber,
+    },
   });
   await trx
     .insertInto("webhookMessages")

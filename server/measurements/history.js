@@ -8,7 +8,7 @@ function totalsAsJson(measurement) {
   return JSON.stringify({ boardCount, volumeM3, boardFeet, tally });
 }
 
-/** Adds the change from `before` to `after` to the history. `kind` is "status", "retake" or "edit". */
+/** Adds a change to the history. `kind` is "status", "retake", "edit", "ship" or "unship". */
 export async function recordEvent(trx, before, after, { kind, byUser = null, comment = null }) {
   const totals = kind === "edit" ? { totalsBefore: totalsAsJson(before), totalsAfter: totalsAsJson(after) } : {};
   await trx

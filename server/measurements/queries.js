@@ -1,4 +1,4 @@
-// A summary is a measurement's own row. Its details are its tally and history.
+// A summary is a measurement's own row, and names its load. Its details are its tally and history.
 import { tallyOf } from "../../core/tally.js";
 import { bundleCodeKey } from "../../core/validation.js";
 import { inSnapshot } from "../database/snapshot.js";
@@ -11,11 +11,14 @@ function selectSummaries(db) {
   return db
     .selectFrom("measurements")
     .innerJoin("users", "users.id", "measurements.createdBy")
+    .leftJoin("loadItems", "loadItems.measurementId", "measurements.id")
+    .leftJoin("loads", "loads.id", "loadItems.loadId")
     .selectAll("measurements")
+    .select(["loadId", "loads.number as loadNumber", "customer", "shippedAt"])
     .select(["users.displayName as createdByName", "users.active as creatorActive"]);
 }
 
-function toSummary({ tallyVolumeM3, tallyBoardFeet, ...row }) {
+function toSummary({ tallyVolumeM3, tallyBoardFeet, loadId, loadNumber, customer, ...row }) {
   return {
     ...row,
     ...photoUrls(row),
@@ -26,6 +29,8 @@ function toSummary({ tallyVolumeM3, tallyBoardFeet, ...row }) {
     warnings: JSON.parse(row.warnings),
     questions: JSON.parse(row.questions),
     creatorActive: row.creatorActive === 1,
+    load: loadId && { id: loadId, number: loadNumber, customer },
+    loadNumber: row.shippedAt && loadNumber,
   };
 }
 
@@ -36,10 +41,17 @@ export async function findSummaries(db, ids) {
   return rows.map(toSummary);
 }
 
+/** Resolves to the summaries of those ids that are the account's, in the order of the ids. */
+export async function findOwnSummaries(db, accountId, ids) {
+  const own = (await findSummaries(db, ids)).filter((summary) => summary.accountId === accountId);
+  const byId = new Map(own.map((summary) => [summary.id, summary]));
+  return ids.flatMap((id) => byId.get(id) ?? []);
+}
+
 /** Resolves to the summary, or to undefined if this account has no such measurement. */
 export async function findSummary(db, accountId, id) {
-  const [summary] = await findSummaries(db, [id]);
-  return summary?.accountId === accountId ? summary : undefined;
+  const [summary] = await findOwnSummaries(db, accountId, [id]);
+  return summary;
 }
 
 /** `findSummary`, but throws `not_found`. */

@@ -17,7 +17,7 @@ export const ruleReplyFields = {
   unedgedWidth: oneOf(UNEDGED_WIDTHS),
 };
 
-const amountFields = { pieces: integer, volumeM3: number, boardFeet: number };
+export const amountFields = { pieces: integer, volumeM3: number, boardFeet: number };
 const cells = listOf(object({ column: number, ...amountFields }));
 const grid = object({
   unit: oneOf(GRID_UNITS),
@@ -54,7 +54,7 @@ export const boardReply = object(
 
 const eventReply = object({
   id: uuid,
-  kind: oneOf(["status", "retake", "edit"]),
+  kind: oneOf(["status", "retake", "edit", "ship", "unship"]),
   fromStatus: status,
   toStatus: status,
   byUser: nullable(uuid),
@@ -107,6 +107,12 @@ export const summaryFields = {
   createdAt: timestamp,
   updatedAt: timestamp,
   submittedAt: nullable(timestamp),
+  shippedAt: nullable(timestamp),
+  loadNumber: nullable({ ...integer, description: "The load on which it was shipped" }),
+  load: nullable({
+    ...object({ id: uuid, number: integer, customer: text }),
+    description: "The load that it is on, shipped or not",
+  }),
   version: integer,
 };
 

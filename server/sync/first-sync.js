@@ -1,18 +1,12 @@
 // A new phone reads the list, newest first, and then the details that it wants. The feed takes over from there.
 import { inSnapshot } from "../database/snapshot.js";
 import { ApiError } from "../errors.js";
-import { findSummaries, withDetails } from "../measurements/queries.js";
+import { findOwnSummaries, withDetails } from "../measurements/queries.js";
 import { cursorAt, lastPosition, positionOf } from "./cursor.js";
 import { fitToPage } from "./page-size.js";
 
 // Where a list goes on: the feed's cursor when it began, then the time and id of the last row that was sent.
 const PAGE_MARK = /^(?<cursor>[\w-]+)_(?<createdAt>[\d:.TZ+-]+)_(?<id>[\da-f-]{36})$/;
-
-async function summariesInOrder(trx, accountId, ids) {
-  const own = (await findSummaries(trx, ids)).filter((summary) => summary.accountId === accountId);
-  const byId = new Map(own.map((summary) => [summary.id, summary]));
-  return ids.flatMap((id) => byId.get(id) ?? []);
-}
 
 async function readPageMark(trx, accountId, page) {
   const mark = PAGE_MARK.exec(page)?.groups;
@@ -42,7 +36,7 @@ export function readList(db, accountId, { page, limit }) {
       .execute();
 
     const ids = rows.slice(0, limit).map(({ id }) => id);
-    const measurements = await summariesInOrder(trx, accountId, ids);
+    const measurements = await findOwnSummaries(trx, accountId, ids);
     const last = measurements.at(-1);
     return { measurements, nextPage: rows.length > limit ? `${cursor}_${last.createdAt}_${last.id}` : null, cursor };
   });
@@ -51,7 +45,7 @@ export function readList(db, accountId, { page, limit }) {
 /** Resolves to `{measurements, remainingIds}`. The latter did not fit the page; ids that name nothing are in neither. */
 export function readDetails(db, accountId, ids) {
   return inSnapshot(db, async (trx) => {
-    const summaries = await summariesInOrder(trx, accountId, [...new Set(ids)]);
+    const summaries = await findOwnSummaries(trx, accountId, [...new Set(ids)]);
     const found = summaries.map(({ id }) => id);
     const { length } = await fitToPage(trx, found, summaries);
     return { measurements: await withDetails(trx, summaries.slice(0, length)), remainingIds: found.slice(length) };

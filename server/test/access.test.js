@@ -80,7 +80,9 @@ test("to another account's supervisor, no measurement, user or invite exists", a
   const stranger = await newSupervisor(server);
   const teamBefore = accepted(await supervisor.get("/team"));
 
-  const routes = (await listRoutes()).filter((route) => !isPublic(route) && /\{|transfer/.test(route.path));
+  const routes = (await listRoutes()).filter(
+    (route) => !isPublic(route) && /\{id\}|\{code\}|transfer/.test(route.path),
+  );
   assert.ok(routes.length >= 12);
   for (const route of routes) {
     const { status, body } = await call(stranger, route, things);

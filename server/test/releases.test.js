@@ -11,6 +11,7 @@ import { openDatabase } from "../database/open.js";
 import { sqlitePath } from "../database/sqlite.js";
 import { startServer } from "../server.js";
 import { accepted, Client, signIn } from "./support/client.js";
+import { newLoad, ship, stockRows } from "./support/loads.js";
 import { TEST_SETTINGS } from "./support/settings.js";
 import { createStorage } from "./support/storage.js";
 
@@ -92,6 +93,18 @@ for (const release of releases) {
       assert.deepEqual(headline, { rule: "measured", pieces: boardCount, volumeM3, boardFeet });
       assert.ok(Math.abs(grid.rows.reduce((total, row) => total + row.volumeM3, 0) - volumeM3) < 1e-12);
     }
+  });
+
+  test(`the stock of release ${release} is known from its submission on, and can be shipped`, async (t) => {
+    const { server, expected } = await openRelease(t, release);
+    const supervisor = new Client(server, expected);
+    const bundle = expected.feed.measurements.find(({ bundleCode }) => bundleCode === "1");
+    const { species, thicknessMm, boardCount: pieces, volumeM3, boardFeet, submittedAt } = bundle;
+    assertStillHas(await stockRows(supervisor), [{ species, thicknessMm, bundles: 1, pieces, volumeM3, boardFeet }]);
+    assert.deepEqual(await stockRows(supervisor, new Date(Date.parse(submittedAt) - 1).toISOString()), []);
+    assert.equal((await stockRows(supervisor, bundle.updatedAt))[0].volumeM3, volumeM3);
+    accepted(await ship(supervisor, await newLoad(supervisor, [bundle])));
+    assert.deepEqual(await stockRows(supervisor), []);
   });
 
   test(`work can go on with the data of release ${release}`, async (t) => {

@@ -6,6 +6,7 @@ import { startServer } from "../server.js";
 import { runLumber } from "./support/cli.js";
 import { accepted, assertRefused, Client, newEmail, PASSWORD, signIn } from "./support/client.js";
 import { useServer } from "./support/harness.js";
+import { newLoad } from "./support/loads.js";
 import { restoreBackup } from "./support/restore.js";
 import { TEST_SETTINGS } from "./support/settings.js";
 
@@ -28,6 +29,7 @@ describe("after a restore", () => {
 
     lost = { numbers: await reserve(measurer, 500), edit: await supervisor.edit(kept, { grade: "A" }) };
     await measurer.move(await measurer.measure(), "submitted");
+    lost.load = await newLoad(supervisor, [kept]);
     lost.cursors = [cursorBefore, (await supervisor.sync()).cursor];
     accepted(await supervisor.post(`/team/users/${measurer.user.id}/deactivate`));
 
@@ -51,10 +53,11 @@ describe("after a restore", () => {
     assert.deepEqual(accepted(await on(key).get(`/api/v1/measurements?since=${cursor}`)).measurements, []);
   });
 
-  test("no version or bundle number is given out twice", async () => {
+  test("no version, bundle number or load number is given out twice", async () => {
     const supervisor = await supervisorAgain();
     assert.ok((await supervisor.reload(kept)).version > lost.edit.version);
     assert.ok((await reserve(supervisor, 1))[0] > lost.numbers.at(-1));
+    assert.ok((await newLoad(supervisor, [kept])).number > lost.load.number);
     assertRefused(await supervisor.put(`/measurements/${kept.id}`, { version: kept.version }), 409, "version_conflict");
   });
 

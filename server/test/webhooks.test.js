@@ -9,6 +9,7 @@ import { isPrivateAddress, namesPrivateHost, PrivateAddressError, publicLookup }
 import { claimMessage } from "../integration/outbox.js";
 import { accepted, assertRefused } from "./support/client.js";
 import { useServer } from "./support/harness.js";
+import { newLoad, ship, unship } from "./support/loads.js";
 import { until } from "./support/until.js";
 
 /** A receiver on loopback, for one test. It answers with `receiver.status`, or not at all while that is null. */
@@ -88,9 +89,32 @@ describe("deliveries", () => {
       volumeM3,
       boardFeet,
       tally,
+      shippedAt: null,
+      loadNumber: null,
     });
     assert.equal(messages[1].data.volumeM3, volumeM3 / 2);
     assert.deepEqual([lastResult.ok, lastResult.httpStatus], [true, 204]);
+  });
+
+  test("shipping tells of the lock and of the load, and its undoing of the return to stock", async (t) => {
+    const receiver = await startReceiver(t);
+    const { supervisor, submit, settled } = await connect(receiver);
+    const load = await newLoad(supervisor, [await submit()]);
+    const { shippedAt } = accepted(await ship(supervisor, load));
+    accepted(await unship(supervisor, load));
+    await settled();
+
+    const messages = receiver.requests.map(({ body }) => JSON.parse(body));
+    messages.sort((a, b) => a.data.version - b.data.version);
+    assert.deepEqual(
+      messages.map(({ type, data }) => [type, data.status, data.shippedAt, data.loadNumber]),
+      [
+        ["measurement.submitted", "submitted", null, null],
+        ["measurement.locked", "locked", null, null],
+        ["measurement.shipped", "locked", shippedAt, 1],
+        ["measurement.unshipped", "locked", null, null],
+      ],
+    );
   });
 
   test("a redirect is not followed: the same message is tried again, and given up in the end", async (t) => {

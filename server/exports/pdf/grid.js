@@ -24,14 +24,11 @@ export function drawGrid(pages, measurement, language, spare) {
   );
   const layouts = ZOOMS.map((zoom) => gridBands(pages, measurement, language, zoom));
   const fits = (bands) => sum(bands.map(({ height }) => height)) + spare <= pages.room;
-  for (const { height, draw } of layouts.find(fits) ?? layouts[0]) {
-    pages.makeRoom(height);
-    draw();
-  }
+  for (const { draw } of layouts.find(fits) ?? layouts[0]) draw();
 }
 
 /** The grid as bands, each {height, draw()}. Only the last has the totals by length, and so every length. */
-function gridBands(pages, measurement, language, zoom) {
+export function gridBands(pages, measurement, language, zoom = 1) {
   const { terms } = TEXTS[language];
   const { tally, units } = measurement;
   const { columns, rows } = tally.grid;

@@ -19,8 +19,9 @@ export const STYLES = {
   strong: { size: 9, bold: true },
   body: { size: 9 },
   label: { size: 8, colour: "#5B5B60" },
+  warning: { size: 9, bold: true, colour: "#92400E" },
 };
-const NOTICE = { fill: "#FEF3C7", style: { ...STYLES.body, bold: true, colour: "#92400E" } };
+const NOTICE = { fill: "#FEF3C7", style: STYLES.warning };
 const SHADE = "#F2F2F7";
 
 export class Pages {
@@ -86,6 +87,7 @@ export class Pages {
 
   /** Has `draw` fill a block of this `height`, and shrinks it by `zoom` towards its top left corner. */
   zoomed(zoom, height, draw) {
+    this.makeRoom(height * zoom);
     const top = this.y;
     this.pdf.save().scale(zoom, { origin: [this.left, top] });
     draw();
@@ -93,14 +95,17 @@ export class Pages {
     this.y = top + height * zoom;
   }
 
-  /** A table's row, set flush right in columns of these `widths`. A cell is a text, or {text} with a style of its own. */
+  /**
+   * A table's row, set flush right in columns of these `widths`. A cell is a text, or {text} with a style of its own.
+   * One with `align: "left"` holds words, which shrink to fit their column.
+   */
   row(cells, widths, { left = this.left, size = 8, bold, shaded, ruled } = {}) {
     if (shaded) this.pdf.rect(left, this.y, sum(widths), ROW_HEIGHT).fill(SHADE);
     let right = left;
     cells.forEach((cell, i) => {
       const { text = cell, ...style } = typeof cell === "string" ? {} : cell;
       right += widths[i];
-      this.type.draw(text, right - CELL_PADDING, this.y + ROW_HEIGHT - 3.2, { size, bold, align: "right", ...style });
+      this.#drawCell(text, right, widths[i], { size, bold, align: "right", ...style });
     });
     this.y += ROW_HEIGHT;
     if (ruled) this.pdf.rect(left, this.y - 0.5, sum(widths), 0.5).fill(STYLES.label.colour);
@@ -117,6 +122,13 @@ export class Pages {
     }
     this.pdf.end();
     return buffer(this.pdf);
+  }
+
+  #drawCell(text, right, width, style) {
+    const baseline = this.y + ROW_HEIGHT - 3.2;
+    if (style.align === "right") return this.type.draw(text, right - CELL_PADDING, baseline, style);
+    const size = style.size * Math.min(1, (width - 2 * CELL_PADDING) / this.type.widthOf(text, style));
+    return this.type.draw(text, right - width + CELL_PADDING, baseline, { ...style, size });
   }
 
   /** Returns the height that the lines took. */

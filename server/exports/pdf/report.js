@@ -7,9 +7,11 @@ import { bundleThickness, formatAmount, otherUnits, ruleNotes } from "../../../c
 import { TEXTS } from "../../../core/texts/index.js";
 import { formatThickness, unitSymbol } from "../../../core/units.js";
 import { warningText } from "../../../core/warnings.js";
+import { formatMoment } from "../wording.js";
 import { drawBoardList } from "./board-list.js";
 import { drawGrid } from "./grid.js";
-import { Pages, STYLES } from "./pages.js";
+import { startWithLetterhead } from "./letterhead.js";
+import { STYLES } from "./pages.js";
 import { cropToBundle, drawPhoto, MIN_PHOTO_HEIGHT } from "./photo.js";
 
 // Longer notes would crowd the first page, and follow it.
@@ -22,19 +24,10 @@ export async function render({ measurement, account, language, timeZone, photoPa
   const title = `${terms.tally} ${bundleCode}`;
   const isDraft = isUnsubmitted(measurement);
   const photo = await cropToBundle(photoPath, measurement);
-  const pages = new Pages({
-    size: units === "imperial" ? "LETTER" : "A4",
-    lang: language,
-    info: { Title: title, Creator: "Lumber Measurement" },
-  });
+  const pages = startWithLetterhead({ account, title, units, language });
   const notes = measurement.notes && `${terms.notes}: ${measurement.notes}`;
   const hasLongNotes = notes && pages.type.wrap(notes, pages.width, STYLES.body).length > FIRST_PAGE_NOTE_LINES;
 
-  pages.paragraph(account.name, STYLES.heading);
-  if (account.address) pages.paragraph(account.address.replace(/,?\s*\n\s*/g, ", "), STYLES.label);
-  pages.skip(4);
-  pages.paragraph(title, STYLES.title);
-  pages.skip(4);
   const notices = measurement.warnings.map((code) => warningText(code, language));
   if (isDraft) notices.unshift(terms.draftNotice);
   if (notices.length > 0) pages.notice(notices.join("\n"));
@@ -62,16 +55,6 @@ function drawRule(pages, measurement, language) {
 function bundleFacts(measurement, language, timeZone) {
   const { terms, lumberTypes, statuses } = TEXTS[language];
   const { measuredThicknessMm, units } = measurement;
-  // A partner may read the sheet in another time zone, so it is named.
-  const date = new Intl.DateTimeFormat(language, {
-    year: "numeric",
-    month: "short",
-    day: "numeric",
-    hour: "numeric",
-    minute: "numeric",
-    timeZoneName: "short",
-    timeZone,
-  });
   const facts = [
     [terms.species, measurement.species],
     [terms.grade, measurement.grade],
@@ -80,7 +63,7 @@ function bundleFacts(measurement, language, timeZone) {
     [terms.measuredThickness, measuredThicknessMm && formatThickness(measuredThicknessMm, units, language)],
     [terms.status, statuses[measurement.status]],
     [terms.measuredBy, measurement.createdByName],
-    [terms.date, date.format(new Date(measurement.createdAt))],
+    [terms.date, formatMoment(measurement.createdAt, { language, timeZone })],
   ];
   return facts.filter(([, value]) => value);
 }
