@@ -37,6 +37,12 @@ function roundSize(widthMm, units) {
   return clamp(size, LIMITS.widthMm.min, LIMITS.widthMm.max);
 }
 
+/** The nominal width to add for a board that has none: the round size of those like it among `widthsMm`. */
+export function nominalWidthFor(widthMm, widthsMm, units) {
+  const sharedMm = roundSize(median(widthsMm.filter((otherMm) => isNear(otherMm, widthMm))), units);
+  return isNear(widthMm, sharedMm) ? sharedMm : clamp(widthMm, LIMITS.widthMm.min, LIMITS.widthMm.max);
+}
+
 /** The round sizes around which measured widths gather, narrowest first. */
 export function suggestNominalWidths(widthsMm, units) {
   const suggested = new Set();

@@ -24,8 +24,8 @@ function evenHandedDivision() {
   };
 }
 
-/** A rule that bills the volume of each board, at the width that `widthOf` gives it. */
-function byVolume(thicknessMm, widthOf, { unit = "mm", columnOf = widthOf } = {}) {
+/** A rule that bills the volume of each board, at the sizes that `widthOf` and `lengthOf` give it. */
+function byVolume(thicknessMm, widthOf, { unit = "mm", columnOf = widthOf, lengthOf = (mm) => mm } = {}) {
   function amountOf(size) {
     const volumeMm3 = (size / TICKS_PER_MM) * thicknessMm;
     return { volumeM3: volumeMm3 / MM3_PER_M3, boardFeet: volumeMm3 / MM3_PER_BOARD_FOOT };
@@ -33,7 +33,7 @@ function byVolume(thicknessMm, widthOf, { unit = "mm", columnOf = widthOf } = {}
   const count = ({ widthMm, lengthMm }) => ({
     lengthMm,
     column: columnOf(widthMm),
-    size: ticks(widthOf(widthMm)) * lengthMm,
+    size: Math.round(ticks(widthOf(widthMm)) * lengthOf(lengthMm)),
   });
   return { unit, thicknessMm, count, amountOf, totalOf: amountOf };
 }
@@ -57,6 +57,12 @@ function byFootage(thicknessMm, unit, measure) {
 }
 
 const nearestCentimetre = (widthMm) => 10 * nearestStep(widthMm, 10);
+
+/** The exact length that a stored one of whole inches stands for: 2,438 mm is 8 ft, or 2,438.4 mm. */
+function lengthAsTyped(lengthMm) {
+  const exactMm = nearestStep(lengthMm, MM_PER_INCH) * MM_PER_INCH;
+  return Math.round(exactMm) === lengthMm ? exactMm : lengthMm;
+}
 
 const WIDTH_CLASSES = {
   metric: { unit: "mm", columnOf: nearestCentimetre },
@@ -86,8 +92,12 @@ const COUNTERS = {
 
   cm_nearest: ({ thicknessMm }) => byVolume(thicknessMm, nearestCentimetre),
 
-  nominal: ({ thicknessMm, nominalWidthsMm }) =>
-    byVolume(thicknessMm, (widthMm) => nearestNominal(widthMm, nominalWidthsMm)),
+  nominal: ({ thicknessMm, nominalWidthsMm, units }) =>
+    byVolume(
+      thicknessMm,
+      (widthMm) => nearestNominal(widthMm, nominalWidthsMm),
+      units === "imperial" ? { lengthOf: lengthAsTyped } : {},
+    ),
 };
 
 export const TALLY_RULES = Object.keys(COUNTERS);

@@ -1,7 +1,7 @@
 // A tally in words, the same on screens, sheets, tags and the command line.
 import { formatNumber } from "./numbers.js";
 import { roundTo } from "./statistics.js";
-import { isFootageRule, ruleOf } from "./tally-rules.js";
+import { counterFor, isFootageRule, ruleOf } from "./tally-rules.js";
 import { fillIn, TEXTS } from "./texts/index.js";
 import { formatLength, formatThickness, formatWidth, widthEntry } from "./units.js";
 
@@ -51,6 +51,25 @@ export function ruleNotes({ thicknessMm }, form, language) {
     step: formatWidth(form.units === "imperial" ? 25.4 : 10, form.units, language),
   };
   return [widthRules[widthRuleOf(form)], fillIn(tallyRuleNotes[tallyRule], values)];
+}
+
+// 6 1/4 in by 8 ft for the rules in inches. The others' widths tell them apart.
+const EXAMPLE_WIDTHS_MM = { nhla: 158.75, whole_inch: 158.75, cm_down: 239, cm_nearest: 235 };
+const EXAMPLE_LENGTH_MM = 2438;
+
+/** One board's {size, counted} under a rule that rounds, such as "239 mm" and "230 mm". Null for the other rules. */
+export function ruleExample(tallyRule, language) {
+  const widthMm = EXAMPLE_WIDTHS_MM[tallyRule];
+  if (!widthMm) return null;
+  const form = { tallyRule, thicknessMm: 25.4, units: isFootageRule(tallyRule) ? "imperial" : "metric" };
+  const counter = counterFor(form);
+  const labels = gridLabels(counter, form, language);
+  const { column } = counter.count({ widthMm, lengthMm: EXAMPLE_LENGTH_MM });
+  const width = formatWidth(widthMm, form.units, language);
+  return {
+    size: tallyRule === "nhla" ? `${width} × ${labels.length(EXAMPLE_LENGTH_MM)}` : width,
+    counted: `${labels.column(column)} ${labels.unit}`,
+  };
 }
 
 /** The key in `widthRules` for how a form's widths are taken. */

@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 import { expect, test } from "./support/fixtures.js";
-import { PLAIN_HTTP_HOST } from "./support/phone.js";
+import { LARGE_PHONE, PLAIN_HTTP_HOST } from "./support/phone.js";
 import {
   bundleRows,
   button,
@@ -48,13 +48,18 @@ test("a photo with markers gives a draft of about 20 boards, whose volume follow
   const page = await startMeasuring(openApp, team.measurer);
   await describePhoto(page, BUNDLE_PHOTO);
   await expect(button(page, "Submit")).toBeEnabled();
+  await page.setViewportSize(LARGE_PHONE);
+  await page.getByRole("tab", { name: /Board widths/ }).tap();
+  const tiles = page.getByRole("button", { name: /^Board \d+,/ });
+  await expect(tiles).toHaveCount((await onlyBundleOf(team.measurer)).boardCount);
+  const names = await tiles.evaluateAll((all) => all.map((tile) => tile.ariaLabel));
+  const widthsMm = names.map((name) => Number(name.match(/(\d+) mm/)[1]));
   await tap(page, "Details and history");
   await expectStatus(page, "Draft");
 
   const table = page.getByRole("table", { name: "Tally by width" }).filter({ visible: true });
   const [pieces, volumeM3] = (await table.getByRole("row").last().innerText()).match(/[\d.]+/g).map(Number);
-  const { boards } = await team.measurer.reload(await onlyBundleOf(team.measurer));
-  const volumeByFormula = boards.reduce((sum, { widthMm }) => sum + (widthMm * 38 * 4000) / 1e9, 0);
+  const volumeByFormula = widthsMm.reduce((sum, widthMm) => sum + (widthMm * 38 * 4000) / 1e9, 0);
   expect(Math.abs(pieces - 20)).toBeLessThanOrEqual(1);
   expect(volumeM3.toFixed(3)).toBe(volumeByFormula.toFixed(3));
   expect((await onlyBundleOf(team.measurer)).volumeM3).toBeCloseTo(volumeByFormula, 6);

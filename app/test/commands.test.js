@@ -1,6 +1,6 @@
 import { bounds } from "../../core/geometry.js";
 import { liveBoards } from "../../core/tally.js";
-import { BROWSING, COMMANDS, stateOf } from "../src/editing/commands";
+import { BROWSING, COMMANDS, pickedCell, stateOf } from "../src/editing/commands";
 import { confirmationOf, doubtsOf, fixOf } from "../src/editing/doubts";
 import { tallyAfter } from "../src/editing/edits";
 import { lengthsOf } from "../src/editing/lengths";
@@ -27,6 +27,24 @@ function play(measurement, ...steps) {
 
 const draft = twelveBoards();
 const widthsOf = ({ tally }) => tally.live.map((board) => board.widthMm);
+
+describe("a cell of the grid", () => {
+  const pick = ["pickCell", { lengthMm: 3000, column: 140 }];
+  const widened = [["pickBoard", "b1"], ["setWidth", 140], ["close"]];
+
+  test("lights up its boards, and a second tap puts them out", () => {
+    const { tally, selection, chosen } = play(draft, ...widened, pick);
+    expect([chosen, pickedCell(tally, selection).column]).toEqual([[1], 140]);
+    expect(play(draft, ...widened, pick, pick).chosen).toEqual([]);
+  });
+
+  test("is not shown as picked once another rule has given it more boards than are lit", () => {
+    const nominal = ["changeForm", {}, { tallyRule: "nominal", nominalWidthsMm: [140] }];
+    const { tally, selection } = play(draft, ...widened, pick, nominal);
+    expect(pickedCell(tally, selection)).toBeNull();
+    expect(play(draft, ...widened, pick, nominal, pick).chosen).toHaveLength(12);
+  });
+});
 
 describe("picking a board", () => {
   test("takes the nearest one in reach, and lets go on a tap far from any", () => {

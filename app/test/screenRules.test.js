@@ -1,6 +1,6 @@
 import { assert, constantFrom, integer, property } from "fast-check";
 import { bundleCodeKey, bundleEntrySchema } from "../../core/validation.js";
-import { nextForm } from "../src/components/bundle/nextBundle";
+import { nextForm, nextRule } from "../src/components/bundle/nextBundle";
 import { entryOf, sizesInUnits, suggestSpecies } from "../src/utils/bundleForm";
 import { examplesOf, filterBundles, listBundles, NO_FILTER, totalsOfBundles } from "../src/components/home/listing";
 import { singleFlight } from "../src/utils/concurrency";
@@ -99,6 +99,15 @@ describe("the bundle form", () => {
     const corrected = { ...FORM, bundleCode: "RO-1", thicknessMm: 38, extraLengthsMm: [3000, 2750] };
     const work = { lastForm: { ...FORM, thicknessMm: 83 }, numbers: [2] };
     expect(nextForm(work, settings, new Set(), corrected)).toEqual({ ...FORM, bundleCode: "RO-2" });
+  });
+
+  test("keeps the last bundle's rule, until the supervisor changes the team's", () => {
+    const accountRule = { tallyRule: "cm_down", nominalWidthsMm: [], unedgedWidth: "mean" };
+    const next = (last, account) => nextRule({ accountRule }, last, account).tallyRule;
+    expect(next({}, accountRule)).toBe("cm_down");
+    expect(next({ tallyRule: "nhla" }, accountRule)).toBe("nhla");
+    expect(next({ tallyRule: "nhla" }, null)).toBe("nhla");
+    expect(next({ tallyRule: "nhla" }, { ...accountRule, tallyRule: "cm_nearest" })).toBe("cm_nearest");
   });
 
   test("leaves sizes that were typed for the other units as they are", () => {

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { describe, test } from "node:test";
 import fc from "fast-check";
 import { UNIT_SYSTEMS } from "../limits.js";
-import { nominalDoubtOf, suggestNominalWidths } from "../nominal.js";
+import { nominalDoubtOf, nominalWidthFor, suggestNominalWidths } from "../nominal.js";
 import { sum } from "../statistics.js";
 import { boardsInCell, tallyOf, totalsOf } from "../tally.js";
 import { isFootageRule, TALLY_RULES } from "../tally-rules.js";
@@ -67,6 +67,13 @@ describe("the trade's examples", () => {
     assert.deepEqual([tally.volumeM3, columnsOf(tally)], [5, [[100, 500]]]);
   });
 
+  test("500 boards of about 1 x 6 in by 8 ft are nominally 2,000.00 bf, though 8 ft is stored short", () => {
+    const nominal = { nominalWidthsMm: [152.4], units: "imperial" };
+    const footage = (length) =>
+      formatAmount(typedTally("nominal", "1", 500, `5 7/8 x ${length}`, nominal), "imperial", "en");
+    assert.deepEqual(["8", `8' 6"`, "2430 mm"].map(footage), ["2,000.00 bf", "2,125.00 bf", "1,993.11 bf"]);
+  });
+
   test("an unedged board is the mean of its faces, or the narrow one", () => {
     const outline = [
       [20, 0],
@@ -89,6 +96,7 @@ describe("any bundle", () => {
     fc.constantFrom(127, 139.7),
   );
   const lengths = fc.constantFrom(300, 1829, 2438, 2591, 3000, 12000);
+  const FEET_AND_INCHES = { 1829: 1828.8, 2438: 2438.4, 2591: 2590.8 };
   const bundles = fc.array(fc.record({ widthMm: widths, lengthMm: lengths, deleted: fc.boolean() }), {
     size: "medium",
   });
@@ -100,21 +108,23 @@ describe("any bundle", () => {
   });
 
   /** What a buyer with a calculator makes of the grid, in the rule's own unit. */
-  function multipliedOut({ rule, grid }) {
+  function multipliedOut({ rule, grid }, { units }) {
     const cells = grid.rows.flatMap(({ lengthMm, cells }) => cells.map((cell) => ({ ...cell, lengthMm })));
     const total = (valueOf) => sum(cells.map(valueOf));
     const quarters = Math.round(grid.thicknessMm / 6.35);
+    const exactLengths = rule === "nominal" && units === "imperial" ? FEET_AND_INCHES : {};
+    const lengthOf = ({ lengthMm }) => exactLengths[lengthMm] ?? lengthMm;
     if (rule === "measured") return total((cell) => cell.volumeM3);
     if (rule === "nhla") return Math.round((total((cell) => cell.pieces * cell.column) * quarters) / 4);
     if (rule !== "whole_inch")
-      return (total((cell) => cell.pieces * cell.column * cell.lengthMm) * grid.thicknessMm) / 1e9;
+      return (total((cell) => cell.pieces * cell.column * lengthOf(cell)) * grid.thicknessMm) / 1e9;
     return Math.round((total((cell) => cell.pieces * cell.column * Math.round(cell.lengthMm / 304.8)) * quarters) / 48);
   }
 
   test("the grid multiplies out to the total", () =>
     forAll(bundles, forms, (boards, form) => {
       const tally = tallyOf(boards, form);
-      assertNear(multipliedOut(tally), isFootageRule(tally.rule) ? tally.boardFeet : tally.volumeM3, 1e-9);
+      assertNear(multipliedOut(tally, form), isFootageRule(tally.rule) ? tally.boardFeet : tally.volumeM3, 1e-9);
       for (const groups of [tally.grid.rows, tally.grid.columns]) {
         assert.equal(sum(groups.map(({ pieces }) => pieces)), boards.filter(({ deleted }) => !deleted).length);
         assertNear(
@@ -160,6 +170,15 @@ describe("nominal widths", () => {
     assert.deepEqual(nominalDoubtOf({ ...raised, doubtful: false }, 120, form), {});
     assert.deepEqual(nominalDoubtOf({ doubtful: true, doubt: "maybe_two" }, 200, form), {});
     assert.deepEqual(nominalDoubtOf(raised, 120, { tallyRule: "measured" }), { doubtful: false, doubt: null });
+  });
+
+  test("the width that is added for a board settles its doubt, and is the round size of its like", () => {
+    assert.equal(nominalWidthFor(146, [100, 146, 149, 151, 152], "metric"), 150);
+    const widths = fc.array(fc.integer({ min: 10, max: 300 }), { minLength: 1, size: "medium" });
+    forAll(widths, fc.constantFrom(...UNIT_SYSTEMS), (widthsMm, units) => {
+      const nominalWidthsMm = [nominalWidthFor(widthsMm[0], widthsMm, units)];
+      assert.deepEqual(nominalDoubtOf({}, widthsMm[0], { tallyRule: "nominal", nominalWidthsMm }), {});
+    });
   });
 
   test("they are suggested where boards gather, as round sizes", () => {

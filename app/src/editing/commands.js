@@ -6,7 +6,7 @@
 import { centroid } from "../../../core/geometry.js";
 import { splitOutline } from "../../../core/outlines.js";
 import { boardAt, boardsInLasso } from "../../../core/selection.js";
-import { boardsInCell, liveBoards } from "../../../core/tally.js";
+import { boardsInCell, countBoards, liveBoards } from "../../../core/tally.js";
 import { formChanges } from "./edits";
 import { additionOf, canMerge, likelyCut, mergeCandidates, mergeOf, splitOf } from "./mending";
 
@@ -77,6 +77,14 @@ function moveCut(state, cut) {
   return splitParts(state, cut) ? { mode: { ...state.mode, cut } } : {};
 }
 
+const areSameBoards = (some, others) => String(idsOf(some)) === String(idsOf(others));
+
+/** The {lengthMm, column} of the grid's cell whose boards are the selection, if any. An edit can regroup them. */
+export function pickedCell({ live, form }, selection) {
+  const cell = selection.length > 0 && countBoards(live, form).find(({ board }) => board === selection[0]);
+  return cell && areSameBoards(boardsInCell(live, form, cell), selection) ? cell : null;
+}
+
 export const COMMANDS = {
   /** `point` and `reach` are in photo pixels. A board is a few points tall, so the nearest one in reach is meant. */
   tapPhoto(state, point, reach) {
@@ -101,7 +109,7 @@ export const COMMANDS = {
   /** Lights up the boards of one cell of the grid, or puts them out again. */
   pickCell({ tally, selection }, cell) {
     const counted = boardsInCell(tally.live, tally.form, cell);
-    const boards = counted.includes(selection[0]) ? [] : counted;
+    const boards = areSameBoards(counted, selection) ? [] : counted;
     return { mode: { ...BROWSING, ids: idsOf(boards) } };
   },
 

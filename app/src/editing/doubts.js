@@ -1,5 +1,7 @@
-// What "Check these" shows. Doubt = {key, reason: one of core's DOUBTS or "gap", polygon, boards, gap?}
+// What "Check these" shows. Doubt = {key, reason: one of core's DOUBTS, OFF_NOMINAL or "gap", polygon, boards, gap?}
 import { area, centroid } from "../../../core/geometry.js";
+import { LIMITS } from "../../../core/limits.js";
+import { nearestNominal, nominalWidthFor, OFF_NOMINAL } from "../../../core/nominal.js";
 import { mergeOutlines } from "../../../core/outlines.js";
 import { isUnchecked } from "../../../core/review.js";
 import { maxBy, median, sum } from "../../../core/statistics.js";
@@ -61,6 +63,16 @@ export function usualWidthOf({ live }) {
   return alike.length >= USUAL.share * live.length ? usualMm : null;
 }
 
+/** What a board that is no nominal width can count as: {fixWidthMm (a new one; null if the list is full), countedMm}. */
+export function nominalChoiceOf({ live, form: { nominalWidthsMm, units } }, { boards: [{ widthMm }] }) {
+  const hasRoom = nominalWidthsMm.length < LIMITS.nominalWidths.max;
+  const widthsMm = live.map((board) => board.widthMm);
+  return {
+    fixWidthMm: hasRoom ? nominalWidthFor(widthMm, widthsMm, units) : null,
+    countedMm: nearestNominal(widthMm, nominalWidthsMm),
+  };
+}
+
 const FIXES = {
   gap: (tally, { polygon }) => additionOf(tally, polygon),
   maybe_two(tally, { boards: [board] }, joint) {
@@ -73,6 +85,10 @@ const FIXES = {
   maybe_part: (tally, { boards }) => mergeOf(tally, boards),
   maybe_none: (tally, { boards }) => ({ type: "delete", ids: idsOf(boards) }),
   width: (tally, { boards }) => ({ type: "setWidth", ids: idsOf(boards), widthMm: usualWidthOf(tally) }),
+  [OFF_NOMINAL](tally, doubt) {
+    const widthsMm = new Set([...tally.form.nominalWidthsMm, nominalChoiceOf(tally, doubt).fixWidthMm]);
+    return { type: "changeForm", changes: { nominalWidthsMm: [...widthsMm].sort((a, b) => a - b) } };
+  },
 };
 
 /** The edit that mends a doubt which proves real, or null. `joint` is where the user saw one, in photo pixels. */

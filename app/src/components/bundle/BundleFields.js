@@ -76,6 +76,7 @@ export function BundleFields({ form, measuredWidthsMm }) {
         <ExtraLengths control={control} onChange={setter("extraLengths")} />
       </Card>
       <Card>
+        <Text variant="label">{t("trade.terms.tallyRule")}</Text>
         <RuleFields control={control} hasUnedged={lumberType === "unedged"} measuredWidthsMm={measuredWidthsMm} />
       </Card>
       <Card>

@@ -1,7 +1,9 @@
+import { useMemo } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { suggestNominalWidths } from "../../../../core/nominal.js";
 import { TALLY_RULES, UNEDGED_WIDTHS } from "../../../../core/tally-rules.js";
+import { ruleExample } from "../../../../core/tally-text.js";
 import { unitSymbol, widthsEntry } from "../../../../core/units.js";
 import { Chip, ChipGroup } from "../Chip";
 import { FormField } from "../FormField";
@@ -9,13 +11,15 @@ import { Segmented } from "../Segmented";
 import { Text } from "../Text";
 
 /** How boards are counted, in a form with core's rule entry. `measuredWidthsMm`, from a photo, suggest nominal widths. */
-export function RuleFields({ control, hasUnedged, measuredWidthsMm = [] }) {
+export function RuleFields({ control, hasUnedged, measuredWidthsMm }) {
   const { t, i18n } = useTranslation();
   const units = useWatch({ control, name: "units" });
   const { field: rule } = useController({ control, name: "tallyRule" });
   const { field: widths } = useController({ control, name: "nominalWidths" });
   const { field: unedgedWidth } = useController({ control, name: "unedgedWidth" });
-  const suggestion = widthsEntry(suggestNominalWidths(measuredWidthsMm, units), units, i18n.language);
+  const suggestedMm = useMemo(() => suggestNominalWidths(measuredWidthsMm ?? [], units), [measuredWidthsMm, units]);
+  const suggestion = widthsEntry(suggestedMm, units, i18n.language);
+  const example = ruleExample(rule.value, i18n.language);
 
   function choose(tallyRule) {
     rule.onChange(tallyRule);
@@ -24,7 +28,6 @@ export function RuleFields({ control, hasUnedged, measuredWidthsMm = [] }) {
 
   return (
     <>
-      <Text variant="label">{t("trade.terms.tallyRule")}</Text>
       <ChipGroup role="radiogroup" aria-label={t("trade.terms.tallyRule")}>
         {TALLY_RULES.map((name) => (
           <Chip
@@ -36,6 +39,7 @@ export function RuleFields({ control, hasUnedged, measuredWidthsMm = [] }) {
           />
         ))}
       </ChipGroup>
+      {example && <Text variant="caption">{t("rule.example", example)}</Text>}
       {rule.value === "nominal" && (
         <>
           <FormField

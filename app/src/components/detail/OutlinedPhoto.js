@@ -53,17 +53,33 @@ function ReviewMarks({ measurement, lineWidth }) {
   ));
 }
 
+function LengthOutlines({ measurement, lineWidth }) {
+  const live = liveBoards(measurement.boards ?? []);
+  return lengthsOf({ form: measurement, live }).map(({ lengthMm, color, isDefault }) => (
+    <Outlines
+      key={lengthMm}
+      boards={live.filter((board) => board.lengthMm === lengthMm)}
+      fill={color}
+      fillOpacity={isDefault ? outline.fillOpacity : ODD_LENGTH_OPACITY}
+      stroke={color}
+      strokeWidth={lineWidth}
+    />
+  ));
+}
+
+function Outlines({ boards, ...paint }) {
+  return <Path d={outlinesPath(boards.map((board) => board.polygon))} strokeLinejoin="round" {...paint} />;
+}
+
 /**
  * Fills its parent with the bundle's photo, framed on the boards and outlined in the colours of their lengths.
- * Any boards in `lit` stand out.
+ * Given `lit` boards, it marks only those.
  */
 export function OutlinedPhoto({ measurement, lit }) {
   const thumbnail = usePhotoUri(measurement, "thumbnail");
   const uri = usePhotoUri(measurement, "preview") ?? thumbnail;
-  const live = liveBoards(measurement.boards ?? []);
   const { left, top, right, bottom } = viewOf(measurement, measurement.boards ?? []);
-  const pathOf = (lengthMm) =>
-    outlinesPath(live.filter((board) => board.lengthMm === lengthMm).map((board) => board.polygon));
+  const lineWidth = (right - left) * LINE_WIDTH;
   return (
     <Svg
       width="100%"
@@ -72,29 +88,21 @@ export function OutlinedPhoto({ measurement, lit }) {
       style={StyleSheet.absoluteFill}
     >
       {uri && <Image href={{ uri }} width={measurement.photoWidth} height={measurement.photoHeight} />}
-      {lengthsOf({ form: measurement, live }).map(({ lengthMm, color, isDefault }) => (
-        <Path
-          key={lengthMm}
-          d={pathOf(lengthMm)}
-          fill={color}
-          fillOpacity={isDefault ? outline.fillOpacity : ODD_LENGTH_OPACITY}
-          stroke={color}
-          strokeWidth={(right - left) * LINE_WIDTH}
-          strokeLinejoin="round"
-        />
-      ))}
-      {lit && (
-        <Path
+      {lit ? (
+        <Outlines
           testID="lit-boards"
-          d={outlinesPath(lit.map((board) => board.polygon))}
+          boards={lit}
           fill={colors.action}
           fillOpacity={LIT_OPACITY}
           stroke={colors.onDark}
-          strokeWidth={2 * (right - left) * LINE_WIDTH}
-          strokeLinejoin="round"
+          strokeWidth={2 * lineWidth}
         />
+      ) : (
+        <>
+          <LengthOutlines measurement={measurement} lineWidth={lineWidth} />
+          <ReviewMarks measurement={measurement} lineWidth={1.5 * lineWidth} />
+        </>
       )}
-      <ReviewMarks measurement={measurement} lineWidth={1.5 * (right - left) * LINE_WIDTH} />
     </Svg>
   );
 }

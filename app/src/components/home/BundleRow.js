@@ -40,11 +40,7 @@ export const BundleRow = memo(function BundleRow({ bundle, height, today, isRevi
   const { t } = useTranslation();
   const format = useFormat();
   const { rule } = headlineOf(bundle);
-  const product = [
-    bundle.species,
-    format.bundleThickness(bundle),
-    rule !== "measured" && t(`trade.tallyRules.${rule}`),
-  ];
+  const product = [bundle.species, format.bundleThickness(bundle), rule !== "measured" && t(`rule.short.${rule}`)];
   const thumbnail = usePhotoUri(bundle, "thumbnail");
   const isOwn = bundle.createdBy === useUser().id;
   const isMeasured = hasResults(bundle);

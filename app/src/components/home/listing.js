@@ -2,6 +2,8 @@ import { endOfDay } from "date-fns/endOfDay";
 import { startOfDay } from "date-fns/startOfDay";
 import { subDays } from "date-fns/subDays";
 import { can } from "../../../../core/rights.js";
+import { sum } from "../../../../core/statistics.js";
+import { headlineOf } from "../../../../core/tally.js";
 import { bundleCodeKey } from "../../../../core/validation.js";
 import { newestFirst, withUpload } from "../../utils/queuedBundle";
 import { riskiestFirst } from "../../utils/review";
@@ -90,12 +92,15 @@ export function filterBundles(bundles, filter, user, now) {
   return search ? closestFirst(ordered, search) : ordered;
 }
 
-/** Each bundle counts by its own rule. */
+/** Each bundle counts by its own rule. `rule` is the one that they all share, if any. */
 export function totalsOfBundles(bundles) {
-  const total = (field) => bundles.reduce((sum, bundle) => sum + (bundle.tally ?? bundle)[field], 0);
+  const tallies = bundles.map(headlineOf).filter(({ pieces }) => pieces > 0);
+  const total = (field) => sum(tallies.map((tally) => tally[field]));
+  const [rule, ...otherRules] = new Set(tallies.map((tally) => tally.rule));
   return {
+    rule: otherRules.length === 0 ? rule : undefined,
     bundleCount: bundles.length,
-    boardCount: bundles.reduce((sum, bundle) => sum + bundle.boardCount, 0),
+    boardCount: total("pieces"),
     volumeM3: total("volumeM3"),
     boardFeet: total("boardFeet"),
   };

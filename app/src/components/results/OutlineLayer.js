@@ -48,7 +48,15 @@ const LengthOutlines = memo(function LengthOutlines({ boards, lengths, lineWidth
 /** Dims all but the chosen boards, which are otherwise hard to spot among hundreds. */
 function Spotlight({ boards, area: { left, top, right, bottom } }) {
   const everything = `M${left} ${top}H${right}V${bottom}H${left}Z`;
-  return <Path d={everything + boardsPath(boards)} fillRule="evenodd" fill={colors.black} fillOpacity={DIM_OPACITY} />;
+  return (
+    <Path
+      testID="spotlight"
+      d={everything + boardsPath(boards)}
+      fillRule="evenodd"
+      fill={colors.black}
+      fillOpacity={DIM_OPACITY}
+    />
+  );
 }
 
 function Highlights({ state, lineWidth, area }) {

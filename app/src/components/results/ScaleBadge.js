@@ -53,7 +53,7 @@ export function ScaleBadge() {
     measuredThicknessMm === null
       ? t(`results.scale.${referenceType === "none" ? withoutMarkers : "markers"}`)
       : t("results.scale.measured", { thickness: format.thickness(measuredThicknessMm) });
-  const lines = [t("results.scale.entered", { thickness: format.thickness(form.thicknessMm) })];
+  const lines = [t("results.scale.entered", { thickness: format.bundleThickness(form) })];
   if (tally.choices.tape) lines.push(t("results.scale.taped"));
   else if (referenceType !== "none" && form.markerSideMm !== MARKER_SIDE_MM) {
     lines.push(t("results.scale.markersOf", { side: markerSideText(form.markerSideMm, "metric", format.language) }));

@@ -34,7 +34,7 @@ const ASKERS = {
 
   thickness({ t, tally, format, commands, keep }) {
     const subject = tally.subjects.thickness;
-    const entered = format.thickness(subject.enteredMm);
+    const entered = format.bundleThickness(tally.form);
     const keeping = [t("results.ask.keep", { value: entered }), keep];
     if (!thicknessDiffers(subject)) {
       const choosing = hasStacksToChoose(tally) && [t("results.tools.stacks"), () => commands.start("stacks")];

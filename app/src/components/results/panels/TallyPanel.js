@@ -99,7 +99,7 @@ export function TallyHeader() {
         />
         <TotalTab
           figure={format.amount(tally)}
-          caption={tally.tally.rule === "measured" ? t("results.byWidth") : t(`trade.tallyRules.${tally.tally.rule}`)}
+          caption={tally.tally.rule === "measured" ? t("results.byWidth") : t(`rule.short.${tally.tally.rule}`)}
           selected={listed === "widths"}
           onPress={() => show("widths")}
           testID="volume"

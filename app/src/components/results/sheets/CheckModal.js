@@ -1,7 +1,8 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
-import { confirmationOf, doubtsOf, fixOf, stillOpen, usualWidthOf } from "../../../editing/doubts";
+import { OFF_NOMINAL } from "../../../../../core/nominal.js";
+import { confirmationOf, doubtsOf, fixOf, nominalChoiceOf, stillOpen, usualWidthOf } from "../../../editing/doubts";
 import { usePhotoUri } from "../../../hooks/usePhotoUri";
 import { useStableCallback } from "../../../hooks/useStableCallback";
 import { space } from "../../../theme";
@@ -50,7 +51,8 @@ export function CheckModal({ onClose }) {
     const verdict = open.includes(doubt) ? null : (settled.find((one) => one.doubt === doubt)?.verdict ?? "right");
     return (
       <DoubtCard
-        {...{ doubt, verdict, photo, format, usualWidthMm, onInspect }}
+        {...{ doubt, verdict, photo, format, onInspect }}
+        {...(doubt.reason === OFF_NOMINAL ? nominalChoiceOf(tally, doubt) : { fixWidthMm: usualWidthMm })}
         onSettle={settle}
         onUndo={settled.at(-1)?.doubt === doubt ? undo : undefined}
       />

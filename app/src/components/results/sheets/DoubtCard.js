@@ -9,18 +9,21 @@ import { Pill } from "../../Pill";
 import { Text } from "../../Text";
 import { Crop } from "./Crop";
 
-/** One doubt: its crop, its reason, and the two verdicts. `verdict` is null while it is open. */
-export const DoubtCard = memo(function DoubtCard({ doubt, verdict, photo, format, usualWidthMm, ...on }) {
+/**
+ * One doubt: its crop, its reason, and the two verdicts. `verdict` is null while it is open. A doubt of a width is mended
+ * with `fixWidthMm`, and a board that is no nominal width counts as `countedMm` until then.
+ */
+export const DoubtCard = memo(function DoubtCard({ doubt, verdict, photo, format, fixWidthMm, countedMm, ...on }) {
   const { t } = useTranslation();
   const { onSettle, onInspect, onUndo } = on;
   const { reason, boards, polygon } = doubt;
   const name = boards.map((board) => `${board.index} · ${format.width(board.widthMm)}`).join("  +  ");
   // A doubted width can be mended in one tap only where the other boards say what it should be.
   const needsEditor =
-    reason === OFF_NOMINAL || (reason === "width" && [null, boards[0].widthMm].includes(usualWidthMm));
+    reason === OFF_NOMINAL ? fixWidthMm === null : reason === "width" && [null, boards[0].widthMm].includes(fixWidthMm);
   const fixLabel = needsEditor
     ? t("results.check.adjust")
-    : t(`results.check.fixes.${reason}`, { width: usualWidthMm && format.width(usualWidthMm) });
+    : t(`results.check.fixes.${reason}`, { width: fixWidthMm && format.width(fixWidthMm) });
   const splitAt = reason === "maybe_two" && !verdict ? (joint) => onSettle(doubt, "fixed", joint) : undefined;
 
   return (
@@ -56,7 +59,7 @@ export const DoubtCard = memo(function DoubtCard({ doubt, verdict, photo, format
             />
             <Button
               kind="secondary"
-              label={t(`results.check.rights.${reason}`)}
+              label={t(`results.check.rights.${reason}`, { width: countedMm && format.width(countedMm) })}
               onPress={() => onSettle(doubt, "right")}
               style={styles.verdict}
             />

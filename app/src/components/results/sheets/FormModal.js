@@ -13,6 +13,7 @@ export function FormModal({ onClose }) {
   const { t } = useTranslation();
   const { measurement, tally, isEditable, commands, saving } = useResults();
   const [shown] = useState(tally.form);
+  const [measuredWidthsMm] = useState(() => tally.live.map((board) => board.widthMm));
   const [isAsking, setIsAsking] = useState(false);
 
   function apply(form) {
@@ -39,7 +40,7 @@ export function FormModal({ onClose }) {
     <BundleForm
       initial={shown}
       measurementId={measurement.id}
-      measuredWidthsMm={tally.live.map((board) => board.widthMm)}
+      measuredWidthsMm={measuredWidthsMm}
       onSubmit={apply}
       renderFrame={renderFrame}
     />

@@ -56,7 +56,7 @@ export function ScaleModal({ onClose }) {
       ))}
       <Card style={{ gap: 0 }}>
         <Text>{sourceText(t, tally, format)}</Text>
-        <ListRow title={t("results.scale.enteredThickness")} right={figure(format.thickness(form.thicknessMm))} />
+        <ListRow title={t("results.scale.enteredThickness")} right={figure(format.bundleThickness(form))} />
         {measuredThicknessMm !== null && (
           <ListRow title={t("trade.terms.measuredThickness")} right={figure(format.thickness(measuredThicknessMm))} />
         )}
