@@ -14,6 +14,11 @@ const hasSameOutline = (board, stored) => isDeepStrictEqual(board.polygon, store
 
 const refusal = (code, field) => new ApiError("value_invalid", { code, field, message: problemText(code) });
 
+function widthMeasurer(survey, form, choices) {
+  const calibration = calibrate(survey, form, choices);
+  return (polygon) => calibration.plane && measureOutline(polygon, calibration, form.lumberType).widthMm;
+}
+
 /** A width that is neither the stored one nor that of the outline was chosen by hand. */
 function mergeWidth(sent, stored, widthOf) {
   const widthMm = sent.widthMm ?? stored?.widthMm;
@@ -22,6 +27,24 @@ function mergeWidth(sent, stored, widthOf) {
   // With a new outline, a client may send the width that it estimated from that outline, and say so.
   const leavesItToTheOutline = sent.widthTyped === false && !hasSameOutline(sent, stored);
   return { widthMm, widthTyped: sent.widthTyped || (!leavesItToTheOutline && widthMm !== widthOf(sent.polygon)) };
+}
+
+/**
+ * The first release of the app works out every width from these fields alone. It knows of no taped board, marker side,
+ * stack or narrow face, and so sends no `leftOut`.
+ */
+const firstReleaseForm = ({ referenceType, thicknessMm, lumberType }) => ({ referenceType, thicknessMm, lumberType });
+
+/** The boards without the widths that such an app worked out, which would pass for typed ones. */
+function withoutOutdatedWidths(boards, widthOf, outdatedWidthOf) {
+  const isUntyped = (board) => board.widthTyped === false;
+  const telling = boards.filter(
+    (board) => isUntyped(board) && widthOf(board.polygon) !== outdatedWidthOf(board.polygon),
+  );
+  // A few widths may have been typed to the same figure by chance.
+  const outdated = telling.filter((board) => board.widthMm === outdatedWidthOf(board.polygon));
+  if (outdated.length <= telling.length / 2) return boards;
+  return boards.map((board) => (isUntyped(board) ? { ...board, widthMm: widthOf(board.polygon) } : board));
 }
 
 /** A length that is neither the stored nor the default one was chosen by hand. */
@@ -61,8 +84,9 @@ function mergeBoard(sent, stored, detected, { widthOf, form }) {
  */
 export function mergeSentBoards(sent, { before, detections, form, choices }) {
   const [storedById, detectedById] = [[...before.boards, ...before.leftOut], detections].map(byId);
-  const calibration = calibrate(before.survey, form, choices);
-  const widthOf = (polygon) => calibration.plane && measureOutline(polygon, calibration, form.lumberType).widthMm;
+  const widthOf = widthMeasurer(before.survey, form, choices);
+  const outdatedWidthOf = widthMeasurer(before.survey, firstReleaseForm(form), { chosenStacks: [] });
+  const upToDate = (boards) => (sent.leftOut ? boards : withoutOutdatedWidths(boards, widthOf, outdatedWidthOf));
   const merged = (boards = []) =>
     boards.map((board) => mergeBoard(board, storedById.get(board.id), detectedById.get(board.id), { widthOf, form }));
 
@@ -73,7 +97,7 @@ export function mergeSentBoards(sent, { before, detections, form, choices }) {
   const chosenIds = chosenStackIds(before.survey, choices);
   const leaving = sent.boards ? before.boards.filter((board) => !isInBundle(board, chosenIds)) : [];
   return {
-    boards: sent.boards ? merged(sent.boards) : unsent(before.boards),
+    boards: sent.boards ? merged(upToDate(sent.boards)) : unsent(before.boards),
     leftOut: sent.leftOut ? merged(sent.leftOut) : unsent([...before.leftOut, ...leaving]),
   };
 }

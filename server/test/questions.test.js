@@ -112,3 +112,27 @@ describe("the markers' side", () => {
     assert.equal((await measurer.measure({ markerSideMm: "100" })).boards[0].widthMm, 100);
   });
 });
+
+describe("an app of the first release, which knows only the markers' own scale and the mean face", () => {
+  const NEWS = {
+    "a taped board": (draft) => ({ tape: { polygon: draft.boards[0].polygon, widthMm: 110 } }),
+    "another marker side": () => ({ markerSideMm: 94 }),
+    "the narrow face": () => ({ unedgedWidth: "narrow" }),
+  };
+  for (const [news, changesOf] of Object.entries(NEWS)) {
+    test(`saves its corrections, and not its own widths, on a bundle with ${news}`, async () => {
+      const { client, draft } = await newDraft({ lumberType: "unedged" }, testPhoto({ waneMm: 10 }));
+      const changed = await client.edit(draft, changesOf(draft));
+      assert.notDeepEqual(widthsOf(changed.boards), widthsOf(draft.boards));
+      const boards = draft.boards.with(1, { ...draft.boards[1], widthMm: 77, widthTyped: true });
+      const saved = await client.edit(changed, { boards });
+      assert.deepEqual([widthsOf(saved.boards), saved.handEditCount], [widthsOf(changed.boards).with(1, 77), 1]);
+    });
+  }
+
+  test("is not mistaken for a client that types one board back to its width at that scale", async () => {
+    const { client, draft } = await newDraft({ markerSideMm: 94 });
+    const saved = await client.edit(draft, { boards: draft.boards.with(0, { ...draft.boards[0], widthMm: 100 }) });
+    assert.deepEqual(widthsOf(saved.boards), widthsOf(draft.boards).with(0, 100));
+  });
+});
