@@ -10,7 +10,10 @@ import { sqlitePath } from "../database/sqlite.js";
 
 const LIST_PHOTOS = 'select account_id as "accountId", id, photo_id as "photoId" from measurements';
 
-function withSqlite(path, use) {
+/** Where a backup keeps its copy of a PostgreSQL database. */
+export const dumpPath = (backupDir) => join(backupDir, "postgres.dump");
+
+export function withSqlite(path, use) {
   const database = new Sqlite(path, { fileMustExist: true });
   try {
     return use(database);
@@ -56,7 +59,7 @@ export async function snapshotPostgres({ databaseUrl }, targetDir) {
       // The jobs are made again from the rows.
       "--exclude-schema=pgboss",
       "--exclude-table-data=timeline",
-      `--file=${join(targetDir, "postgres.dump")}`,
+      `--file=${dumpPath(targetDir)}`,
     ]);
     return (await client.query(LIST_PHOTOS)).rows;
   } finally {
