@@ -73,6 +73,16 @@ describe.each(phones)("%s", (name) => {
       { id: measurementId, photo: "retaken photo" },
     ]);
   });
+
+  test("asks before its waiting retake wipes corrections", async () => {
+    const server = await restorePhone(name);
+    const { measurementId } = (await loadQueue()).find(({ kind }) => kind === "retake");
+    const draft = measurementOf({ id: measurementId });
+    server.store({ ...draft, boards: draft.boards.map((board) => ({ ...board, lengthMm: 3000, lengthTyped: true })) });
+    await launch();
+    expect(queue().find(({ kind }) => kind === "retake")).toMatchObject({ refusal: { code: "version_conflict" } });
+    expect(server.uploads.map(({ id }) => id)).not.toContain(measurementId);
+  });
 });
 
 test("the corrections that a3a8428 stored open whole, with their redo, and an overtaken one can be read", async () => {

@@ -1,6 +1,8 @@
 // What becomes of work that the server does not have yet. The editor, the sync, the uploader and Home all ask here.
 // Work is sent, or it is kept and shown. Only its author discards it.
 import { NIL, v5 } from "uuid";
+import { choicesOf, NO_CHOICES } from "../../../core/measurement.js";
+import { isHandEdited } from "../../../core/review.js";
 import { can, isOffered } from "../../../core/rights.js";
 import { liveBoards } from "../../../core/tally.js";
 import { contentOf, formChanges, tallyAfter } from "./edits";
@@ -108,7 +110,12 @@ export function retakeBasis(stored, measurement, user) {
 /** Whether the author gave up these very edits by retaking the photo. Any made since then are held instead. */
 export const isReplacedBy = (basis, history) => basis.mark === markOf(history);
 
-/** Whether a retake would wipe only what its author knew of. */
-export function mayReplace({ version, fingerprints }, measurement) {
-  return measurement.version === version || fingerprints.includes(fingerprintOf(measurement, []));
+const isUncorrected = (measurement) =>
+  JSON.stringify(choicesOf(measurement)) === JSON.stringify(NO_CHOICES) &&
+  !measurement.boards.some((board) => isHandEdited(board) || board.lengthTyped);
+
+/** Whether a retake would wipe only what its author knew of. The first release queued retakes without a `basis`. */
+export function mayReplace(basis, measurement) {
+  if (!basis) return isUncorrected(measurement);
+  return measurement.version === basis.version || basis.fingerprints.includes(fingerprintOf(measurement, []));
 }

@@ -11,7 +11,7 @@ const FORMAT_VERSION = 1;
  * {localId, kind: "new" | "retake", measurementId, accountId, senderId, createdBy, createdByName, createdAt,
  *  payload (the form), markerSideMm, photoPath, attempts, lastError, refusal}. A `refusal` parks it until it is mended.
  * A retake's payload holds only the fields that change. It also has the whole `form`, by which it is known if its bundle
- * is deleted, and a `basis` (see editing/fate.js), without which it replaces whatever is there.
+ * is deleted, and a `basis` (see editing/fate.js).
  */
 export const useQueueStore = create(() => ({ items: [] }));
 

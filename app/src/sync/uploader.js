@@ -47,7 +47,7 @@ async function uploadRetake(item) {
   const { measurementId: id, localId: photoId, payload, basis, createdBy } = item;
   const current = await fetchMeasurement(id);
   if (current.photoId !== photoId) {
-    if (basis && !mayReplace(basis, current)) throw new ApiError(409, { code: "version_conflict" });
+    if (!mayReplace(basis, current)) throw new ApiError(409, { code: "version_conflict" });
     // In a multipart form, empty text clears a field.
     const changes = Object.fromEntries(Object.entries(payload).map(([name, value]) => [name, value ?? ""]));
     const fields = { ...changes, photoId, version: current.version };
