@@ -1,6 +1,7 @@
 import { scan } from "../core/test/print-tag.js";
 import { accepted, newEmail, PASSWORD } from "../server/test/support/client.js";
 import { expect, test } from "./support/fixtures.js";
+import { loseNextReply, regainSignal } from "./support/network.js";
 import { button, dialog, emptyHome, field, fill, openFromMenu, tap, text } from "./support/steps.js";
 
 test.use({ stackSettings: { standIn: true, allowPrivateWebhooks: true } });
@@ -90,4 +91,47 @@ test("Integration shows a refresh that failed, and sends waiting calls on reques
   await page.route("**/integration", (route) => route.fulfill({ status: 503, json: { code: "unavailable" } }));
   await tap(page, "Refresh");
   await expect(text(page, "The server is busy.")).toBeVisible();
+});
+
+test.describe("after a lost reply", () => {
+  test("a new key is said to be lost, and a revoked one to be gone", async ({ openApp, team }) => {
+    accepted(await team.supervisor.post("/integration/key"));
+    const page = await openApp(team.supervisor);
+    await openFromMenu(page, "Integration");
+    await tap(page, "Generate");
+    await loseNextReply(page, "/integration/key", { losesSignal: true });
+    await button(dialog(page, "Replace the key?"), "Generate").tap();
+    await expect(text(page, "The server does not answer.")).toBeVisible();
+    await regainSignal(page);
+    await expect(text(page, "A new key was made, but it did not reach this phone.")).toBeVisible();
+    await expect(text(page, "The server does not answer.")).toHaveCount(0);
+
+    await loseNextReply(page, "/integration/key");
+    await tap(page, "Revoke");
+    await button(dialog(page, "Revoke the key?"), "Revoke").tap();
+    await expect(button(page, "Revoke")).toHaveCount(0);
+    await expect(button(page, "Generate")).toBeEnabled();
+    await expect(text(page, /does not answer|did not reach/)).toHaveCount(0);
+  });
+
+  test("a reset code can be asked for again, and signs in although it was used unheard", async ({ openApp, team }) => {
+    const supervisor = await openApp(team.supervisor);
+    await openFromMenu(supervisor, "Team");
+    await member(supervisor, team.measurer.email).tap();
+    await loseNextReply(supervisor, "/reset-code");
+    await tap(supervisor, "Reset password");
+    await expect(text(supervisor, "The server does not answer.")).toBeVisible();
+    await tap(supervisor, "Reset password");
+    const code = await supervisor.getByTestId("reset-code").innerText();
+
+    const page = await openApp(null);
+    await tap(page, "Forgotten your password?");
+    await fill(page, { "E-mail address": team.measurer.email, "Reset code": code, "New password": "rift sawn larch" });
+    await loseNextReply(page, "/auth/reset", { losesSignal: true });
+    await tap(page, "Set password and sign in");
+    await expect(text(page, "The server does not answer.")).toBeVisible();
+    await regainSignal(page);
+    await tap(page, "Set password and sign in");
+    await emptyHome(page);
+  });
 });

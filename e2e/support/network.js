@@ -4,7 +4,7 @@ export const setAirplaneMode = (page, on) => page.context().setOffline(on);
 export const untilPageIsKept = (page) => page.waitForFunction(() => navigator.serviceWorker.controller !== null);
 
 /**
- * The server gets the next POST whose path ends in `ending`, but its reply never arrives. With `losesSignal`, nothing
+ * The server gets the next change whose path ends in `ending`, but its reply never arrives. With `losesSignal`, nothing
  * else gets through either until `regainSignal`. Playwright cannot forward a file from a blob, so the page does this.
  */
 export function loseNextReply(page, ending, { losesSignal = false } = {}) {
@@ -12,7 +12,7 @@ export function loseNextReply(page, ending, { losesSignal = false } = {}) {
     const realFetch = window.fetch;
     const silence = () => Promise.reject(new TypeError("Failed to fetch"));
     window.fetch = async (url, options) => {
-      if (options?.method !== "POST" || !url.endsWith(pathEnding)) return realFetch(url, options);
+      if ((options?.method ?? "GET") === "GET" || !url.endsWith(pathEnding)) return realFetch(url, options);
       window.fetch = staysDown ? silence : realFetch;
       await realFetch(url, options);
       return silence();

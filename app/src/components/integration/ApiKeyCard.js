@@ -5,6 +5,7 @@ import { generateKey, revokeKey } from "../../api/integration";
 import { useAction } from "../../hooks/useAction";
 import { useFormat } from "../../hooks/useFormat";
 import { useOnline } from "../../state/connectionStore";
+import { Banner } from "../Banner";
 import { Button } from "../Button";
 import { Card } from "../Card";
 import { ConfirmModal } from "../ConfirmModal";
@@ -22,9 +23,12 @@ export function ApiKeyCard({ integration: { hasKey, keyCreatedAt, keyKnownTo }, 
   const { run, busy, error } = useAction();
   const [newKey, setNewKey] = useState(null);
   const [asked, setAsked] = useState(null);
+  const [createdAtBefore, setCreatedAtBefore] = useState(null);
+  const hasWorkedUnheard = error?.status === 0 && keyCreatedAt !== createdAtBefore;
 
   function change(step) {
     setAsked(null);
+    setCreatedAtBefore(keyCreatedAt);
     run(async () => {
       // If only the reply is lost, the key on screen has stopped working all the same.
       const changing = step === "generate" ? generateKey() : revokeKey();
@@ -47,7 +51,8 @@ export function ApiKeyCard({ integration: { hasKey, keyCreatedAt, keyKnownTo }, 
       />
       <ReplaceKeyBanner keyKnownTo={keyKnownTo} />
       {newKey && <Secret title={t("integration.key.once")} value={newKey} testID="api-key" />}
-      <ErrorBanner error={error} />
+      {hasWorkedUnheard && hasKey && <Banner tone="warning" text={t("integration.key.unseen")} />}
+      <ErrorBanner error={hasWorkedUnheard ? null : error} />
       {hasKey ? (
         <>
           <Button {...button} label={t("integration.key.generate")} onPress={() => setAsked("generate")} />
