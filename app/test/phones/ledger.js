@@ -6,8 +6,10 @@ import { boardAt } from "../../../core/selection.js";
 export const FORM_FIELDS = ["grade", "notes", "species"];
 
 /** The facts of a measurement, or of an editor's tally. */
-export function factsOf({ form, boards = [], ...measurement }) {
+export function factsOf({ form, choices, ...measurement }) {
   const fields = form ?? measurement;
+  const { chosenStacks, answers, tape } = choices ?? measurement;
+  const boards = [...(measurement.boards ?? []), ...(measurement.leftOut ?? [])];
   const ofBoard = ({ id, polygon, deleted, source, widthTyped, widthMm }) => {
     // A board that was split is deleted too, but its wood still counts.
     if (deleted) return boardAt(boards, centroid(polygon), 3) ? [] : [`deleted ${id}`];
@@ -16,9 +18,15 @@ export function factsOf({ form, boards = [], ...measurement }) {
   return [
     ...FORM_FIELDS.filter((name) => /^\d+$/.test(fields[name])).map((name) => `${name} ${fields[name]}`),
     ...boards.flatMap(ofBoard),
+    ...(chosenStacks ? [`stacks ${chosenStacks}`] : []),
+    ...(answers?.scale ? [`answer ${answers.scale}`] : []),
+    ...(tape ? [`tape ${tape.widthMm}`] : []),
     ...(measurement.photoId && measurement.photoId !== measurement.id ? [`photo ${measurement.photoId}`] : []),
   ];
 }
+
+/** Whether two people can enter the same fact, since it holds no typed value. */
+export const isAnyones = (fact) => /^(deleted|stacks) /.test(fact);
 
 export const without = (facts, others) => facts.filter((fact) => !others.includes(fact));
 

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { bounds } from "../../../core/geometry.js";
 import { can } from "../../../core/rights.js";
 import { startApp } from "./app";
-import { factsOf, FORM_FIELDS, without } from "./ledger";
+import { factsOf, FORM_FIELDS, isAnyones, without } from "./ledger";
 
 const isSame = (edit, other) => JSON.stringify(edit) === JSON.stringify(other);
 const ignoreFailure = (request) => request.catch((error) => (error.code ? null : Promise.reject(error)));
@@ -66,14 +66,19 @@ export class Phone {
   async edit() {
     const { id, editor } = this.screen;
     if (!editor?.isEditable) return;
-    const { live } = editor.tally;
+    const { live, chosenIds } = editor.tally;
     const board = this.pick(live);
     const [ids, value] = [[board.id], this.nextValue()];
     const edit = this.pick([
       { type: "setWidth", ids, widthMm: value },
       { type: "changeForm", changes: { [this.pick(FORM_FIELDS)]: String(value) } },
+      this.pick([
+        { type: "chooseStack", stack: 1, isChosen: !chosenIds.includes(1) },
+        { type: "answer", code: "scale", subject: value, changes: { markerSideMm: value } },
+        { type: "tape", ids, widthMm: value },
+      ]),
       ...(board.source === "ai" ? [{ type: "replace", ids, parts: halvesOf(board.polygon) }] : []),
-      ...(live.length > 2 ? [{ type: "delete", ids }] : []),
+      ...(live.filter(({ stack }) => stack === 0).length > 2 ? [{ type: "delete", ids }] : []),
     ]);
     const { added } = await this.change(() => editor.apply(edit));
     for (const fact of added) this.ledger.owe({ phone: this, id, fact, isWanted: true, edit });
@@ -85,8 +90,8 @@ export class Phone {
     const edit = this.app.lastEdit(id);
     const { added, removed } = await this.change(editor.undo);
     this.ledger.forgive(this, id, ({ fact }) => added.includes(fact));
-    // A colleague may have deleted the same board, and that stands.
-    for (const fact of removed.filter((one) => !one.startsWith("deleted"))) {
+    // A colleague may have done the same, and that stands.
+    for (const fact of removed.filter((one) => !isAnyones(one))) {
       this.ledger.owe({ phone: this, id, fact, isWanted: false, edit });
     }
   }

@@ -4,7 +4,7 @@ import { newSupervisor } from "../../../server/test/support/client.js";
 import { testPhoto } from "../../../server/test/support/photos.js";
 
 const stack = await startStack({ standIn: true });
-const photo = testPhoto({ boards: 6 });
+const photo = testPhoto({ boards: 8, leftOut: 2 });
 
 process.on("message", async () => {
   const supervisor = await newSupervisor(stack);
