@@ -37,7 +37,7 @@ test("a message to support is sent with the user's language", async ({ team, ope
 
   await fill(page, { "Your message": "The marker got wet." });
   const [request] = await Promise.all([page.waitForRequest("**/help/messages"), tap(page, "Send")]);
-  expect(request.postDataJSON()).toEqual({ message: "The marker got wet.", language: "en" });
+  expect(request.postDataJSON()).toEqual({ id: expect.any(String), message: "The marker got wet.", language: "en" });
   await expect(text(page, "Your message was sent.")).toBeVisible();
 });
 
