@@ -36,8 +36,8 @@ const survey = z.object({
   gaps: listOf({ polygon: polygonSchema, stack: stackIdSchema }),
 });
 
-// The boards of all stacks, in tally order. A lower confidence is worse.
-const boards = listOf({
+// A lower confidence is worse.
+const board = {
   polygon: polygonSchema,
   confidence: z.number().min(0).max(1),
   doubtful: z.boolean(),
@@ -45,16 +45,31 @@ const boards = listOf({
   // With `maybe_two`: a point on the likeliest joint.
   joint: z.tuple([z.number(), z.number()]).optional(),
   stack: stackIdSchema,
-});
+};
 
 function namesItsOwnStacks({ survey: { stacks, gaps }, boards: found }) {
   const ids = new Set(stacks.map((stack) => stack.id));
   return ids.size === stacks.length && [...found, ...gaps].every((item) => ids.has(item.stack));
 }
 
-export const analysisSchema = z
-  .object({ modelVersion: z.string().min(1).max(LIMITS.name.max), survey, boards })
-  .refine(namesItsOwnStacks, { path: ["survey", "stacks"], error: "value_invalid" });
+const modelVersion = z
+  .string()
+  .max(LIMITS.name.max)
+  .regex(/^[ -~]+$/);
+
+// `boards` are those of all stacks, in tally order.
+const analysisOf = (boardShape) =>
+  z
+    .object({ modelVersion, survey, boards: listOf(boardShape) })
+    .refine(namesItsOwnStacks, { path: ["survey", "stacks"], error: "value_invalid" });
+
+export const analysisSchema = analysisOf(board);
+
+/** An analysis as a phone sends it. Its boards have their ids already, since the phone's edits name them. */
+export const sentAnalysisSchema = analysisOf({ id: z.guid().toLowerCase(), ...board }).refine(
+  ({ boards }) => new Set(boards.map(({ id }) => id)).size === boards.length,
+  { path: ["boards"], error: "board_ids_repeated" },
+);
 
 /**
  * An analysis as `deriveMeasurement` takes it, before anyone has edited it: {survey, boards}. Each stack keeps the

@@ -30,6 +30,7 @@ const account = {
     grades: listOf(text),
     markerSideMm: number,
     markerSideConfirmed: boolean,
+    keptThicknesses: listOf(object({ enteredMm: number, measuredMm: number, layersDiffer: boolean })),
     createdAt: timestamp,
   }),
 };

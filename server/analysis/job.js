@@ -1,28 +1,14 @@
-import { randomUUID } from "node:crypto";
-import { analysisSchema, startingPointOf } from "../../core/analysis.js";
-import { NO_CHOICES } from "../../core/measurement.js";
-import { recallAnswers } from "../account/answers.js";
+import { analysisSchema } from "../../core/analysis.js";
 import { changeAccount } from "../account/lock.js";
 import { findSummary } from "../measurements/queries.js";
 import { saveChange } from "../measurements/records.js";
-import { deriveTally, saveDetections, saveTally } from "../measurements/tallies.js";
 import { isPhotoFault } from "../photos/library.js";
+import { saveDraft } from "./draft.js";
 
 /** Resolves to the job's measurement, unless it has since been analysed, retaken or deleted. */
 async function findAwaiting(db, { accountId, id, analysisId }) {
   const measurement = await findSummary(db, accountId, id);
   return measurement?.status === "analysing" && measurement.analysisId === analysisId ? measurement : undefined;
-}
-
-async function saveDraft(trx, measurement, analysis) {
-  const { survey, boards } = startingPointOf(analysis);
-  const found = { survey, form: measurement, boards: boards.map((board) => ({ ...board, id: randomUUID() })) };
-  const answers = await recallAnswers(trx, measurement.accountId, deriveTally(found));
-  const tally = deriveTally({ ...found, choices: { ...NO_CHOICES, answers } });
-  await saveDetections(trx, measurement.id, [...tally.boards, ...tally.leftOut]);
-  await saveTally(trx, measurement.id, tally);
-  const fields = { ...tally.figures, modelVersion: analysis.modelVersion, status: "draft" };
-  await saveChange(trx, measurement, fields, { kind: "status" });
 }
 
 /** Resolves to `{analysis}` or `{failureCode}`. */

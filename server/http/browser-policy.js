@@ -14,6 +14,9 @@ export async function applyBrowserPolicy(app) {
         imgSrc: OWN_CONTENT,
         mediaSrc: ["*", ...OWN_CONTENT],
         frameSrc: OWN_CONTENT,
+        // The analyser is WebAssembly, in a Worker that starts from the phone's own copy.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        workerSrc: ["'self'", "blob:"],
         objectSrc: ["blob:"],
         // Upgrading would break every page that is served over plain HTTP inside a yard.
         upgradeInsecureRequests: null,

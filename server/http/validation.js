@@ -17,7 +17,8 @@ export const optional = (schema) =>
     )
     .optional();
 
-function describe(zodError) {
+/** The first thing that zod found wrong, as an error's {field, code, message}. */
+export function describeProblem(zodError) {
   const { field, code, message } = firstProblem(zodError);
   // Core's sentences name their field. Its catch-all cannot, so it gets the field's path and zod's own reason.
   if (code !== "value_invalid") return { field, code, message };
@@ -31,7 +32,7 @@ function compileValidator({ schema, httpPart }) {
     if (success) return { value: data };
     // A malformed id in a path names nothing.
     return {
-      error: httpPart === "params" ? new ApiError("not_found") : new ApiError("value_invalid", describe(error)),
+      error: httpPart === "params" ? new ApiError("not_found") : new ApiError("value_invalid", describeProblem(error)),
     };
   };
 }

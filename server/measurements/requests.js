@@ -16,8 +16,13 @@ const fromText = (schema) => z.coerce.number().pipe(schema);
 // Only for the API's description: the photo itself is taken out of the form before the rest is checked.
 const photo = z.never().optional().meta({ type: "string", format: "binary", not: undefined });
 
+// It is checked against the photo, and a fault in it does not refuse an upload.
+const analysis = z.unknown().meta({ description: "The phone's own analysis of the photo, as JSON" });
+
 export const uploadForm = bundleSchema.extend({
   photo,
+  analysis: optional(analysis),
+  photoId: optional(uuidSchema),
   id: optional(uuidSchema),
   createdBy: optional(uuidSchema),
   createdAt: optional(z.iso.datetime({ offset: true })),
@@ -26,9 +31,12 @@ export const uploadForm = bundleSchema.extend({
 
 export const retakeForm = bundleChangesSchema.extend({
   photo,
+  analysis: optional(analysis),
   photoId: optional(uuidSchema),
   version: optional(fromText(version)),
 });
+
+export const lateAnalysisBody = z.object({ photoId: uuidSchema, analysis });
 
 export const editBody = bundleChangesSchema.extend({
   version,

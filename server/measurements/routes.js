@@ -2,8 +2,9 @@ import { noContent } from "../http/schema.js";
 import { idParams } from "../http/validation.js";
 import { editMeasurement } from "./edit.js";
 import { readChanges } from "./feed.js";
+import { takeLateAnalysis } from "./late-analysis.js";
 import { loadMeasurement } from "./queries.js";
-import { actionBody, editBody, feedQuery, statusBody } from "./requests.js";
+import { actionBody, editBody, feedQuery, lateAnalysisBody, statusBody } from "./requests.js";
 import { measurementReply, syncPageReply } from "./schemas.js";
 import { deleteMeasurement, moveMeasurement } from "./workflow.js";
 
@@ -36,6 +37,14 @@ export async function measurementRoutes(app) {
 
   app.put("/measurements/:id", aboutOne("Edit the form and the boards", { body: editBody }), ({ user, params, body }) =>
     editMeasurement(app, user, params.id, body),
+  );
+
+  app.put(
+    "/measurements/:id/analysis",
+    aboutOne("Give the phone's analysis of a photo that arrived without it; safe to repeat", {
+      body: lateAnalysisBody,
+    }),
+    ({ user, params, body }) => takeLateAnalysis(app, user, params.id, body),
   );
 
   app.post(

@@ -61,6 +61,7 @@ const eventReply = object({
   byUserName: nullable(text),
   comment: nullable(text),
   at: timestamp,
+  version: integer,
   totalsBefore: nullable(object(totalsFields, { tally })),
   totalsAfter: nullable(object(totalsFields, { tally })),
 });

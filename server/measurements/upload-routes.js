@@ -1,10 +1,16 @@
+import { object, text } from "../http/schema.js";
 import { idParams } from "../http/validation.js";
 import { acceptPhotos } from "../photos/receive.js";
 import { retakeForm, uploadForm } from "./requests.js";
 import { measurementReply } from "./schemas.js";
 import { retakePhoto, uploadMeasurement } from "./upload.js";
 
-const common = { tags: ["measurements"], consumes: ["multipart/form-data"], response: { 200: measurementReply } };
+const analysisRefusal = {
+  ...object({ code: text, field: text, message: text }),
+  description: "Why the analysis that was sent is unusable. The server analyses the photo itself.",
+};
+const uploadReply = { ...measurementReply, properties: { ...measurementReply.properties, analysisRefusal } };
+const common = { tags: ["measurements"], consumes: ["multipart/form-data"], response: { 200: uploadReply } };
 
 export async function uploadRoutes(app) {
   await acceptPhotos(app);

@@ -4,6 +4,8 @@ import { stat } from "node:fs/promises";
 import { join } from "node:path";
 import { actAs } from "../account/lock.js";
 import { loadAccount } from "../account/queries.js";
+import { saveDraft } from "../analysis/draft.js";
+import { checkAnalysisPart } from "../analysis/sent.js";
 import { requireWithinStorageLimit } from "../auth/signup-policy.js";
 import { ApiError } from "../errors.js";
 import { discardFolder, removeDiscardedFolders } from "../files/discard.js";
@@ -33,14 +35,18 @@ async function examine(photos, incomingFolder) {
 }
 
 /**
- * Stores a received photo with its form, and has it analysed. Sending the same `id` again changes nothing.
- * `createdBy` names the colleague whose queued bundle the caller is sending. Resolves to the measurement.
+ * Stores a received photo with its form, and has it analysed unless a usable `analysis` came with it. Sending the same
+ * `id` again changes nothing. `createdBy` names the colleague whose queued bundle the caller is sending.
+ * Resolves to the measurement, with any `analysisRefusal`.
  */
 export async function uploadMeasurement(services, caller, incomingFolder, sent) {
   const { db, files, photos, analyses, settings } = services;
   const { accountId } = caller;
-  const { id = randomUUID(), createdBy = caller.id, createdAt, sentAt, arrivedMs, ...form } = sent;
+  const { id = randomUUID(), createdBy = caller.id, createdAt, sentAt, arrivedMs, ...rest } = sent;
+  // Not a random id, so that a repeat after a crash overwrites whatever was left of the photo.
+  const { photoId = id, analysis: analysisPart, ...form } = rest;
   const photoSize = await examine(photos, incomingFolder);
+  const { analysis, analysisRefusal } = checkAnalysisPart(analysisPart, photoSize);
 
   const measurement = await actAs(db, caller, async (trx) => {
     const isRepeat = await findSummary(trx, accountId, id);
@@ -49,29 +55,30 @@ export async function uploadMeasurement(services, caller, incomingFolder, sent) 
       if (!(await findUser(trx, accountId, createdBy))) throw new ApiError("unknown_user", { field: "createdBy" });
 
       const takenAt = await creationTime(trx, accountId, { createdAt, sentAt, arrivedMs });
-      // The first photo takes the measurement's id, so a repeat after a crash overwrites whatever was left of it.
-      const identity = { id, accountId, createdBy, createdAt: takenAt, photoId: id };
+      const identity = { id, accountId, createdBy, createdAt: takenAt, photoId };
       const account = await loadAccount(trx, accountId);
       const settled = { markerSideMm: form.markerSideMm ?? account.markerSideMm, ...ruleOfUpload(form, account) };
       const fields = { ...form, ...settled, ...identity, ...photoSize, ...unanalysed() };
       const created = await saveNew(trx, fields, { kind: "status", byUser: caller.id });
+      if (analysis) await saveDraft(trx, created, analysis, caller.id);
       await requireWithinStorageLimit(trx, accountId, settings);
       await files.adopt(incomingFolder, photoFolder(created));
     }
     return loadMeasurement(trx, accountId, id);
   });
   if (measurement.status === "analysing") await analyses.request(measurement);
-  return measurement;
+  return { ...measurement, analysisRefusal };
 }
 
 /**
  * Replaces a measurement's photo, boards and choices, and keeps its form and history. Sending the same `photoId` again changes
- * nothing. Resolves to the measurement.
+ * nothing. Resolves as `uploadMeasurement` does.
  */
 export async function retakePhoto(services, caller, id, incomingFolder, sent) {
   const { db, files, photos, analyses, settings } = services;
-  const { photoId = randomUUID(), version, ...form } = sent;
+  const { photoId = randomUUID(), version, analysis: analysisPart, ...form } = sent;
   const photoSize = await examine(photos, incomingFolder);
+  const { analysis, analysisRefusal } = checkAnalysisPart(analysisPart, photoSize);
 
   const measurement = await actAs(db, caller, async (trx, user) => {
     const before = await loadSummary(trx, user.accountId, id);
@@ -82,6 +89,7 @@ export async function retakePhoto(services, caller, id, incomingFolder, sent) {
       await clearTally(trx, id);
       const fields = { ...form, photoId, ...photoSize, ...unanalysed() };
       const after = await saveChange(trx, before, fields, { kind: "retake", byUser: user.id });
+      if (analysis) await saveDraft(trx, after, analysis, user.id);
       await requireWithinStorageLimit(trx, user.accountId, settings);
       await discardFolder(trx, photoFolder(before));
       await files.adopt(incomingFolder, photoFolder(after));
@@ -90,5 +98,5 @@ export async function retakePhoto(services, caller, id, incomingFolder, sent) {
   });
   if (measurement.status === "analysing") await analyses.request(measurement);
   await removeDiscardedFolders(services);
-  return measurement;
+  return { ...measurement, analysisRefusal };
 }

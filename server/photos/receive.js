@@ -8,12 +8,24 @@ import { ApiError } from "../errors.js";
 import { remove } from "../files/store.js";
 import { ORIGINAL_FILE } from "./renditions.js";
 
-const LIMITS = { files: 1, fileSize: MAX_PHOTO_BYTES, fields: 40, fieldSize: 32 * 1024 };
-const MAX_REQUEST_BYTES = LIMITS.fileSize + LIMITS.fields * LIMITS.fieldSize;
+const LIMITS = { files: 2, fileSize: MAX_PHOTO_BYTES, fields: 40, fieldSize: 32 * 1024 };
+const MAX_ANALYSIS_BYTES = 4 * 1024 * 1024;
+const MAX_REQUEST_BYTES = LIMITS.fileSize + MAX_ANALYSIS_BYTES + LIMITS.fields * LIMITS.fieldSize;
 
 function photoTooLarge() {
   const message = `The photo is larger than the limit of ${MAX_PHOTO_BYTES / 1e6} MB.`;
   return new ApiError("photo_too_large", { field: "photo", message });
+}
+
+/** The start of a file as text. The rest is read and dropped, so that the parts behind it still arrive. */
+async function readStart(file, maxBytes) {
+  const chunks = [];
+  let room = maxBytes;
+  for await (const chunk of file) {
+    if (room > 0) chunks.push(chunk.subarray(0, room));
+    room -= chunk.length;
+  }
+  return Buffer.concat(chunks).toString();
 }
 
 /** Streams the photo into `folder`, and resolves to the other fields. */
@@ -23,6 +35,11 @@ async function readForm(request, folder) {
   for await (const part of request.parts()) {
     if (part.type === "field") {
       fields[part.fieldname] = part.value;
+    } else if (part.fieldname === "analysis") {
+      part.file.once("limit", () => part.file.destroy(new ApiError("body_too_large", { field: "analysis" })));
+      fields.analysis = await readStart(part.file, MAX_ANALYSIS_BYTES);
+    } else if (hasPhoto) {
+      throw new ApiError("bad_request", { message: "Send one photo at a time." });
     } else if (part.fieldname === "photo") {
       part.file.once("limit", () => part.file.destroy(photoTooLarge()));
       await pipeline(part.file, createWriteStream(join(folder, ORIGINAL_FILE), { flush: true }));

@@ -22,7 +22,7 @@ test("the API and the web app share one port", async () => {
 test("the page may show picked photos, and is not forced onto HTTPS", async () => {
   const policy = (await server.client().get("/")).headers.get("content-security-policy");
   assert.match(policy, /img-src [^;]*blob:/);
-  assert.match(policy, /script-src 'self';/);
+  assert.match(policy, /script-src 'self' 'wasm-unsafe-eval';/);
   assert.doesNotMatch(policy, /upgrade-insecure-requests/);
 });
 
