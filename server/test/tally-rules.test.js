@@ -131,3 +131,16 @@ test("the first page of 500 boards stands alone, in the reader's time zone, and 
   const { volumeM3, boardFeet, grid } = draft.tally;
   assert.deepEqual(total, ["Total", 500, volumeM3, boardFeet, ...grid.columns.map(({ pieces }) => pieces)]);
 });
+
+test("a large grid stays on the first page, and the photo's numbers move to a page of their own", async () => {
+  const { measurer } = await server.newTeam();
+  const draft = await measurer.measure({ tallyRule: "cm_down" }, testPhoto({ boards: 500 }));
+  const sized = (board, i) => ({ ...board, widthMm: 100 + (i % 37) * 10, lengthMm: 2000 + (i % 6) * 500 });
+  const edited = await measurer.edit(draft, { boards: draft.boards.map(sized) });
+  const pages = await readPdf(await download(measurer, edited, { format: "pdf" }));
+  assert.match(pages[0].text, /450 460 Pieces m³/);
+  assert.deepEqual(
+    [pages[0], pages.at(-1)].map(({ text }) => /\b497\s498\b/.test(text)),
+    [false, true],
+  );
+});

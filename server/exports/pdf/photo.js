@@ -1,13 +1,14 @@
 // The photo in a report, with each board outlined and numbered. Both are vectors, so they stay sharp when enlarged.
 import sharp from "sharp";
 import { area, bounds, centroid } from "../../../core/geometry.js";
-import { clamp } from "../../../core/statistics.js";
+import { clamp, median } from "../../../core/statistics.js";
 import { liveBoards } from "../../../core/tally.js";
 
 // Enough around the boards to show markers that stand on or beside the bundle.
 const SURROUND_MM = 260;
 const LONGEST_SIDE_PX = 1800;
-const NUMBER_SIZE = { min: 2.5, max: 9 };
+// In points, and as a share of the board's thickness.
+const NUMBER_SIZE = { min: 2.5, max: 9, share: 0.65 };
 const OUTLINE_COLOUR = "#3B82F6";
 
 /** In points. With less room than this, the photo goes on the next page. */
@@ -35,8 +36,11 @@ export async function cropToBundle(photoPath, { boards, scalePxPerMm, photoWidth
   return { jpeg, frame: { left: left / shrink, top: top / shrink, width: width / shrink, height: height / shrink } };
 }
 
-/** Draws a result of `cropToBundle` as large as the page allows. */
-export function drawPhoto(pages, { jpeg, frame }, boards) {
+/**
+ * Draws a result of `cropToBundle` as large as the page allows, and returns whether its boards are numbered. Where
+ * numbers would hide the wood, they are drawn only if it `mustNumber`.
+ */
+export function drawPhoto(pages, { jpeg, frame }, boards, { mustNumber = false } = {}) {
   pages.makeRoom(Math.min(MIN_PHOTO_HEIGHT, (frame.height * pages.width) / frame.width));
   const scale = Math.min(pages.width / frame.width, pages.room / frame.height);
   const [width, height] = [frame.width * scale, frame.height * scale];
@@ -44,19 +48,28 @@ export function drawPhoto(pages, { jpeg, frame }, boards) {
   const toPage = ([x, y]) => [left + (x - frame.left) * scale, top + (y - frame.top) * scale];
   const outlines = liveBoards(boards).map(({ index, polygon }) => ({ index, points: polygon.map(toPage) }));
 
+  const thickness = median(outlines.map(({ points }) => thicknessOf(points)));
+  const isNumbered = mustNumber || thickness * NUMBER_SIZE.share >= NUMBER_SIZE.min;
+
   const { pdf } = pages;
   pdf.save().rect(left, top, width, height).clip().image(jpeg, left, top, { width, height });
-  for (const { points } of outlines) pdf.polygon(...points);
-  pdf.lineWidth(0.6).lineJoin("round").stroke(OUTLINE_COLOUR);
-  for (const outline of outlines) drawNumber(pages, outline);
+  if (isNumbered) {
+    for (const { points } of outlines) pdf.polygon(...points);
+    pdf.lineWidth(0.6).lineJoin("round").stroke(OUTLINE_COLOUR);
+    for (const outline of outlines) drawNumber(pages, outline);
+  }
   pdf.restore();
   pages.skip(height);
+  return isNumbered;
+}
+
+function thicknessOf(points) {
+  const { left, top, right, bottom } = bounds(points);
+  return area(points) / Math.max(right - left, bottom - top);
 }
 
 function drawNumber({ pdf, type }, { index, points }) {
-  const { left, top, right, bottom } = bounds(points);
-  const thickness = area(points) / Math.max(right - left, bottom - top);
-  const size = clamp(thickness * 0.65, NUMBER_SIZE.min, NUMBER_SIZE.max);
+  const size = clamp(thicknessOf(points) * NUMBER_SIZE.share, NUMBER_SIZE.min, NUMBER_SIZE.max);
   const style = { size, bold: true, align: "centre" };
   const width = type.widthOf(String(index), style) + size * 0.4;
   const [x, y] = centroid(points);

@@ -38,11 +38,15 @@ export async function render({ measurement, account, language, timeZone, photoPa
 
   pages.skip(8);
   drawGrid(pages, measurement, language, MIN_PHOTO_HEIGHT);
-  drawPhoto(pages, photo, boards);
+  const isNumbered = drawPhoto(pages, photo, boards);
 
   pages.turn();
   if (hasLongNotes) pages.paragraph(`${notes}\n`, STYLES.body);
   drawBoardList(pages, measurement, language);
+  if (!isNumbered) {
+    pages.turn();
+    drawPhoto(pages, photo, boards, { mustNumber: true });
+  }
   return pages.finish(isDraft ? `${title} · ${statuses.draft}` : title);
 }
 
