@@ -138,13 +138,24 @@ const LIST_SEPARATOR = /[;、\n]|, |,$/;
 export function parseWidths(text, units) {
   const items = text.replace(/，/g, ", ").replace(/；/g, ";").split(LIST_SEPARATOR).map(plainText).filter(Boolean);
   // Nobody sells widths by the hundredth of a millimetre, or by the metre: "100,150" and "75 100" are two sizes.
-  const splitFurther = (item) => item.split(units === "metric" ? /,(?=\d\d)| (?=\d)/ : / (?=[\d.,]+(?: |$))/);
-  return items.flatMap(splitFurther).map((item) => parseWidth(item, units));
+  const splitFurther = (item) =>
+    item.split(units === "metric" ? /,(?=\d\d)| (?=\d)(?!\d+\/)/ : / (?=[\d.,]+(?:[ "]|$))/);
+  const parse = (item) => parseWidth(item, units);
+  // Commas that cannot be decimal marks, as in "4,6,8" and "3.5,5.5", part sizes too.
+  return items.flatMap(splitFurther).flatMap((item) => parse(item) ?? item.split(",").map(parse));
 }
 
-/** Text for a field of several widths. */
-export const widthsEntry = (widthsMm, units, language) =>
-  widthsMm.map((mm) => widthEntry(mm, units, language)).join("; ");
+/** Text for a field of several widths. It reads back as the same values, so some are named in the other system. */
+export function widthsEntry(widthsMm, units, language) {
+  function exactEntry(mm) {
+    const named = (system) => `${widthEntry(mm, system, language)} ${unitSymbol("width", system, language)}`;
+    // A comma could part two sizes, and three decimals could be thousands.
+    const surest = `${mm.toFixed(SIZES.width.decimals)} mm`;
+    const readsBack = (text) => String(parseWidths(text, units)) === String(mm);
+    return [widthEntry(mm, units, language), named("metric"), named("imperial")].find(readsBack) ?? surest;
+  }
+  return widthsMm.map(exactEntry).join("; ");
+}
 
 /** The nearest thickness that a person would enter: whole millimetres, or sixteenths of an inch. */
 export function plainThickness(mm, units) {

@@ -16,6 +16,7 @@ import {
   parseWidths,
   thicknessEntry,
   widthEntry,
+  widthsEntry,
 } from "../units.js";
 import { forAll, numbers } from "./support.js";
 
@@ -125,9 +126,34 @@ test("feet and inches read back as they were typed", () => {
 test("a list of widths reads the same however it is typed", () => {
   for (const text of ["100; 150", "100,150", "100, 150", "100 150", "100 mm, 15 cm;", "１００，１５０", "100,0; 150,0"])
     assert.deepEqual(parseWidths(text, "metric"), [100, 150], text);
-  for (const text of ["3 1/2; 5 1/2", "3 1/2, 5 1/2", "3.5 5.5", "3,5; 5,5", "3½, 5½", '3.5", 5.5 in'])
+  for (const text of [
+    "3 1/2; 5 1/2",
+    "3 1/2, 5 1/2",
+    "3.5 5.5",
+    "3,5; 5,5",
+    "3½, 5½",
+    '3.5", 5.5 in',
+    '3.5" 5.5"',
+    "3.5,5.5",
+    "3 1/2,5 1/2",
+  ])
     assert.deepEqual(parseWidths(text, "imperial"), [88.9, 139.7], text);
   assert.deepEqual(parseWidths("100; wide", "metric"), [100, null]);
+});
+
+test("a list of widths keeps its values in either unit system, in every language", () => {
+  const width = fc.oneof(
+    fc.integer({ min: 5, max: 3000 }),
+    numbers(5, 300),
+    fc.integer({ min: 4, max: 400 }).map((sixteenths) => parseWidth(`${sixteenths}/16`, "imperial")),
+  );
+  forAll(
+    fc.array(width),
+    fc.constantFrom(...UNIT_SYSTEMS),
+    fc.constantFrom(...LANGUAGES),
+    (widthsMm, units, language) =>
+      assert.deepEqual(parseWidths(widthsEntry(widthsMm, units, language), units), widthsMm),
+  );
 });
 
 test("sizes are shown with the language's separators and the chosen units", () => {
