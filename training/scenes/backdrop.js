@@ -80,6 +80,12 @@ export function sign(random, { width, height }) {
   });
 }
 
+/** (random) -> a wall that fills the view, with a pattern about as coarse as boards look. */
+export function closeWall(random) {
+  const paint = coated(clutter(random, random.scale(1.5, 6)));
+  return createGroup([createPrism({ outline: rectangle(-4e5, -4e5, 8e5, 8e5), front: 6000, back: 6010, ...paint })]);
+}
+
 /** (random, groundY, isTidy) -> their two groups. */
 export function groundAndWall(random, groundY, isTidy) {
   const ground = createPrism({

@@ -6,24 +6,6 @@ const LEAST_SHOWN_SHARE = 1 / 3;
 // Nor one whose mean level, of 255, is below this.
 const DARKEST_LEVEL = 12;
 
-const shared = (low, high, otherLow, otherHigh) =>
-  (Math.min(high, otherHigh) - Math.max(low, otherLow)) / Math.min(high - low, otherHigh - otherLow);
-
-/** (outline boxes of one bundle, y up) -> for each, {left, right, top, bottom}: whether no board lies further that way. */
-export function rimsOf(boxes) {
-  return boxes.map((box) => {
-    const rim = { left: true, right: true, top: true, bottom: true };
-    for (const other of boxes) {
-      if (other === box) continue;
-      const inLayer = shared(box.bottom, box.top, other.bottom, other.top);
-      const inColumn = shared(box.left, box.right, other.left, other.right);
-      if (inLayer > 0.35 && inLayer > inColumn) rim[other.left < box.left ? "left" : "right"] = false;
-      else if (inColumn > 0.2) rim[other.bottom < box.bottom ? "bottom" : "top"] = false;
-    }
-    return rim;
-  });
-}
-
 // The pixels of the picture that lie within a convex outline.
 function pixelsWithin(polygon, { width, height }) {
   const box = boundsOf(polygon);
@@ -44,8 +26,7 @@ function pixelsWithin(polygon, { width, height }) {
 function labelGroup(group, bundle, camera, shownPx) {
   const prisms = group.prisms.filter((prism) => prism.board);
   if (!prisms.some((prism) => shownPx[prism.number])) return [];
-  const rims = rimsOf(prisms.map((prism) => boundsOf(prism.board.outline)));
-  return prisms.flatMap(({ front, back, board: { outline, ...board }, number }, index) => {
+  return prisms.flatMap(({ front, back, board: { outline, ...board }, number }) => {
     if (!shownPx[number]) return [];
     const toCamera = toWorld(group, [...outline[0], front]).map((value, k) => camera.position[k] - value);
     const facing = -toCamera.reduce((sum, value, k) => sum + value * group.axes[6 + k], 0) / Math.hypot(...toCamera);
@@ -54,7 +35,6 @@ function labelGroup(group, bundle, camera, shownPx) {
       camera.project(toWorld(group, [x, y, fromBehind ? back : front])).slice(0, 2),
     );
     const [bottom, top] = board.faceEdges.map((edge) => polygon[edge][1] + polygon[edge + 1][1]);
-    const rim = rims[index];
     return {
       ...board,
       number,
@@ -62,7 +42,6 @@ function labelGroup(group, bundle, camera, shownPx) {
       glancing: facing < 0.42 || shownPx[number] < LEAST_SHOWN_SHARE * pixelsWithin(polygon, camera),
       thicknessPx: Math.max(1, Math.abs(bottom - top) / 2),
       bundle,
-      rim: fromBehind ? { ...rim, left: rim.right, right: rim.left } : rim,
     };
   });
 }

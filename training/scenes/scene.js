@@ -57,6 +57,9 @@ export function trainingScene(seed, { style, ...overrides } = {}, shrink = 1) {
     markers: !lookalike && random.chance(0.25) ? 2 : 0,
     markersAt: random.chance(0.3) ? "face" : drawMarkerPlaces(random, setting),
     markersTurned: true,
+    lifted: random.chance(0.25),
+    // A close look seldom takes in the top.
+    signShare: 0.7,
     ...overrides,
   };
   const yard = buildYard(random, plan);

@@ -1,4 +1,4 @@
-import { beams, groundAndWall, sign } from "./backdrop.js";
+import { beams, closeWall, groundAndWall, sign } from "./backdrop.js";
 import { buildBundle } from "./bundle.js";
 import { anyColour, greyColour, paintColour } from "./colour.js";
 import { BEARER_MM } from "./fittings.js";
@@ -127,9 +127,10 @@ function distantThings(random, plan, floor) {
 }
 
 /**
- * (random, bundle plan with {markers, lookalike, setting, tidy}) -> {subject, near, far, floor}: the subject's size and
+ * (random, bundle plan with {markers, lookalike, setting, tidy, lifted, signShare}) -> {subject, near, far, floor}: the subject's size and
  * colour, the groups that cast shadows (the subject's is first), those that do not, and the height of the lowest stack's
- * foot. `lookalike` is true or the name of one, and `tidy` leaves the subject alone in a plain yard.
+ * foot. `lookalike` is true or the name of one, `tidy` leaves the subject alone in a plain yard, and `lifted` holds it
+ * up before a wall.
  */
 export function buildYard(random, plan) {
   const subject = plan.lookalike
@@ -140,7 +141,8 @@ export function buildYard(random, plan) {
   const floor = Math.min(0, ...neighbours.map((group) => group.origin[1]));
   const near = [own, ...markerCards(random, subject, plan, [own, ...neighbours])];
   const isClearAbove = !ROOFED_SETTINGS.includes(plan.setting);
-  if (!plan.markers && !plan.tidy && isClearAbove && random.chance(0.2)) near.push(sign(random, subject));
+  if (!plan.markers && !plan.tidy && isClearAbove && random.chance(plan.signShare ?? 0.2))
+    near.push(sign(random, subject));
   const others = plan.tidy || plan.lookalike ? [] : [...neighbours, ...distantThings(random, plan, floor)];
   return {
     subject,
@@ -148,7 +150,7 @@ export function buildYard(random, plan) {
     near: [...near, ...others.filter((group) => group.origin[2] < NEAR_MM)],
     far: [
       ...others.filter((group) => group.origin[2] >= NEAR_MM),
-      ...groundAndWall(random, floor - BEARER_MM, plan.tidy),
+      ...(plan.lifted ? [closeWall(random)] : groundAndWall(random, floor - BEARER_MM, plan.tidy)),
     ],
   };
 }

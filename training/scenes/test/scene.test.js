@@ -2,7 +2,6 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { containsPoint, distanceToOutline } from "../../../core/geometry.js";
 import { HELD_OUT, setScene } from "../held-out.js";
-import { rimsOf } from "../labels.js";
 import { LOOKALIKE_KINDS } from "../lookalikes.js";
 import { trainingScene } from "../scene.js";
 import { STYLE_SHARES } from "../styles.js";
@@ -25,15 +24,6 @@ test("in every style, the pixels of an end lie within its outline", () => {
 
 test("a seed gives the same scene each time", () => {
   assert.deepEqual(trainingScene(5, {}, 16), trainingScene(5, {}, 16));
-});
-
-test("a board is on the rim where no other lies beyond it, however wide the gap", () => {
-  const box = (left, bottom) => ({ left, right: left + 100, bottom, top: bottom + 25 });
-  assert.deepEqual(rimsOf([box(0, 0), box(300, 0), box(10, 70)]), [
-    { left: true, right: false, top: false, bottom: true },
-    { left: false, right: true, top: true, bottom: true },
-    { left: true, right: true, top: true, bottom: false },
-  ]);
 });
 
 test("the held-out set has every style, lookalike and setting", () => {
