@@ -1,27 +1,26 @@
-import { CHANNEL } from "../vision/model/output.js";
-import { STRIP_CHANNEL } from "../vision/model/strip.js";
+import { MAPS } from "../vision/looks/maps.js";
+import { STRIP_CHANNEL } from "../vision/joints/strip.js";
 import { boardNetwork } from "./boards/architecture.js";
-import { drawBoardBatch } from "./boards/batch.js";
-import { focusOnJoints } from "./boards/focus.js";
+import { boardBatchOf } from "./boards/batch.js";
+import { boardLosses } from "./boards/loss.js";
 import { endNetwork } from "./ends/architecture.js";
-import { drawEndBatch } from "./ends/batch.js";
-import { listParameters } from "./network/weights.js";
+import { endBatchOf, endLosses } from "./ends/batch.js";
+import { layoutOf } from "./network/weights.js";
 
-/** [{name, build(ops, input), parameters, channels: the outputs' names, drawBatch, focus}] */
-export const NETWORKS = [
-  {
-    name: "boards",
+/** {name: {build(ops, photo), outputs: their names, batchOf(random, shelved scenes), lossesOf(output, targets), parameters, weightCount}} */
+export const NETWORKS = {
+  boards: {
     build: boardNetwork,
-    channels: Object.keys(CHANNEL),
-    drawBatch: drawBoardBatch,
-    focus: focusOnJoints,
+    outputs: MAPS,
+    batchOf: boardBatchOf,
+    lossesOf: boardLosses,
+    ...layoutOf(boardNetwork),
   },
-  { name: "ends", build: endNetwork, channels: Object.keys(STRIP_CHANNEL), drawBatch: drawEndBatch },
-].map((network) => ({ ...network, parameters: listParameters(network.build) }));
-
-/** (name) -> that network. */
-export function networkNamed(name) {
-  const network = NETWORKS.find((candidate) => candidate.name === name);
-  if (!network) throw new Error(`Name the network: ${NETWORKS.map((known) => known.name).join(" or ")}.`);
-  return network;
-}
+  ends: {
+    build: endNetwork,
+    outputs: Object.keys(STRIP_CHANNEL),
+    batchOf: endBatchOf,
+    lossesOf: endLosses,
+    ...layoutOf(endNetwork),
+  },
+};

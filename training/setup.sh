@@ -1,10 +1,6 @@
 #!/usr/bin/env bash
-# Installs the trainer. tfjs-node is built against conda-forge's TensorFlow, which is newer and faster than its own.
+# Installs the trainer, with conda-forge's libtorch for the CPU.
 set -euo pipefail
 cd "$(dirname "$0")"
-library="$PWD/work/libtensorflow"
-[ -d "$library" ] || micromamba create -y -p "$library" -c conda-forge "libtensorflow=2.19.1=cpu*"
-npm ci --ignore-scripts
-cd node_modules/@tensorflow/tfjs-node
-ln -s "$library" deps
-npx node-pre-gyp rebuild --build-from-source
+[ -d work/libtorch ] || micromamba create -y -p "$PWD/work/libtorch" -c conda-forge "libtorch=2.10.0=cpu_mkl*"
+npm ci

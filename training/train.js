@@ -1,87 +1,71 @@
-// Trains one of the networks for a given time. Each core has its own process, and none waits for another, which uses a
-// CPU far better than one process with many threads. The checkpoint is itself an ONNX model.
-import { fork } from "node:child_process";
-import { readFileSync, renameSync, writeFileSync } from "node:fs";
+// Trains the networks for a given time, on scenes that are rendered meanwhile. A checkpoint is itself an ONNX model.
+import { existsSync, mkdirSync, readFileSync } from "node:fs";
 import { availableParallelism } from "node:os";
+import { join } from "node:path";
+import { setImmediate, setTimeout } from "node:timers/promises";
 import { parseArgs } from "node:util";
-import { decodeWeights, encodeModel } from "./network/onnx.js";
-import { createOptimiser } from "./network/optimiser.js";
+import { Worker } from "node:worker_threads";
+import { createLearner } from "./learner.js";
+import { decodeWeights } from "./network/onnx.js";
 import { randomWeights } from "./network/weights.js";
-import { networkNamed } from "./networks.js";
+import { NETWORKS } from "./networks.js";
+import { createRandom } from "./scenes/random.js";
+import { ON_GPU } from "./torch/library.js";
 
-const BATCHES_PER_STEP = 3;
-const WARM_UP_STEPS = 40;
-// The checkpoint is a running mean of the weights over about this many steps, which is steadier than the last.
-const AVERAGED_STEPS = 150;
+// The rate holds for this share of the time, and then falls to zero.
+const HELD_SHARE = 0.15;
 const CHECKPOINT_MS = 60_000;
+// `ends` is small and learns sooner, so it takes a step only this often.
+const STEP_EVERY = { boards: 1, ends: 2 };
 
 const { values: options, positionals } = parseArgs({
   allowPositionals: true,
   options: {
-    scenes: { type: "string", default: "work/scenes" },
-    checkpoint: { type: "string" },
-    from: { type: "string" },
-    minutes: { type: "string", default: "150" },
-    rate: { type: "string", default: "0.005" },
-    seed: { type: "string", default: "1" },
-    workers: { type: "string", default: String(availableParallelism()) },
+    from: { type: "string", default: "../vision/model" },
+    to: { type: "string", default: "work/model" },
+    minutes: { type: "string", default: "240" },
+    rate: { type: "string", default: "0.002" },
+    batch: { type: "string", default: ON_GPU ? "32" : "8" },
+    seed: { type: "string", default: "0" },
+    workers: { type: "string", default: String(ON_GPU ? availableParallelism() - 2 : 1) },
+    shelf: { type: "string", default: "2500" },
   },
 });
+const [minutes, rate, batch, seed, workers, capacity] = ["minutes", "rate", "batch", "seed", "workers", "shelf"].map(
+  (name) => Number(options[name]),
+);
+const names = positionals.length > 0 ? positionals : Object.keys(NETWORKS);
+if (!names.every((name) => name in NETWORKS))
+  throw new Error(`The networks are ${Object.keys(NETWORKS).join(" and ")}.`);
 
-const network = networkNamed(positionals[0]);
-options.checkpoint ??= `work/${network.name}.onnx`;
-const weights = options.from
-  ? decodeWeights(network, readFileSync(options.from))
-  : randomWeights(network, Number(options.seed));
-const averaged = weights.slice();
-const optimise = createOptimiser(network, weights);
 const startedAt = Date.now();
-const progress = () => (Date.now() - startedAt) / (60_000 * Number(options.minutes));
-let [steps, examples, pending, losses] = [0, 0, [], []];
-
-function takeStep() {
-  const [total, ...others] = pending;
-  for (const other of others) for (let i = 0; i < total.length; i++) total[i] += other[i];
-  pending = [];
-  steps++;
-  optimise(total, Number(options.rate) * Math.min(1, steps / WARM_UP_STEPS) * Math.max(0, 1 - progress()));
-  const share = 1 / Math.min(AVERAGED_STEPS, 1 + steps / 10);
-  for (let i = 0; i < weights.length; i++) averaged[i] += share * (weights[i] - averaged[i]);
-}
-
-function saveCheckpoint() {
-  if (averaged.some(Number.isNaN))
-    throw new Error("Training diverged; go on from the last checkpoint with a lower --rate.");
-  writeFileSync(`${options.checkpoint}.part`, encodeModel(network, averaged));
-  renameSync(`${options.checkpoint}.part`, options.checkpoint);
-  const errors = network.channels.map(
-    (name, channel) =>
-      `${name} ${((1000 * losses.reduce((sum, loss) => sum + loss[channel], 0)) / losses.length).toFixed(2)}`,
-  );
-  console.log(`${(100 * progress()).toFixed(1)}%  ${examples} examples  ${errors.join("  ")}`);
-  losses = [];
-}
-
-const workers = Array.from({ length: Number(options.workers) }, (_, i) => {
-  const worker = fork(
-    new URL("worker.js", import.meta.url),
-    [network.name, options.scenes, 1000 * Number(options.seed) + i],
-    {
-      serialization: "advanced",
-    },
-  );
-  worker.on("message", (message) => {
-    if (message.ready) return worker.send(weights);
-    examples += message.examples;
-    losses.push(message.loss);
-    if (pending.push(message.gradient) === BATCHES_PER_STEP) takeStep();
-  });
-  return worker;
+const progress = () => (Date.now() - startedAt) / (60_000 * minutes);
+const learners = names.map((name) => {
+  const [network, path] = [NETWORKS[name], join(options.from, `${name}.onnx`)];
+  const isNew = !existsSync(path);
+  if (isNew) console.log(`There is no ${path}, so ${name} starts afresh.`);
+  const weights = isNew ? randomWeights(network, seed) : decodeWeights(network, readFileSync(path));
+  return { name, ...createLearner(network, weights, { batch, capacity, random: createRandom(seed) }) };
 });
 
-setInterval(() => {
-  saveCheckpoint();
-  if (progress() < 1) return;
-  for (const worker of workers) worker.kill();
-  process.exit();
-}, CHECKPOINT_MS);
+for (let i = 0; i < workers; i++) {
+  const workerData = { names, first: seed + i, step: workers };
+  new Worker(new URL("examples/render-worker.js", import.meta.url), { workerData }).on("message", (examples) => {
+    for (const { name, shelf } of learners) if (examples[name]) shelf.store(examples[name]);
+  });
+}
+
+mkdirSync(options.to, { recursive: true });
+while (learners.some(({ shelf }) => shelf.count < batch)) await setTimeout(100);
+for (let [step, savedAt, isDone] = [0, startedAt, false]; !isDone; step++) {
+  const rateNow = rate * Math.max(0, Math.min(1, (1 - progress()) / (1 - HELD_SHARE)));
+  for (const { name, takeStep } of learners) if (step % STEP_EVERY[name] === 0) takeStep(rateNow);
+  isDone = progress() >= 1;
+  if (isDone || Date.now() - savedAt > CHECKPOINT_MS) {
+    for (const { name, save } of learners)
+      console.log(`${(100 * progress()).toFixed(0)}%  ${name}  ${save(join(options.to, `${name}.onnx`))}`);
+    savedAt = Date.now();
+  }
+  await setImmediate();
+}
+process.exit();

@@ -1,94 +1,94 @@
-import { CELL_PX, CHANNEL, encodeReach, MAX_REACH_PX, OUTPUT_CHANNELS } from "../../vision/model/output.js";
-import { saturate } from "../scenes/noise.js";
-import { edgePlanes } from "../scenes/solids.js";
-import { CROP_HEIGHT, CROP_WIDTH } from "./window.js";
-
-const [COLUMNS, ROWS] = [CROP_WIDTH / CELL_PX, CROP_HEIGHT / CELL_PX];
-const TARGET_SIZE = COLUMNS * ROWS * OUTPUT_CHANNELS;
+import { MAX_REACH_PX, REACH_PX, SIDES } from "../../vision/looks/maps.js";
+import { sample } from "../torch/pictures.js";
+import { concat, tensorOf, TYPE } from "../torch/tensor.js";
+import { LINES_PER_SIDE, ROW, TABLE_SHAPE } from "./labels.js";
 
 const MIN_THICKNESS_PX = 5.5;
 const NEAR_EDGE_PX = 9;
 // A board's outline is that of its wood, so its pixels that lie this far outside it are bark.
 const BARK_FROM_PX = 1.2;
-const SIDES = [CHANNEL.left, CHANNEL.right, CHANNEL.top, CHANNEL.bottom];
+const FAR_PX = 1e4;
 
-// A board's edges in the crop, each given to the side that it bounds.
-function describeBoard(board, window) {
-  const outline = board.polygon.map(window.toCrop);
-  const doubleArea = outline.reduce((sum, [x, y], i) => sum + outline.at(i - 1)[0] * y - outline.at(i - 1)[1] * x, 0);
-  const planes = edgePlanes(outline).map((value) => value * Math.sign(doubleArea));
-  const facesAcross = (edge) => board.faceEdges.includes(edge) === window.onSide;
-  const sides = outline.map((_, edge) => {
-    if (facesAcross(edge)) return planes[3 * edge] < 0 ? CHANNEL.left : CHANNEL.right;
-    return planes[3 * edge + 1] < 0 ? CHANNEL.top : CHANNEL.bottom;
-  });
-  const length = (edge) => Math.hypot(outline[edge + 1][0] - outline[edge][0], outline[edge + 1][1] - outline[edge][1]);
-  const thickness = Math.min(board.thicknessPx * window.scale, Math.max(...board.faceEdges.map(length)));
-  return {
-    planes,
-    sides,
-    thickness,
-    isEnd: outline.map((_, edge) => !board.faceEdges.includes(edge)),
-    marginPx: Math.min(5, Math.max(1.5, 0.13 * thickness)),
-    recessed: board.recessed,
-    ignored: board.glancing || thickness < MIN_THICKNESS_PX,
-  };
+// How far each cell is from the four sides of its board, in the crop's pixels: `insets` square to them, and `reaches` along the axes.
+function distancesOf(factsAt, { cellsPx, steps }) {
+  const [batch, , rows, columns] = cellsPx.shape;
+  const lines = SIDES.length * LINES_PER_SIDE;
+  const [normalX, normalY, offset] = [ROW.normalX, ROW.normalY, ROW.offset].map((row) => factsAt(row, lines));
+  const apart = offset.sub(normalX.mul(cellsPx.narrow(1, 0))).sub(normalY.mul(cellsPx.narrow(1, 1)));
+  const facing = concat([normalX.narrow(1, 0, lines / 2), normalY.narrow(1, lines / 2, lines / 2)], 1)
+    .map("abs")
+    .atLeast(0.15);
+  const nearest = (distances) =>
+    distances.reshape([batch, SIDES.length, LINES_PER_SIDE, rows, columns]).least(2).div(steps);
+  return { insets: nearest(apart), reaches: nearest(apart.div(facing)) };
 }
 
-const reach = new Float64Array(OUTPUT_CHANNELS);
-
-function labelBackground(weights, at) {
-  weights[at + CHANNEL.core] = 3;
-  weights[at + CHANNEL.board] = 0.6;
+// How far each cell is from the crop's four borders.
+function roomIn(cells, cellPx) {
+  const along = (k) =>
+    Float32Array.from(
+      { length: cells * cells },
+      (_, i) => cellPx * (0.5 + (k < 2 ? i % cells : Math.floor(i / cells))),
+    );
+  const room = new Float32Array(4 * cells * cells);
+  for (const k of SIDES.keys())
+    room.set(
+      along(k).map((px) => (k % 2 ? cells * cellPx - px : px)),
+      k * cells * cells,
+    );
+  return tensorOf(room, [1, 4, cells, cells]).kept();
 }
+let room;
 
-function labelBoardCell({ planes, sides, isEnd, marginPx, recessed }, x, y, values, weights, at) {
-  reach.fill(MAX_REACH_PX);
-  let [faceInset, endInset] = [Infinity, Infinity];
-  for (let edge = 0; edge < sides.length; edge++) {
-    const distance = planes[3 * edge + 2] - planes[3 * edge] * x - planes[3 * edge + 1] * y;
-    const facing = Math.abs(planes[3 * edge + (sides[edge] <= CHANNEL.right ? 0 : 1)]);
-    reach[sides[edge]] = Math.min(reach[sides[edge]], distance / Math.max(0.15, facing));
-    if (isEnd[edge]) endInset = Math.min(endInset, distance);
-    else faceInset = Math.min(faceInset, distance);
-  }
-  if (endInset < -BARK_FROM_PX) return labelBackground(weights, at);
-  const inset = Math.min(faceInset, endInset);
-  values[at + CHANNEL.core] = saturate(0.5 + (inset - marginPx) / 1.5);
-  values[at + CHANNEL.board] = 1;
-  values[at + CHANNEL.recessed] = recessed ? 1 : 0;
+/** ({columns, table} of some scenes, their windows) -> {values, weights}: what each map should say, and how much that counts. */
+export function targetsOf({ columns, table }, windows) {
+  const [batch, , side] = windows.cells.shape;
+  const boardOfCell = sample(columns.as(TYPE.float32), windows.cells, true).reshape([batch, 1, -1]);
+  const facts = table.gather(2, boardOfCell, [batch, TABLE_SHAPE[0], side * side]).reshape([batch, -1, side, side]);
+  const factsAt = (row, count) => facts.narrow(1, row, count);
+  const inCropOrder = (bySide) => bySide.gather(1, windows.sides, bySide.shape);
+  const lowest = (bySide) => bySide.least(1).reshape([batch, 1, side, side]);
+  room ??= roomIn(side, windows.pixels.shape[2] / side);
+
+  const { insets, reaches } = distancesOf(factsAt, windows);
+  const isEnd = factsAt(ROW.isEnd, 4);
+  const endInset = lowest(isEnd.isBelow(0.5).choose(FAR_PX, insets));
+  const faceInset = lowest(isEnd.isBelow(0.5).choose(insets, FAR_PX));
+  const thickness = factsAt(ROW.thicknessPx).div(windows.steps.narrow(1, 2));
+  const margin = thickness.mul(0.13).clamp(1.5, 5);
+  const depth = endInset.atMost(faceInset).sub(margin);
+
+  const board = endInset.isBelow(-BARK_FROM_PX).choose(0, factsAt(ROW.isBoard));
+  const judged = thickness.isBelow(board.mul(MIN_THICKNESS_PX)).choose(0, factsAt(ROW.judged));
+  const judgedBoard = judged.mul(board);
+  const reach = inCropOrder(reaches).clamp(-2, MAX_REACH_PX);
+  const recessed = factsAt(ROW.recessed);
+
   // The count is won or lost at the ends of boards, which are few pixels. Where exactly a core stops matters little.
-  const onBorder = Math.abs(inset - marginPx) < 1;
-  weights[at + CHANNEL.core] = onBorder ? 0.5 : faceInset < marginPx ? 1.5 : endInset < marginPx ? 9 : 4;
-  weights[at + CHANNEL.board] = 0.6;
-  weights[at + CHANNEL.recessed] = recessed ? 1 : 0.3;
-  for (const side of SIDES) {
-    const across = side <= CHANNEL.right;
-    const edgeAt = (across ? x : y) + (side === CHANNEL.left || side === CHANNEL.top ? -1 : 1) * reach[side];
-    const inView = edgeAt > 0 && edgeAt < (across ? CROP_WIDTH : CROP_HEIGHT);
-    values[at + side] = encodeReach(reach[side]);
-    // Widths come from the cells near a board's ends.
-    weights[at + side] = !inView ? 0.01 : reach[side] > NEAR_EDGE_PX ? 0.08 : across ? 2.2 : 0.45;
-  }
-}
-
-/** (scene, window) -> {values, weights}: what the network should say of each cell, and how much each answer counts. */
-export function cropTargets(scene, window) {
-  const labels = new Map(scene.boards.map((board) => [board.number, board]));
-  const boards = new Map();
-  const [values, weights, place] = [new Float32Array(TARGET_SIZE), new Float32Array(TARGET_SIZE), new Float64Array(4)];
-  for (let row = 0, at = 0; row < ROWS; row++) {
-    for (let column = 0; column < COLUMNS; column++, at += OUTPUT_CHANNELS) {
-      window.locate((column + 0.5) * CELL_PX, (row + 0.5) * CELL_PX, place);
-      const number = scene.ends[(place[3] | 0) * scene.width + (place[2] | 0)];
-      if (number === 0) {
-        labelBackground(weights, at);
-        continue;
-      }
-      if (!boards.has(number)) boards.set(number, describeBoard(labels.get(number), window));
-      const board = boards.get(number);
-      if (!board.ignored) labelBoardCell(board, place[0], place[1], values, weights, at);
-    }
-  }
-  return { values, weights };
+  const coreWeight = depth
+    .map("abs")
+    .isBelow(1)
+    .choose(0.5, faceInset.isBelow(margin).choose(1.5, endInset.isBelow(margin).choose(9, 4)));
+  // Widths come from the cells near a board's ends.
+  const reachWeight = reach.isBelow(NEAR_EDGE_PX).choose(inCropOrder(isEnd).mul(1.6).add(0.6), 0.1);
+  return {
+    values: concat(
+      [
+        reach.add(REACH_PX.offset).div(REACH_PX.unit).map("log"),
+        depth.div(1.5).add(0.5).clamp(0, 1).mul(board),
+        board,
+        recessed,
+      ],
+      1,
+    ),
+    weights: concat(
+      [
+        reach.isBelow(room).choose(reachWeight, 0.01).mul(judgedBoard),
+        board.isBelow(0.5).choose(2, coreWeight).mul(judged),
+        judged,
+        judgedBoard.mul(0.25),
+      ],
+      1,
+    ),
+  };
 }

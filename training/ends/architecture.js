@@ -1,11 +1,10 @@
-import { INPUT_CHANNELS } from "../../vision/model/input.js";
-import { STRIP_CHANNELS } from "../../vision/model/strip.js";
-import { layersOn } from "../network/layers.js";
+import { STRIP_CHANNELS } from "../../vision/joints/strip.js";
+import { layersOn, senses } from "../network/layers.js";
 
 /** (ops as for `layersOn`, strips) -> the end reader: it folds a strip's 48 rows into one, then looks along that. */
 export function endNetwork(ops, strips) {
   const { convolve, shrink, residual, answer } = layersOn(ops);
-  let x = convolve(shrink(strips, INPUT_CHANNELS, 24, [4, 4]), 24, 16);
+  let x = convolve(shrink(senses(ops, strips), 4, 24, [4, 4]), 24, 16);
   x = residual(shrink(x, 16, 48), 48, [3, 1], [1, 3]);
   x = residual(shrink(x, 48, 64), 64);
   x = shrink(x, 64, 96, [2, 3], [2, 1]);

@@ -1,43 +1,32 @@
-import { sum } from "../../core/statistics.js";
-import { INPUT_CHANNELS } from "../../vision/model/input.js";
-import { sampleStrip, STRIP_MULTIPLE_PX, STRIP_ROWS, STRIP_SCALE, stripsInput } from "../../vision/model/strip.js";
-import { photographAnew } from "../data/phone.js";
-import { scribbleOn } from "../data/scribbles.js";
-import { stripTargets } from "./targets.js";
-import { drawStrip, readableBoards } from "./window.js";
+import { STRIP_CHANNEL, STRIP_CHANNELS } from "../../vision/joints/strip.js";
+import { photographAnew } from "../examples/phone.js";
+import { channelsOf, distanceLoss, oddsLoss } from "../network/loss.js";
+import { concat, tensorOf, TYPE } from "../torch/tensor.js";
 
-// Always the same lengths, so that TensorFlow plans its work once. Each scene gives one strip of each.
-const LENGTHS_PX = [10, 12, 12, 14].map((multiples) => multiples * STRIP_MULTIPLE_PX);
-const SCENES = 6;
-// A scene with this many boards, or more, is always taken; one with fewer would show each too often.
-const FULL_SCENE_BOARDS = 25;
+const ROWS_PER_SCENE = 2;
+const FIRST_DISTANCE = STRIP_CHANNEL.leftTop;
 
-function drawSceneWithBoards(random, drawScene) {
-  for (;;) {
-    const scene = drawScene();
-    const boards = readableBoards(scene);
-    if (random.chance(boards.length / FULL_SCENE_BOARDS)) return { scene, boards };
-  }
+/** (random, {pixels, values, weights}: tensors of some scenes' rows of strips) -> {photos, targets}: a few rows of each. */
+export function endBatchOf(random, scenes) {
+  const rows = tensorOf(Array.from({ length: ROWS_PER_SCENE }, () => random.whole(0, scenes.pixels.shape[1] - 1)));
+  const drawn = (all) =>
+    all
+      .select(1, rows)
+      .reshape([-1, ...all.shape.slice(2)])
+      .as(TYPE.float32)
+      .permute([0, 3, 1, 2]);
+  return {
+    photos: photographAnew(random, drawn(scenes.pixels).div(255)),
+    targets: { values: drawn(scenes.values), weights: drawn(scenes.weights) },
+  };
 }
 
-async function drawExample(random, { scene, boards }, width) {
-  const strip = drawStrip(random, random.pick(boards), width, scene.width);
-  const data = new Float32Array(sampleStrip({ ...scene, data: scene.pixels }, strip.centreAt, strip.down, width));
-  const picture = { data, width, height: STRIP_ROWS };
-  if (random.chance(0.35)) scribbleOn(random, picture, STRIP_SCALE.down, random.whole(1, 2));
-  return { pixels: await photographAnew(random, picture, 0.4), target: stripTargets(scene, strip) };
-}
-
-/** (random, drawScene()) -> Promise<{input, shape, targets: [{values, weights}]}>: each scene's strips, laid end to end. */
-export async function drawEndBatch(random, drawScene) {
-  const shape = [SCENES, STRIP_ROWS, sum(LENGTHS_PX), INPUT_CHANNELS];
-  const input = new Float32Array(shape.reduce((size, side) => size * side));
-  const targets = [];
-  for (let i = 0; i < SCENES; i++) {
-    const source = drawSceneWithBoards(random, drawScene);
-    const examples = await Promise.all(LENGTHS_PX.map((width) => drawExample(random, source, width)));
-    input.set(stripsInput(examples.map(({ pixels }) => pixels)).input, (i * input.length) / SCENES);
-    targets.push(...examples.map(({ target }) => target));
-  }
-  return { input, shape, targets };
-}
+/** (the network's output, {values, weights} of the same shape) -> the mean loss of each channel. */
+export const endLosses = (output, targets) =>
+  concat(
+    [
+      oddsLoss(...channelsOf(output, targets, 0, FIRST_DISTANCE)),
+      distanceLoss(...channelsOf(output, targets, FIRST_DISTANCE, STRIP_CHANNELS - FIRST_DISTANCE)),
+    ],
+    1,
+  );

@@ -1,5 +1,5 @@
 import { between } from "../../core/geometry.js";
-import { STRETCH_PX, STRIP_CHANNEL, STRIP_CHANNELS, STRIP_SCALE, STRIP_UNIT_PX } from "../../vision/model/strip.js";
+import { STRETCH_PX, STRIP_CHANNEL, STRIP_CHANNELS, STRIP_SCALE, STRIP_UNIT_PX } from "../../vision/joints/strip.js";
 import { sidesOf } from "./window.js";
 
 // In stretches: an end is in those this near to it, and surely not in those beyond that.

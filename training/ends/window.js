@@ -1,6 +1,6 @@
 import { between, cross, distance, dot, vector } from "../../core/geometry.js";
 import { clamp } from "../../core/statistics.js";
-import { STRIP_SCALE } from "../../vision/model/strip.js";
+import { STRIP_SCALE } from "../../vision/joints/strip.js";
 
 // The product shrinks thicker boards before it takes their strips.
 const THICKNESS_PX = { least: 14, most: 56 };

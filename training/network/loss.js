@@ -1,36 +1,25 @@
-import { probabilityOf } from "../../vision/model/output.js";
+// Both take (outputs, {values, weights} of the same shape), and give the mean loss of each channel.
+import { call, optional, real } from "../torch/tensor.js";
 
-// Both networks give three probabilities, and then distances.
-const PROBABILITIES = 3;
 // Errors in a distance smaller than this (about a quarter pixel near an edge) pull less than in full.
 const SMOOTH_BELOW = 0.03;
+const UNREDUCED = 0;
 
-/**
- * (network, output, [{values, weights}] in the output's order) -> {gradient, loss: a mean error for each channel, to
- * report}. Cross-entropy for the probabilities, and a smoothed absolute error for the distances.
- */
-export function judge({ channels, focus }, output, targets) {
-  const [values, weights] = ["values", "weights"].map((part) => {
-    const joined = new Float32Array(output.length);
-    targets.reduce((at, target) => (joined.set(target[part], at), at + target[part].length), 0);
-    return joined;
-  });
-  const gradient = new Float32Array(output.length);
-  const loss = channels.map(() => 0);
-  const cellShare = channels.length / output.length;
-  for (let i = 0; i < output.length; i++) {
-    if (weights[i] === 0) continue;
-    const channel = i % channels.length;
-    const weight = weights[i] * cellShare;
-    if (channel < PROBABILITIES) {
-      const error = probabilityOf(output[i]) - values[i];
-      gradient[i] = weight * error * (focus?.(channel, error, output, values, i - channel) ?? 1);
-      loss[channel] += weight * error * error;
-    } else {
-      const error = output[i] - values[i];
-      gradient[i] = 0.5 * weight * Math.max(-1, Math.min(1, error / SMOOTH_BELOW));
-      loss[channel] += weight * Math.abs(error);
-    }
-  }
-  return { gradient, loss };
+function meanOf(errors) {
+  const [batch, , rows, columns] = errors.shape;
+  return errors.sum([0, 2, 3]).div(batch * rows * columns);
+}
+
+/** Cross-entropy, for log-odds. */
+export const oddsLoss = (outputs, { values, weights }) =>
+  meanOf(call("binary_cross_entropy_with_logits", outputs, values, optional(weights), null, UNREDUCED));
+
+/** A smoothed absolute error, for distances. */
+export const distanceLoss = (outputs, { values, weights }) =>
+  meanOf(call("smooth_l1_loss", outputs, values, UNREDUCED, real(SMOOTH_BELOW)).mul(weights.mul(0.5)));
+
+/** (outputs, targets, first, count) -> the arguments of a loss over those channels. */
+export function channelsOf(outputs, { values, weights }, first, count) {
+  const part = (tensor) => tensor.narrow(1, first, count);
+  return [part(outputs), { values: part(values), weights: part(weights) }];
 }

@@ -1,89 +1,76 @@
 import onnxProto from "onnx-proto";
-import { INPUT_CHANNELS } from "../../vision/model/input.js";
-import { flatArrayFor, valuesOf } from "./weights.js";
+import { paddingOf } from "./layers.js";
 
 const { ModelProto, TensorProto, AttributeProto } = onnxProto.onnx;
+const { FLOAT, UINT8 } = TensorProto.DataType;
+const { INT, INTS, STRING } = AttributeProto.AttributeType;
 
-// For each value of a kernel in ONNX's order (last axis first, rows and columns last), its place in TensorFlow's.
-function onnxOrder({ shape, size }) {
-  if (shape.length === 1) return Array.from({ length: size }, (_, i) => i);
-  const [rows, columns, inner, outer] = shape;
-  const taps = rows * columns;
-  return Array.from(
-    { length: size },
-    (_, i) => ((i % taps) * inner + (Math.floor(i / taps) % inner)) * outer + Math.floor(i / (taps * inner)),
-  );
+function attributeOf([name, value]) {
+  if (Array.isArray(value)) return { name, type: INTS, ints: value };
+  return typeof value === "string" ? { name, type: STRING, s: Buffer.from(value) } : { name, type: INT, i: value };
 }
 
-function initializerOf(weights, parameter) {
-  const { name, shape } = parameter;
-  const values = valuesOf(weights, parameter);
-  return {
-    name,
-    dims: shape.length === 1 ? shape : [shape[3], shape[2], shape[0], shape[1]],
-    dataType: TensorProto.DataType.FLOAT,
-    rawData: Buffer.from(Float32Array.from(onnxOrder(parameter), (place) => values[place]).buffer),
+function valueOf(name, elemType, sides) {
+  const dim = sides.map((side) => (typeof side === "string" ? { dimParam: side } : { dimValue: side }));
+  return { name, type: { tensorType: { elemType, shape: { dim } } } };
+}
+
+const capitalised = (name) => name[0].toUpperCase() + name.slice(1);
+
+/** (network, weights) -> the bytes of an ONNX model from `photo` (RGB bytes, row by row) to `maps` (one after another). */
+export function encodeModel({ build, parameters, outputs }, weights) {
+  const [nodes, initializer] = [[], []];
+  const constant = (values, dims, name = `constant${initializer.length}`) => {
+    initializer.push({ name, dims, dataType: FLOAT, rawData: Buffer.from(Float32Array.from(values).buffer) });
+    return name;
   };
-}
-
-function pictureOf(name, channels) {
-  const dim = [{ dimValue: 1 }, { dimParam: `${name}Rows` }, { dimParam: `${name}Columns` }, { dimValue: channels }];
-  return { name, type: { tensorType: { elemType: TensorProto.DataType.FLOAT, shape: { dim } } } };
-}
-
-/** (network, weights) -> the bytes of an ONNX model from `photo` to `maps`, both with their channels last. */
-export function encodeModel(network, weights) {
-  const nodes = [];
-  const node = (opType, input, attributes = {}, output = `value${nodes.length}`) => {
-    const attribute = Object.entries(attributes).map(([name, ints]) => ({
-      name,
-      ints,
-      type: AttributeProto.AttributeType.INTS,
-    }));
-    nodes.push({ opType, input, output: [output], attribute });
+  const node = (opType, operands, attributes = {}, output = `value${nodes.length}`) => {
+    const input = operands.map((operand) => (typeof operand === "number" ? constant([operand], []) : operand));
+    nodes.push({ opType, input, output: [output], attribute: Object.entries(attributes).map(attributeOf) });
     return output;
   };
+  function sliding(layer) {
+    const { before, after } = paddingOf(layer);
+    return { kernel_shape: layer.kernel, strides: layer.stride, pads: [...before, ...after] };
+  }
   const ops = {
-    convolve({ name, kernel, stride }, x) {
-      // TensorFlow's "same" padding: an odd pixel goes after the picture.
-      const pads = [Math.floor, Math.ceil].flatMap((round) => kernel.map((side, k) => round((side - stride[k]) / 2)));
-      return node("Conv", [x, `${name}.kernel`, `${name}.bias`], {
-        kernel_shape: kernel,
-        strides: stride,
-        pads,
-      });
-    },
-    enlarge: ({ name, kernel, stride }, x) =>
-      node("ConvTranspose", [x, `${name}.kernel`], { kernel_shape: kernel, strides: stride }),
-    add: (a, b) => node("Add", [a, b]),
-    relu: (x) => node("Relu", [x]),
+    convolve: (layer, x) =>
+      node(
+        layer.enlarges ? "ConvTranspose" : "Conv",
+        [x, `${layer.name}.kernel`, `${layer.name}.bias`],
+        sliding(layer),
+      ),
+    mix: (x, rows) => node("Conv", [x, constant(rows.flat(), [rows.length, rows[0].length, 1, 1])]),
+    pool: (x, side, stride) => node("AveragePool", [x], sliding({ kernel: [side, side], stride: [stride, stride] })),
+    enlarge: (x, factor) => node("Resize", [x, "", constant([1, 1, factor, factor], [4])], { mode: "linear" }),
+    concat: (list) => node("Concat", list, { axis: 1 }),
+    map: (x, name) => node(capitalised(name), [x]),
+    ...Object.fromEntries(
+      ["add", "sub", "mul", "div"].map((name) => [name, (x, other) => node(capitalised(name), [x, other])]),
+    ),
   };
-  node(
-    "Transpose",
-    [network.build(ops, node("Transpose", ["photo"], { perm: [0, 3, 1, 2] }))],
-    { perm: [0, 2, 3, 1] },
-    "maps",
-  );
+  for (const { name, shape, offset, size } of parameters)
+    constant(weights.subarray(offset, offset + size), shape, name);
+  const photo = node("Cast", [node("Transpose", ["photo"], { perm: [0, 3, 1, 2] })], { to: FLOAT });
+  node("Identity", [build(ops, photo)], {}, "maps");
   const graph = {
-    name: network.name,
+    name: "lumber",
     node: nodes,
-    initializer: network.parameters.map((parameter) => initializerOf(weights, parameter)),
-    input: [pictureOf("photo", INPUT_CHANNELS)],
-    output: [pictureOf("maps", network.channels.length)],
+    initializer,
+    input: [valueOf("photo", UINT8, [1, "height", "width", 3])],
+    output: [valueOf("maps", FLOAT, [1, outputs.length, "rows", "columns"])],
   };
   return ModelProto.encode({ irVersion: 8, opsetImport: [{ version: 17 }], graph }).finish();
 }
 
 /** (network, bytes from `encodeModel`) -> weights, so that training can go on from any exported model. */
-export function decodeWeights(network, bytes) {
+export function decodeWeights({ parameters, weightCount }, bytes) {
   const { initializer } = ModelProto.decode(bytes).graph;
-  const weights = flatArrayFor(network);
-  for (const parameter of network.parameters) {
-    const stored = initializer.find(({ name }) => name === parameter.name)?.rawData;
-    if (stored?.length !== 4 * parameter.size)
-      throw new Error(`The model was made for another network: ${parameter.name} differs.`);
-    const [from, to] = [new Float32Array(Uint8Array.from(stored).buffer), valuesOf(weights, parameter)];
-    onnxOrder(parameter).forEach((place, i) => (to[place] = from[i]));
+  const weights = new Float32Array(weightCount);
+  for (const { name, offset, size } of parameters) {
+    const stored = initializer.find((tensor) => tensor.name === name)?.rawData;
+    if (stored?.length !== 4 * size) throw new Error(`The model was made for another network: ${name} differs.`);
+    weights.set(new Float32Array(Uint8Array.from(stored).buffer), offset);
   }
   return weights;
 }

@@ -6,7 +6,7 @@ import { startingPointOf } from "../../core/analysis.js";
 import { MARKER_SIDE_MM } from "../../core/limits.js";
 import { deriveMeasurement } from "../../core/measurement.js";
 import { roundTo } from "../../core/statistics.js";
-import { analysePhoto } from "../../vision/index.js";
+import { analysePhoto } from "../../vision/node/analyse.js";
 import { photoFigures, setFigures } from "./figures.js";
 import { matchBoards } from "./matching.js";
 import { errorTiles, wholeOverlay, writeSheet } from "./pictures.js";

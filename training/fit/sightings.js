@@ -1,0 +1,66 @@
+// A sighting is one look at a labelled photo: {picture, view, truth, outlines, isClose}. Each outline has the `bundle` that it
+// truly lies on, if any. The looks are framed by the truth, so that they do not depend on the weights that are being fitted.
+import { readFile } from "node:fs/promises";
+import { area, between, bounds, containsPoint } from "../../core/geometry.js";
+import { look } from "../../vision/looks/look.js";
+import { decodePicture } from "../../vision/node/decode.js";
+import * as tools from "../../vision/node/tools.js";
+import { findOutlines } from "../../vision/outlines/find.js";
+import { middleOf } from "../../vision/outlines/shape.js";
+import { sidesOf, wholeOf } from "../../vision/picture/regions.js";
+import { framingFor } from "../../vision/search.js";
+import { createRandom } from "../scenes/random.js";
+
+export const SUBJECT = 0;
+// The scenes always frame the whole bundle, and people do not.
+const CUT_EVERY = 3;
+const FIRST_LOOK_PX = 768;
+// In thicknesses around the bundle, so that its neighbours show.
+const MARGIN = 7;
+// An outline is on a board when it is as thick to this factor.
+const THICKNESS_RATIO = 1.6;
+
+// Only on the right and at the bottom, so that the labels stay in place.
+async function cutThrough(picture, { boards }, random) {
+  const { left, top, right, bottom } = bounds(boards.flatMap(({ polygon }) => polygon));
+  const cut = (from, to, side) => Math.min(side, Math.round(from + (to - from) * random.between(0.75, 1.05)));
+  const size = { width: cut(left, right, picture.width), height: cut(top, bottom, picture.height) };
+  return { ...picture, ...size, data: await tools.resample(picture, wholeOf(size), size) };
+}
+
+const labelsOf = ({ boards, ignore, others }) =>
+  [...boards, ...ignore.map((polygon) => ({ polygon })), ...others].map(({ polygon, bundle = SUBJECT }) => ({
+    polygon,
+    bundle,
+    shape: { left: polygon, right: [] },
+    thickness: area(polygon) / Math.max(...Object.values(sidesOf(bounds(polygon)))),
+  }));
+
+function bundleUnder({ shape, thickness }, labels) {
+  const alike = labels.filter((label) => Math.abs(Math.log(label.thickness / thickness)) < Math.log(THICKNESS_RATIO));
+  const under = [0.2, 0.5, 0.8]
+    .map((share) => between(middleOf(shape.left), middleOf(shape.right), share))
+    .flatMap((probe) => alike.find(({ polygon }) => containsPoint(polygon, probe)) ?? []);
+  return under[1]?.bundle;
+}
+
+/** (the path of a photo's truth, its place in the set) -> Promise of its sightings: a first look and a close one, if it has boards. */
+export async function sightingsOf(path, place) {
+  const truth = JSON.parse(await readFile(path));
+  if (truth.boards.length === 0) return [];
+  const whole = await decodePicture(await readFile(path.replace(/json$/, "jpg")));
+  const picture = place % CUT_EVERY === 0 ? await cutThrough(whole, truth, createRandom(place)) : whole;
+  const labels = labelsOf(truth);
+  async function sighting(framing, isClose) {
+    const view = await look(picture, framing, tools);
+    const outlines = findOutlines(view, picture).map((outline) => ({
+      ...outline,
+      bundle: bundleUnder(outline, labels),
+    }));
+    return { picture, view, truth, outlines, isClose };
+  }
+  const scale = FIRST_LOOK_PX / Math.max(picture.width, picture.height);
+  const first = await sighting({ region: wholeOf(picture), scale, turn: 0 }, false);
+  const subject = labels.slice(0, truth.boards.length);
+  return [first, await sighting(framingFor(subject, subject, 0, MARGIN, picture), true)];
+}
