@@ -22,6 +22,28 @@ const importZones = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
   message: `${folder}/ may import ${allowed.join(", ") || "no other folder"}.`,
 }));
 
+// The steps of an analysis, in order. None may import a later one, nor the part that needs Node.
+const VISION_STEPS = [
+  "picture",
+  "markers",
+  "looks",
+  "outlines",
+  "stacks",
+  "joints",
+  "edges",
+  "plane",
+  "doubts",
+  "node",
+];
+const stepZones = [
+  ...VISION_STEPS.slice(0, -1).map((step, i) => ({
+    target: `vision/${step}`,
+    from: VISION_STEPS.slice(i + 1).map((later) => `vision/${later}`),
+    message: "A step may import only those before it.",
+  })),
+  { target: "vision/*.js", from: "vision/node", message: "The analysis must run outside Node too." },
+];
+
 const TESTS = ["**/test/**", "**/*.test.js"];
 const SPOKEN_PROPS = ["accessibilityLabel", "accessibilityHint", "aria-label", "label", "placeholder", "title", "hint"];
 
@@ -37,7 +59,7 @@ export default defineConfig([
     settings: { "import/ignore": ["node_modules"] },
   },
   { files: ["app/**/*.js", "app/**/*.mjs"], extends: [expo] },
-  { ignores: ["app/**", "core/**"], languageOptions: { globals: globals.nodeBuiltin } },
+  { ignores: ["app/**", "core/**", "vision/**"], languageOptions: { globals: globals.nodeBuiltin } },
   { files: ["app/*.config.js", "app/scripts/**", "app/test/**"], languageOptions: { globals: globals.node } },
   { files: ["app/test/**", "app/**/*.test.js"], languageOptions: { globals: globals.jest } },
   // These hand functions to a browser page.
@@ -61,7 +83,9 @@ export default defineConfig([
   },
   {
     ignores: TESTS,
-    rules: { "import/no-restricted-paths": ["error", { basePath: import.meta.dirname, zones: importZones }] },
+    rules: {
+      "import/no-restricted-paths": ["error", { basePath: import.meta.dirname, zones: [...importZones, ...stepZones] }],
+    },
   },
   {
     files: ["core/**"],
@@ -71,7 +95,15 @@ export default defineConfig([
       "no-restricted-imports": ["error", { patterns: ["react", "react-*", "expo", "expo-*"] }],
     },
   },
-  { files: ["core/test/**"], languageOptions: { globals: globals.nodeBuiltin } },
+  {
+    files: ["vision/**"],
+    ignores: [...TESTS, "vision/node/**"],
+    rules: {
+      "import/no-nodejs-modules": "error",
+      "no-restricted-imports": ["error", { patterns: ["sharp", "onnxruntime-*", "heic-decode", "libheif-js"] }],
+    },
+  },
+  { files: ["core/test/**", "vision/test/**", "vision/node/**"], languageOptions: { globals: globals.nodeBuiltin } },
   {
     files: ["app/App.js", "app/src/**/*.js"],
     ignores: TESTS,

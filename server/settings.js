@@ -26,7 +26,7 @@ export const DEFAULT_SETTINGS = {
   /** Photos analysed at once. Each analysis is a process of its own and uses several cores. */
   workers: Math.ceil(availableParallelism() / 4),
   /** The module whose `analysePhoto` the analysis processes call. */
-  analyserModule: fromHere("../vision/index.js"),
+  analyserModule: fromHere("../vision/node/analyse.js"),
   /** An analysis that takes longer fails. On PostgreSQL a dead worker's job is handed on after this long, too. */
   analysisTimeoutSeconds: 120,
   /** How often rows that wait for analysis are put back on the queue, in case their job was lost. */

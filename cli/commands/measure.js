@@ -47,7 +47,7 @@ async function readPhoto(path) {
 
 async function measurePhoto(path, form, { json, overlayPath, chosenStacks }) {
   const bytes = await readPhoto(path);
-  const { analysePhoto } = await import("../../vision/index.js");
+  const { analysePhoto } = await import("../../vision/node/analyse.js");
   const analysis = await analysePhoto(bytes);
   const unknown = chosenStacks?.find((id) => !analysis.survey.stacks.some((stack) => stack.id === id));
   if (unknown !== undefined) throw new Error(`There is no stack ${unknown}.`);
@@ -65,7 +65,7 @@ export function register(program) {
   const command = program
     .command("measure")
     .description("find and measure the boards in photos of bundle ends")
-    .argument("<photo...>", "JPEG, PNG, WebP or HEIC files")
+    .argument("<photo...>", "JPEG, PNG, WebP, HEIC or AVIF files")
     .requiredOption(
       "--thickness <size>",
       'board thickness: 25, "25,4" or "5/4 in"',

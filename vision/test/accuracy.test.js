@@ -2,40 +2,61 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { median } from "../../core/statistics.js";
-import { renderPhoto } from "../../training/scenes/photo.js";
+import { renderPhoto, renderSetPhoto } from "../../training/scenes/photo.js";
 import { FIRST_HELD_OUT_SEED } from "../../training/scenes/presets.js";
+import { CROWDED_SETTINGS } from "../../training/scenes/yard.js";
 import { measure, pairsOf, volumeError } from "./support.js";
 
 // The scenes are small, to be quick, and as untidy as any in training, so these figures are far below a real photo's.
 const SIZE = { width: 1280, height: 960 };
 const KINDS = ["random", "random", "random", "uniform", "uniform", "unedged", "unedged", "boules"];
+const LEAST_F1 = 0.8;
 
-test("a typical held-out bundle is measured well, and a bad result comes with a warning", async (t) => {
+async function scoresOf(t, photos) {
   const scenes = [];
-  for (const [i, kind] of KINDS.entries()) {
-    const { jpeg, truth } = await renderPhoto(FIRST_HELD_OUT_SEED + 100 + i, {
-      ...SIZE,
-      bundle: { kind, thicknessMm: 32 + 2 * i },
-    });
+  for (const render of photos) {
+    const { jpeg, truth } = await render();
     const found = await measure(jpeg, truth);
     const pairs = pairsOf(found, truth);
     scenes.push({
       f1: (2 * pairs.length) / (found.boards.length + truth.boards.length),
       widthErrorMm: median(pairs.map(({ board, label }) => Math.abs(board.widthMm - label.widthMm))),
       volumeError: volumeError(found, truth),
-      warnings: found.warnings,
+      notices: [...found.warnings, ...found.questions],
     });
-    t.diagnostic(`${kind}: ${JSON.stringify(scenes.at(-1))}`);
+    t.diagnostic(JSON.stringify(scenes.at(-1)));
   }
+  return scenes;
+}
+
+function assertWellMeasured(scenes) {
   const typical = (figure) => median(scenes.map((scene) => scene[figure]));
   assert.ok(typical("f1") >= 0.94);
   assert.ok(typical("widthErrorMm") <= 2.5);
   assert.ok(typical("volumeError") <= 0.03);
-  assert.deepEqual(
-    scenes.filter((scene) => scene.volumeError > 0.06 && scene.warnings.length === 0),
-    [],
-    "a large error is never silent",
+  const isPoor = (scene) => scene.f1 < LEAST_F1 || (scene.volumeError > 0.06 && scene.notices.length === 0);
+  assert.deepEqual(scenes.filter(isPoor), [], "no scene is below the floor, and a large error is never silent");
+}
+
+test("held-out bundles of each kind are measured well", async (t) => {
+  const photos = KINDS.map(
+    (kind, i) => () =>
+      renderPhoto(FIRST_HELD_OUT_SEED + 100 + i, { ...SIZE, bundle: { kind, thicknessMm: 32 + 2 * i } }),
   );
+  assertWellMeasured(await scoresOf(t, photos));
+});
+
+test("held-out bundles are measured well in any yard", async (t) => {
+  const photos = [300, 301, 302, 303, 304].map((seed) => () => renderPhoto(FIRST_HELD_OUT_SEED + seed, SIZE));
+  assertWellMeasured(await scoresOf(t, photos));
+});
+
+test("the marked bundle is told from its neighbours, however they stand", async (t) => {
+  const photos = CROWDED_SETTINGS.map(
+    (setting, i) => () =>
+      renderSetPhoto({ seed: FIRST_HELD_OUT_SEED + 400 + i, kind: "softwood", setting, markers: 2 }),
+  );
+  assertWellMeasured(await scoresOf(t, photos));
 });
 
 test("logs, bricks, cartons, planks and walls are seldom taken for a bundle", async () => {

@@ -4,7 +4,7 @@ import { test } from "node:test";
 import { crc32 } from "node:zlib";
 import fc from "fast-check";
 import sharp from "sharp";
-import { analysePhoto, PhotoError } from "../index.js";
+import { analysePhoto, PhotoError } from "../node/analyse.js";
 import { MAX_PHOTO_BYTES } from "../node/photo.js";
 import { decodePicture } from "../node/decode.js";
 import { assertWidths, measure, pairsOf, sample, volumeError, widthsOf } from "./support.js";

@@ -5,7 +5,7 @@ import { distance } from "../../core/geometry.js";
 import { project } from "../../core/plane.js";
 import { mean } from "../../core/statistics.js";
 import { mapShape, sizeOf } from "../outlines/shape.js";
-import { robustFit } from "../fitting.js";
+import { robustFit } from "../outlines/robust-fit.js";
 import { surveyFace } from "../plane/survey.js";
 import { BOARD_WIDTH_MM, faceScene, FRAME } from "./face-scene.js";
 

@@ -1,13 +1,14 @@
 import assert from "node:assert/strict";
 import { readFileSync } from "node:fs";
+import { startingPointOf } from "../../core/analysis.js";
 import { centroid, containsPoint } from "../../core/geometry.js";
-import { boardsFromAnalysis, deriveMeasurement } from "../../core/measurement.js";
+import { deriveMeasurement } from "../../core/measurement.js";
 import { sum } from "../../core/statistics.js";
 import { renderPhoto } from "../../training/scenes/photo.js";
 import { FIRST_HELD_OUT_SEED, NEAT_BUNDLE } from "../../training/scenes/presets.js";
 import { edgedProfile } from "../../training/scenes/profiles.js";
 import { createRandom } from "../../training/scenes/random.js";
-import { analysePhoto } from "../index.js";
+import { analysePhoto } from "../node/analyse.js";
 
 /** (name) -> {jpeg, truth} of a sample photo. */
 export function sample(name = "bundle") {
@@ -17,9 +18,9 @@ export function sample(name = "bundle") {
 
 /** (photo bytes, {thicknessMm, lumberType, referenceType}) -> Promise of the measurement, as a user would get it. */
 export async function measure(bytes, { thicknessMm, lumberType = "edged", referenceType = "marker_pair" }) {
-  const { boards, survey } = await analysePhoto(bytes);
+  const start = startingPointOf(await analysePhoto(bytes));
   const form = { thicknessMm, lumberType, referenceType, defaultLengthMm: 3000 };
-  return deriveMeasurement({ survey, form, boards: boardsFromAnalysis(boards) });
+  return deriveMeasurement({ ...start, form });
 }
 
 export const widthsOf = ({ boards }) => boards.map((board) => board.widthMm);
@@ -49,22 +50,24 @@ export function pairsOf({ boards }, truth) {
 
 /**
  * Renders a neat bundle of given boards. `layers` run from the bottom up, each a list of widths in mm or of
- * {width, jointMm (after it), front, cracks}. -> Promise<{jpeg, truth}>
+ * {width, jointMm (after it), front, cracks}, or else {onEdge: widths}. -> Promise<{jpeg, truth}>
  */
 export function photographLayers(layers, { thicknessMm = 25, ...options } = {}) {
   const random = createRandom(0);
-  const pitch = thicknessMm + 1.5;
-  const places = layers.flatMap((layer, level) => {
+  let height = 0;
+  const places = layers.flatMap((layer) => {
+    const [bottom, layerMm] = [height, layer.onEdge?.[0] ?? thicknessMm];
     let left = 0;
-    return layer.map((board) => {
-      const { width = board, jointMm = 3, ...rest } = board;
-      const x = left + width / 2;
-      left += width + jointMm;
-      return { ...edgedProfile(random, width, thicknessMm), x, y: (level + 0.5) * pitch, angle: 0, front: 0, ...rest };
+    height += layerMm + 1;
+    return (layer.onEdge ?? layer).map((board) => {
+      const { width = board, jointMm = 2, ...rest } = board;
+      const profile = edgedProfile(random, layer.onEdge ? thicknessMm : width, layerMm);
+      const x = left + profile.width / 2;
+      left += profile.width + jointMm;
+      return { ...profile, x, y: bottom + layerMm / 2, angle: 0, front: 0, ...rest };
     });
   });
-  const width = Math.max(...places.map((place) => place.x + place.width / 2));
-  const layout = { places, spacers: [], width, height: layers.length * pitch };
+  const layout = { places, spacers: [], width: Math.max(...places.map((place) => place.x + place.width / 2)), height };
   return renderPhoto(FIRST_HELD_OUT_SEED, {
     width: 1200,
     height: 900,

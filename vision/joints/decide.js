@@ -1,0 +1,114 @@
+// The one place where it is decided where one board ends and the next begins. There are three witnesses: the look that
+// found the outlines, a second network that reads each one's strip in finer detail, and the sizes of the bundle's boards.
+import { containsPoint, distance, vector } from "../../core/geometry.js";
+import { clamp, maxBy, median, sum } from "../../core/statistics.js";
+import { oddsFrom } from "../fitted.js";
+import { frameOf, polygonOf, sizeOf } from "../outlines/shape.js";
+import { jointOddsIn, weakestCoreOf } from "./cores.js";
+import { shapeOfParts } from "./outline.js";
+import { partsOf } from "./parts.js";
+import { interpretStrip } from "./reading.js";
+import { createSizeJudge } from "./regularity.js";
+import { rowsOf } from "./rows.js";
+import { readStrips } from "./strips.js";
+
+// In log-odds: where both networks are this sure of a joint, the sizes need not be asked.
+const SURE_JOINT = 3;
+
+// In a larger bundle the surest boards are left as they are, to keep it quick.
+const MAX_STRIPS = 200;
+
+const NO_JOINT = { odds: -Infinity };
+const UNREAD = { before: Infinity, after: Infinity, within: NO_JOINT, shift: 0 };
+
+// A strip suits a board that lies flat, and is no two boards high.
+const isReadable = (board, usualHeight) => board.width > 0.4 * board.height && board.height < 1.5 * usualHeight;
+
+// A run is the parts that are taken for one board.
+function sizeOfRun(parts) {
+  const width = distance(parts[0].left.points[1], parts.at(-1).right.points[1]);
+  return { width, height: parts[0].board.height, sources: parts.map((part) => part.board) };
+}
+
+function boardOf({ parts, weakest }, [before, after]) {
+  const shape = shapeOfParts(parts);
+  const { board } = maxBy(parts, (part) => part.stretches.length);
+  const shift = Math.abs(
+    Math.log(sizeOf(shape).width / sum([...new Set(parts.map((part) => part.board))].map(({ width }) => width))),
+  );
+  return { ...board, shape, ...sizeOf(shape), joints: { before, after, within: weakest, shift } };
+}
+
+// What the networks and the photo say of the place where two parts meet.
+function signsBetween({ right: end, board }, { left: start }, view) {
+  const { toFrame } = frameOf(board);
+  const [top, middle, bottom] = [0, 1, 2].map((k) =>
+    vector(toFrame(end.points[k]), toFrame(start.points[k])).map((px) => px / board.height),
+  );
+  return {
+    strip: clamp((end.odds + start.odds) / 2, -6, 6),
+    look: clamp(jointOddsIn(view, end.points, start.points), -6, 6),
+    gap: clamp(middle[0], 0, 0.5),
+    step: Math.min(0.3, Math.abs(top[1] + bottom[1])),
+  };
+}
+
+// Takes out the row's joints, the least likely first, until only likely ones are left.
+function settleRow(parts, view, oddsBySize, oddsOfJoint) {
+  const runs = parts.map((part, i) => ({
+    parts: [part],
+    weakest: NO_JOINT,
+    signs: i > 0 && signsBetween(parts[i - 1], part, view),
+  }));
+  function oddsBefore(i) {
+    if (i === 0 || i === runs.length) return Infinity;
+    const [first, second] = [runs[i - 1].parts, runs[i].parts];
+    const { signs } = runs[i];
+    const isSure = Math.min(signs.strip, signs.look) > SURE_JOINT;
+    const size = isSure ? 0 : -oddsBySize(...[first, second, [...first, ...second]].map(sizeOfRun));
+    return oddsOfJoint({ ...signs, size }, first.at(-1), second[0]);
+  }
+  for (;;) {
+    const odds = [...runs.keys(), runs.length].map(oddsBefore);
+    const weakest = odds.indexOf(Math.min(...odds));
+    if (odds[weakest] > 0) return runs.map((run, i) => boardOf(run, odds.slice(i, i + 2)));
+    const [kept, [joined]] = [runs[weakest - 1], runs.splice(weakest, 1)];
+    kept.parts.push(...joined.parts);
+    kept.weakest = maxBy(
+      [kept.weakest, joined.weakest, { odds: odds[weakest], point: joined.parts[0].left.points[1] }],
+      (joint) => joint.odds,
+    );
+  }
+}
+
+// An end that was moved outward can take in a piece that has an outline of its own, and no wood may count twice.
+const hasGrownOver = (board, piece) =>
+  piece.width < board.width &&
+  distance(board.centre, piece.centre) < board.width / 2 &&
+  containsPoint(polygonOf(board.shape), piece.centre);
+
+/**
+ * (the outlines of one bundle, their look, picture, {resample, runNetwork}) -> Promise of its boards, joined, cut and fitted
+ * anew. Each has `joints`: {before, after: the log-odds of the joints at its ends, within: {odds, point} of the likeliest
+ * that was not made, shift: by what share its width moved}. The fitting passes its own `oddsOfJoint(features, part, next part)`.
+ */
+export async function decideJoints(boards, view, picture, tools, oddsOfJoint = (signs) => oddsFrom("joint", signs)) {
+  const usualHeight = median(boards.map((board) => board.height));
+  const usualWidth = median(boards.map((board) => board.width));
+  const readable = boards
+    .filter((board) => isReadable(board, usualHeight))
+    .map((board) => ({ board, sureness: Math.min(weakestCoreOf(board, view).odds, (3 * board.width) / usualWidth) }))
+    .sort((a, b) => a.sureness - b.sureness)
+    .slice(0, MAX_STRIPS)
+    .map(({ board }) => board);
+  const strips = await readStrips(picture, readable, tools);
+  const parts = new Map(readable.map((board, i) => [board, partsOf(board, interpretStrip(strips[i], picture))]));
+  const wasRead = (board) => parts.get(board)?.length > 0;
+  const oddsBySize = createSizeJudge(boards.map((board) => ({ ...board, sources: [board] })));
+  const partsIn = (row) => row.flatMap((board) => parts.get(board));
+  const settled = rowsOf(boards.filter(wasRead)).flatMap((row) =>
+    settleRow(partsIn(row), view, oddsBySize, oddsOfJoint),
+  );
+  const all = [...settled, ...boards.filter((board) => !wasRead(board)).map((board) => ({ ...board, joints: UNREAD }))];
+  return all.filter((board) => !settled.some((other) => hasGrownOver(other, board)));
+}

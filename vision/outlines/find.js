@@ -1,0 +1,68 @@
+// An outline is {shape, ...its size, isCut, colour, presence, core, recessed, fill, misfit}, in the picture's pixels.
+// `presence`, `core` and `recessed` are the network's log-odds over it, `fill` is the share of it that its cells cover, and
+// `misfit` is how far its height is from what they say, on a log scale.
+import { clamp } from "../../core/statistics.js";
+import { CELL_PX, decodeReach, logOddsOf, probabilityOf } from "../looks/maps.js";
+import { sampleOf } from "../sampling.js";
+import { fitOutline } from "./fit.js";
+import { findPieces } from "./pieces.js";
+import { frameOf, isCutBy, mapShape, sizeOf } from "./shape.js";
+
+const MIN_CELLS = 12;
+const MAX_BOARD_DROP = 0.25;
+// Anything longer than this many times its thickness is a batten, or siding.
+const MAX_ASPECT = 30;
+// This many of a piece's cells tell its levels well enough.
+const SAMPLED_CELLS = 40;
+
+function levelAtShare(levelOf, cells, share) {
+  const levels = new Float32Array(Math.min(SAMPLED_CELLS, cells.length));
+  for (let i = 0; i < levels.length; i++) levels[i] = levelOf(sampleOf(cells, i));
+  return levels.sort()[Math.floor(share * levels.length)];
+}
+
+// [brightness, warmth, greenness], each on a log scale, from a few pixels along the middle.
+function colourOf(size, { data, width, height }) {
+  const { fromFrame } = frameOf(size);
+  const sums = [1, 1, 1];
+  for (const share of [-0.3, -0.2, -0.1, 0, 0.1, 0.2, 0.3]) {
+    const [x, y] = fromFrame([share * size.width, (share * size.height) / 2]);
+    const at = 3 * (clamp(Math.floor(y), 0, height - 1) * width + clamp(Math.floor(x), 0, width - 1));
+    for (let k = 0; k < 3; k++) sums[k] += data[at + k];
+  }
+  return [Math.log(sums[1]), Math.log(sums[0] / sums[2]), Math.log(sums[1] ** 2 / (sums[0] * sums[2]))];
+}
+
+// Null for a piece with no outline that a board could have.
+function outlineOf(cells, { maps, toPicture }, picture) {
+  if (cells.length < MIN_CELLS) return null;
+  const levelOf = (name, share) => levelAtShare((cell) => maps[name][cell], cells, share);
+  const presence = levelOf("board", 0.6);
+  // The lit wall or floor of a gap can cling to the board beside it, and shows as cells that are much less board-like.
+  const leastSolid = logOddsOf(Math.max(0, probabilityOf(presence) - MAX_BOARD_DROP));
+  const fitted = fitOutline(
+    cells.filter((cell) => maps.board[cell] > leastSolid),
+    maps,
+  );
+  if (!fitted) return null;
+  const shape = mapShape(fitted, toPicture);
+  const size = sizeOf(shape);
+  if (!(Math.max(size.width, size.height) < MAX_ASPECT * size.thickness)) return null;
+  const inLook = sizeOf(fitted);
+  const saidHeight = levelAtShare((cell) => decodeReach(maps.top[cell]) + decodeReach(maps.bottom[cell]), cells, 0.5);
+  return {
+    shape,
+    ...size,
+    isCut: isCutBy({ shape, ...size }, picture),
+    colour: colourOf(size, picture),
+    presence,
+    core: levelOf("core", 0.75),
+    recessed: levelOf("recessed", 0.5),
+    fill: Math.min(1, (cells.length * CELL_PX ** 2) / (inLook.width * inLook.height)),
+    misfit: Math.abs(Math.log(Math.max(1, saidHeight) / inLook.height)),
+  };
+}
+
+/** (a look, its picture) -> the outlines of all that may be a board, or a part of one. */
+export const findOutlines = (view, picture) =>
+  findPieces(view.maps).flatMap((cells) => outlineOf(cells, view, picture) ?? []);

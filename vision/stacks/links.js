@@ -1,0 +1,78 @@
+// Whether two groups that face each other are of one bundle.
+import { convexHull, cross, dot } from "../../core/geometry.js";
+import { clamp, mean, median } from "../../core/statistics.js";
+import { oddsFrom } from "../fitted.js";
+import { thicknessOf } from "../outlines/shape.js";
+
+// A group of this many outlines says all it can by its sizes, its colour and its extent.
+const FULL_GROUP = 12;
+
+const stepBetween = (first, second) => Math.min(1, Math.abs(first - second));
+
+// A group is asked about many times between two changes.
+function summaryOf(group) {
+  const { outlines } = group;
+  if (group.summary?.count === outlines.length) return group.summary;
+  const usual = (valueOf) => median(outlines.map(valueOf));
+  group.summary = {
+    count: outlines.length,
+    hull: convexHull(outlines.flatMap(({ shape }) => [shape.left[0], shape.right.at(-1)])),
+    aspect: usual(({ width, height }) => Math.abs(Math.log(width / height))),
+    colour: [0, 1].map((k) => usual(({ colour }) => colour[k])),
+    odds: Math.min(
+      6,
+      usual(({ odds }) => odds),
+    ),
+    cutShare: Math.min(1, 5 * mean(outlines.map(({ isCut }) => Number(isCut)))),
+  };
+  return group.summary;
+}
+
+// How far the two overlap on an axis, and how long each is there.
+function overlapOn(axis, summaries, along) {
+  const [one, other] = summaries.map(({ hull }) => hull.map((corner) => axis(along, corner)));
+  return {
+    shared: Math.min(Math.max(...one), Math.max(...other)) - Math.max(Math.min(...one), Math.min(...other)),
+    lengths: [one, other].map((places) => Math.max(...places) - Math.min(...places) + 1),
+  };
+}
+
+/** (group, one that it faces) -> {feature: value}: all that speaks for or against their being one bundle. */
+export function linkFeatures(first, second) {
+  const contacts = first.borders.get(second);
+  const [smaller, larger] = [first, second].map(summaryOf).sort((a, b) => a.count - b.count);
+  const isBelow = mean(contacts.map((contact) => Number(contact.isBelow))) >= 0.5;
+  const border = contacts.filter((contact) => contact.isBelow === isBelow);
+  const [alongBorder, acrossBorder] = (isBelow ? [dot, cross] : [cross, dot]).map((axis) =>
+    overlapOn(axis, [smaller, larger], border[0].first.along),
+  );
+  const sharedOf = ({ shared, lengths }) => clamp(shared / Math.min(...lengths), 0, 1);
+  const rareGap = median(border.map((contact) => contact.rarity * clamp(contact.gap, 0, 1)));
+  const bulk = Math.min(1, Math.log(smaller.count) / Math.log(FULL_GROUP));
+  const gap = Math.log1p(Math.max(0, median(border.map((contact) => contact.gap))));
+  const thicknesses = ["first", "second"].map((side) =>
+    Math.log(thicknessOf(contacts.map((contact) => contact[side]))),
+  );
+  return {
+    bulk,
+    gap,
+    bulkGapBelow: isBelow ? bulk * gap : 0,
+    bulkGapBeside: isBelow ? 0 : bulk * gap,
+    layerStep: isBelow ? 0 : 1 - mean(border.map((contact) => contact.facing)),
+    thicknessStep: stepBetween(...thicknesses),
+    turn: Math.min(0.3, median(contacts.map((contact) => Math.abs(cross(contact.first.along, contact.second.along))))),
+    aspectStep: bulk * stepBetween(smaller.aspect, larger.aspect),
+    brightnessStep: bulk * stepBetween(smaller.colour[0], larger.colour[0]),
+    warmthStep: bulk * stepBetween(smaller.colour[1], larger.colour[1]),
+    rareGapBelow: isBelow ? rareGap : 0,
+    rareGapBeside: isBelow ? 0 : rareGap,
+    overhang: 1 - sharedOf(alongBorder),
+    interlock: sharedOf(acrossBorder),
+    cutStep: bulk * stepBetween(smaller.cutShare, larger.cutShare),
+    sureness: Math.min(smaller.odds, larger.odds),
+    surenessStep: Math.abs(smaller.odds - larger.odds),
+  };
+}
+
+/** As `linkFeatures` -> the log-odds that they are one bundle. */
+export const linkOdds = (first, second) => oddsFrom("link", linkFeatures(first, second));

@@ -1,0 +1,90 @@
+// Stacks and the choice among them, on made-up outlines at any angle, so that the right answer is known.
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import fc from "fast-check";
+import { chooseStacks } from "../stacks/choose.js";
+import { contactsAmong } from "../stacks/contacts.js";
+import { findParts } from "../stacks/find.js";
+import { boardAt, check, HEIGHT, placings } from "./outlines.js";
+
+const [WIDTH, COLUMNS, LAYERS, SURE] = [150, 6, 8, 6];
+const PICTURE = { width: 8000, height: 8000 };
+const MARKER_SIDE = 120;
+const centred = (place) => (point) => place(point).map((value, k) => 4000 + value - place([450, 170])[k]);
+
+// A block of boards as a faultless network would see it. Every other layer is shifted, so that the joints are staggered.
+function blockAt(place, [left, top], { sticker = 0 } = {}) {
+  return Array.from({ length: COLUMNS * LAYERS }, (_, i) => {
+    const [column, layer] = [i % COLUMNS, Math.floor(i / COLUMNS)];
+    const jointAt = (k) => left + k * WIDTH + (k % COLUMNS && layer % 2 ? WIDTH / 3 : 0);
+    const span = [jointAt(column), jointAt(column + 1) - 2];
+    const board = boardAt(place, span, span, top + layer * (HEIGHT + 2 + sticker));
+    return { ...board, presence: SURE, odds: SURE, colour: [7, 0.5, 0], isCut: false };
+  });
+}
+const [BLOCK_WIDTH, BLOCK_HEIGHT] = [COLUMNS * WIDTH, LAYERS * (HEIGHT + 2)];
+
+const markersAt = (place, ...centres) =>
+  centres.map(([x, y], id) => ({
+    id,
+    corners: [
+      [-1, -1],
+      [1, -1],
+      [1, 1],
+      [-1, 1],
+    ].map(([u, v]) => place([x + (u * MARKER_SIDE) / 2, y + (v * MARKER_SIDE) / 2])),
+  }));
+
+function choose(blocks, markers = []) {
+  const contacts = contactsAmong(blocks.flat());
+  const { stacks, chosen, isUnsure } = chooseStacks(findParts(blocks.flat(), contacts), contacts, markers, PICTURE);
+  const counts = blocks.map((block) => block.filter((board) => chosen.flat().includes(board)).length / block.length);
+  return { stacks: stacks.length, counts, isUnsure };
+}
+
+test("layers on even stickers are one stack, however thick those are", () =>
+  check(placings.map(centred), fc.integer({ min: 0, max: 2 * HEIGHT }), (place, sticker) => {
+    assert.deepEqual(choose([blockAt(place, [0, 0], { sticker })]), { stacks: 1, counts: [1], isUnsure: false });
+  }));
+
+test("a batten parts a bundle into two stacks, and markers at its corners take both", () =>
+  check(placings.map(centred), fc.integer({ min: HEIGHT, max: 1.5 * HEIGHT }), (place, batten) => {
+    const blocks = [blockAt(place, [0, 0]), blockAt(place, [0, BLOCK_HEIGHT + batten])];
+    const markers = markersAt(place, [70, -90], [BLOCK_WIDTH + 100, 2 * BLOCK_HEIGHT + batten - 70]);
+    assert.deepEqual(choose(blocks, markers), { stacks: 2, counts: [1, 1], isUnsure: false });
+  }));
+
+test("of three bundles on top of each other, the one between the markers is chosen", () =>
+  check(placings.map(centred), fc.integer({ min: 0, max: 2 }), (place, marked) => {
+    const topOf = (i) => (i - 1) * (BLOCK_HEIGHT + 90);
+    const markers = markersAt(
+      place,
+      [-100, topOf(marked) + 70],
+      [BLOCK_WIDTH + 100, topOf(marked) + BLOCK_HEIGHT - 70],
+    );
+    const { counts, isUnsure } = choose(
+      [0, 1, 2].map((i) => blockAt(place, [0, topOf(i)])),
+      markers,
+    );
+    assert.deepEqual([counts, isUnsure], [[0, 1, 2].map((i) => Number(i === marked)), false]);
+  }));
+
+test("of two bundles that touch, the one under the markers is chosen", () =>
+  check(placings.map(centred), fc.integer({ min: 0, max: 1 }), (place, marked) => {
+    const leftOf = (i) => i * (BLOCK_WIDTH + 10);
+    const markers = markersAt(place, [leftOf(marked) + 100, -90], [leftOf(marked) + BLOCK_WIDTH - 100, -90]);
+    const { counts } = choose(
+      [0, 1].map((i) => blockAt(place, [leftOf(i), 0])),
+      markers,
+    );
+    assert.deepEqual(
+      counts,
+      [0, 1].map((i) => Number(i === marked)),
+    );
+  }));
+
+test("two like bundles with no markers, and neither in the middle, raise the question", () =>
+  check(placings.map(centred), (place) => {
+    const blocks = [-1, 1].map((side) => blockAt(place, [side * (BLOCK_WIDTH / 2 + 100), 0]));
+    assert.equal(choose(blocks).isUnsure, true);
+  }));
