@@ -40,6 +40,7 @@ test.describe("review", () => {
 
     await bundleRows(page).first().tap();
     await expect(text(page, "Is the thickness right?")).toBeInViewport();
+    await expect(page.getByTestId("photo-questions").first()).toBeInViewport();
     await tap(page, "Request redo");
     await fill(page, { Comment: "Check the thickness." });
     await tap(page, "Send request");

@@ -1,56 +1,28 @@
 import { StyleSheet } from "react-native";
 import Svg, { Image, Path } from "react-native-svg";
-import { bounds, centroid } from "../../../../core/geometry.js";
-import { choicesOf } from "../../../../core/measurement.js";
-import { isHandEdited, isUnchecked, openGaps } from "../../../../core/review.js";
-import { boardAt } from "../../../../core/selection.js";
+import { bounds } from "../../../../core/geometry.js";
 import { liveBoards } from "../../../../core/tally.js";
 import { lengthsOf } from "../../editing/lengths";
 import { usePhotoUri } from "../../hooks/usePhotoUri";
 import { colors, outline } from "../../theme";
 import { padRect } from "../../utils/viewport";
-import { CasedPath } from "../results/CasedPath";
+import { LeftOutStacks } from "../results/LeftOutStacks";
 import { outlinesPath } from "../results/sketch";
-import { MARK_OUTLINES } from "./ReviewKey";
+import { ReviewMarks } from "./ReviewMarks";
 
-// Shares of the bundle's size. There is more room above and below, where the buttons and the sheet overlap the photo.
-const MARGIN = { x: 0.08, y: 0.2 };
+// A share of the bundle's width.
+const MARGIN = 0.04;
 const LINE_WIDTH = 1 / 300;
-// The middle of a board that was split can lie on the cut.
-const SEAM_PX = 2;
 const ODD_LENGTH_OPACITY = 0.5;
 const LIT_OPACITY = 0.6;
 
-function viewOf({ photoWidth, photoHeight }, boards) {
-  if (boards.length === 0) return { left: 0, top: 0, right: photoWidth, bottom: photoHeight };
-  const box = bounds(boards.flatMap((board) => board.polygon));
-  return padRect(box, MARGIN.x * (box.right - box.left), MARGIN.y * (box.bottom - box.top));
-}
-
-/** A board that no longer counts is crossed out, unless others have taken its place. */
-function pathOfMarked({ polygon, deleted }, boards) {
-  if (!deleted) return outlinesPath([polygon]);
-  if (boardAt(boards, centroid(polygon), SEAM_PX)) return "";
-  const { left, top, right, bottom } = bounds(polygon);
-  return `${outlinesPath([polygon])}M${left} ${top}L${right} ${bottom}M${left} ${bottom}L${right} ${top}`;
-}
-
-/** What a reviewer should look at. */
-function ReviewMarks({ measurement, lineWidth }) {
-  const { boards = [], survey } = measurement;
-  const marked = {
-    handEdits: boards.filter(isHandEdited),
-    doubts: [...boards.filter(isUnchecked), ...openGaps(survey, choicesOf(measurement), boards)],
-  };
-  return Object.entries(marked).map(([name, places]) => (
-    <CasedPath
-      key={name}
-      d={places.map((place) => pathOfMarked(place, boards)).join("")}
-      width={lineWidth}
-      color={MARK_OUTLINES[name].color}
-      dash={MARK_OUTLINES[name].dash?.map((length) => length * lineWidth)}
-    />
-  ));
+/** The bundle, and while nobody has said which boards it is, the other stacks too. */
+function subjectOf({ photoWidth, photoHeight, boards = [], leftOut = [], questions }) {
+  const shown = questions?.includes("which_boards") ? [...boards, ...leftOut] : boards;
+  if (shown.length === 0) return { left: 0, top: 0, right: photoWidth, bottom: photoHeight };
+  const box = bounds(shown.flatMap((board) => board.polygon));
+  const margin = MARGIN * (box.right - box.left);
+  return padRect(box, margin, margin);
 }
 
 function LengthOutlines({ measurement, lineWidth }) {
@@ -73,12 +45,12 @@ function Outlines({ boards, ...paint }) {
 
 /**
  * Fills its parent with the bundle's photo, framed on the boards and outlined in the colours of their lengths.
- * Given `lit` boards, it marks only those.
+ * Given `lit` boards, it marks only those. `viewAround` widens the boards' rectangle to the one to show.
  */
-export function OutlinedPhoto({ measurement, lit }) {
+export function OutlinedPhoto({ measurement, lit, viewAround = (rect) => rect }) {
   const thumbnail = usePhotoUri(measurement, "thumbnail");
   const uri = usePhotoUri(measurement, "preview") ?? thumbnail;
-  const { left, top, right, bottom } = viewOf(measurement, measurement.boards ?? []);
+  const { left, top, right, bottom } = viewAround(subjectOf(measurement));
   const lineWidth = (right - left) * LINE_WIDTH;
   return (
     <Svg
@@ -88,6 +60,7 @@ export function OutlinedPhoto({ measurement, lit }) {
       style={StyleSheet.absoluteFill}
     >
       {uri && <Image href={{ uri }} width={measurement.photoWidth} height={measurement.photoHeight} />}
+      {measurement.leftOut?.length > 0 && <LeftOutStacks boards={measurement.leftOut} scale={1 / lineWidth} />}
       {lit ? (
         <Outlines
           testID="lit-boards"

@@ -5,13 +5,14 @@ import { colors, radius, space } from "../../theme";
 import { marksOf } from "../../utils/review";
 import { Text } from "../Text";
 
-/** How the boards of each kind of mark are outlined on the photo. `dash` is in line widths. */
+/** How the boards of each kind of mark are outlined on the photo. `dash` and `weight` are in line widths. */
 export const MARK_OUTLINES = {
+  questions: { color: colors.danger, weight: 2 },
   doubts: { color: colors.warning, dash: [3, 2] },
   handEdits: { color: colors.onDark },
 };
 
-/** Counts the marked boards, and says how the photo above shows them. */
+/** Counts the marks, and says how the photo above shows them. */
 export function ReviewKey({ measurement }) {
   const { t } = useTranslation();
   const marks = marksOf(measurement).filter(({ name }) => name in MARK_OUTLINES);
