@@ -56,7 +56,8 @@ test("a measurement unchanged for over 30 days comes as a summary", async () => 
   const updatedAt = new Date(Date.now() - 31 * 24 * 3600 * 1000).toISOString();
   await server.db.updateTable("measurements").set({ updatedAt }).where("id", "=", summary.id).execute();
 
-  assert.deepEqual((await client.sync()).measurements, [{ ...summary, updatedAt }]);
+  const { grid, ...tally } = summary.tally;
+  assert.deepEqual((await client.sync()).measurements, [{ ...summary, tally, updatedAt }]);
   assert.deepEqual(await client.reload(summary), { ...measurement, updatedAt });
 });
 
