@@ -61,10 +61,23 @@ export async function readStock(db, account, asOf) {
 
 /** Resolves to the bundles behind one row of that stock, as they were then. */
 export async function readStockBundles(db, accountId, { asOf, ...product }) {
+  const wanted = productKey(product);
+  const isWanted = (entry) => productKey(entry) === wanted;
+  // The database cannot fold names, so it is told how this product's species has been spelt.
+  const spellings = await db
+    .selectFrom("stockEntries")
+    .select(["species", "grade", "thicknessMm"])
+    .distinct()
+    .where("accountId", "=", accountId)
+    .execute();
   const bundles = await entriesInStock(db, accountId, asOf)
     .select(["measurementId as id", ...BUNDLE_COLUMNS])
     .where("thicknessMm", "=", product.thicknessMm)
+    .where(
+      "species",
+      "in",
+      [product, ...spellings.filter(isWanted)].map(({ species }) => species),
+    )
     .execute();
-  const wanted = productKey(product);
-  return inCodeOrder(bundles.filter((bundle) => productKey(bundle) === wanted));
+  return inCodeOrder(bundles.filter(isWanted));
 }
