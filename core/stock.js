@@ -1,6 +1,7 @@
 // What a yard has, by product: a species, a thickness and a grade. An amount is {bundles, pieces, volumeM3, boardFeet}.
 import { isPublished } from "./rights.js";
 import { groupBy, maxBy, sum } from "./statistics.js";
+import { headlineOf } from "./tally.js";
 import { bundleThickness } from "./tally-text.js";
 import { nameKey } from "./validation.js";
 
@@ -14,10 +15,10 @@ export function loadingRefusal(bundle, loadId) {
   return isPublished(bundle) ? null : "not_in_stock";
 }
 
-/** A bundle counts by its own rule. One that was stored without a tally is as measured. */
+/** A bundle counts by its own rule. */
 function amountOf(bundle) {
-  const { volumeM3, boardFeet } = bundle.tally ?? bundle;
-  return { bundles: 1, pieces: bundle.boardCount, volumeM3, boardFeet };
+  const { pieces, volumeM3, boardFeet } = headlineOf(bundle);
+  return { bundles: 1, pieces, volumeM3, boardFeet };
 }
 
 export const withAmount = (bundle) => ({ ...bundle, ...amountOf(bundle) });

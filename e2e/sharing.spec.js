@@ -1,18 +1,11 @@
-import { readFile } from "node:fs/promises";
 import { read, utils } from "@e965/xlsx";
 import { readPdf } from "../vision/test/read-pdf.js";
 import { expect, test } from "./support/fixtures.js";
-import { button, tap, text } from "./support/steps.js";
+import { button, download, tap, text } from "./support/steps.js";
 
 async function openSubmitted({ team: { measurer }, openApp }, fields) {
   const bundle = await measurer.move(await measurer.measure(fields), "submitted");
   return { bundle, page: await openApp(measurer, { screen: "Detail", id: bundle.id }) };
-}
-
-/** Taps a button that hands out a file, and resolves to its {name, bytes}. */
-async function download(page, buttonName) {
-  const [file] = await Promise.all([page.waitForEvent("download"), tap(page, buttonName)]);
-  return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) };
 }
 
 test("check 9: each export has one row for each board, and the PDF opens in the viewer", async ({ team, openApp }) => {

@@ -1,4 +1,3 @@
-import { readFile } from "node:fs/promises";
 import { read, utils } from "@e965/xlsx";
 import { accepted, Client } from "../server/test/support/client.js";
 import { testPhoto } from "../server/test/support/photos.js";
@@ -10,6 +9,7 @@ import {
   bundleRows,
   button,
   choose,
+  download,
   emptyHome,
   expectStatus,
   field,
@@ -22,11 +22,6 @@ import {
 } from "./support/steps.js";
 
 test.use({ stackSettings: { standIn: true } });
-
-async function download(page, buttonName) {
-  const [file] = await Promise.all([page.waitForEvent("download"), tap(page, buttonName)]);
-  return readFile(await file.path());
-}
 
 // The draft's boards, but for a first one of 109 mm and a second of 114 mm. Each total is worked out by hand.
 const withOddWidths = (client) => (draft) =>
@@ -57,14 +52,14 @@ for (const [rule, name, units, total] of RULES) {
     await expect(text(page, `Tally rule: ${name}`)).toBeVisible();
     await expect(page.getByRole("table").getByRole("row").last()).toContainText(total);
 
-    const [sheet] = await readPdf(await download(page, "Share"));
+    const [sheet] = await readPdf((await download(page, "Share")).bytes);
     for (const words of [total, name]) expect(sheet.text).toContain(words);
     await tap(page, "Export");
-    const grid = Object.values(read(await download(page, "XLS")).Sheets)[1];
+    const grid = Object.values(read((await download(page, "XLS")).bytes).Sheets)[1];
     const [, , m3, feet] = utils.sheet_to_json(grid, { header: 1, raw: false }).find(([label]) => label === "Total");
     expect([`${m3} m³`, `${feet} bf`]).toContain(total);
     await tap(page, "Print tag");
-    expect(String(await download(page, "Share ZPL file"))).toContain(`^FD${total}^FS`);
+    expect(String((await download(page, "Share ZPL file")).bytes)).toContain(`^FD${total}^FS`);
 
     const { key } = accepted(await team.supervisor.post("/integration/key"));
     const [{ tally }] = accepted(await new Client(server, { token: key }).get("/api/v1/measurements")).measurements;
@@ -180,5 +175,5 @@ test("the supervisor's rule starts the form, which then remembers the last", asy
     await expectStatus(page, "Submitted");
   }
   await tap(page, "Print tag");
-  expect(String(await download(page, "Share ZPL file"))).toContain("^PW1200");
+  expect(String((await download(page, "Share ZPL file")).bytes)).toContain("^PW1200");
 });

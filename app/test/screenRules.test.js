@@ -1,8 +1,9 @@
+import { totalOfBundles } from "../../core/stock.js";
 import { assert, constantFrom, integer, property } from "fast-check";
 import { bundleCodeKey, bundleEntrySchema } from "../../core/validation.js";
 import { nextForm, nextRule } from "../src/components/bundle/nextBundle";
 import { entryOf, sizesInUnits, suggestSpecies } from "../src/utils/bundleForm";
-import { examplesOf, filterBundles, listBundles, NO_FILTER, totalsOfBundles } from "../src/components/home/listing";
+import { examplesOf, filterBundles, listBundles, NO_FILTER } from "../src/components/home/listing";
 import { singleFlight } from "../src/utils/concurrency";
 import { detailActions } from "../src/components/detail/detailActions";
 import { isClean } from "../src/utils/review";
@@ -49,6 +50,24 @@ describe("the inventory list", () => {
     expect(codesListed(fields, { search: "1" })).toEqual(["1", "12", "21"]);
   });
 
+  test.each([
+    ["7", ["7", "170", "loaded"]],
+    [" LOAD  7", ["loaded"]],
+    ["#7", ["loaded"]],
+    ["möbel", ["loaded", "other"]],
+    ["shed WET", ["noted"]],
+    ["wet yard", []],
+  ])("searches codes, then loads, customers and notes, for %s", (search, expected) => {
+    const fields = [
+      { bundleCode: "loaded", load: { number: 7, customer: "MÖBEL Nord" }, createdAt: now.toISOString() },
+      { bundleCode: "other", load: { number: 17, customer: "Möbel Süd" }, createdAt: new Date(0).toISOString() },
+      { bundleCode: "noted", notes: "Wet ends.\nIn the north shed." },
+      { bundleCode: "170" },
+      { bundleCode: "7" },
+    ];
+    expect(codesListed(fields, { search })).toEqual(expected);
+  });
+
   test("gives the supervisor the submitted bundles to review, the riskiest first", () => {
     const fields = [
       { bundleCode: "clean" },
@@ -71,7 +90,7 @@ describe("the inventory list", () => {
     const item = (measurementId) => ({ kind: "new", measurementId, payload: FORM, createdAt: now.toISOString() });
     const listed = listBundles(summaries, [item("waiting"), item(stored[3].id)]);
     expect(listed.map(({ status }) => status)).toEqual(["queued", "draft", "archived", "draft", "submitted"]);
-    expect(totalsOfBundles(listed)).toMatchObject({ bundleCount: 5, boardCount: 8 });
+    expect(totalOfBundles(listed)).toMatchObject({ bundles: 5, pieces: 8 });
   });
 });
 

@@ -1,3 +1,4 @@
+import { readFile } from "node:fs/promises";
 import { expect } from "@playwright/test";
 
 // Screens under the top one stay in the page, hidden, so each of these looks only at what shows.
@@ -29,6 +30,12 @@ export async function openFromMenu(page, entry) {
 export async function givePhoto(page, photo, buttonName = "Choose a photo") {
   const [chooser] = await Promise.all([page.waitForEvent("filechooser"), tap(page, buttonName)]);
   await chooser.setFiles(Buffer.isBuffer(photo) ? { name: "photo.jpg", mimeType: "image/jpeg", buffer: photo } : photo);
+}
+
+/** Taps a button that hands out a file, and resolves to its {name, bytes}. */
+export async function download(page, buttonName) {
+  const [file] = await Promise.all([page.waitForEvent("download"), tap(page, buttonName)]);
+  return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) };
 }
 
 export const FIRST_BUNDLE = { Species: "Spruce", Thickness: "38", "Default length": "4000" };

@@ -21,9 +21,9 @@ const PASSING_STATUSES = [401, 408, 429];
 /** Whether sending the same again would meet the same ApiError. */
 export const isRefusal = ({ status }) => status >= 400 && status < 500 && !PASSING_STATUSES.includes(status);
 
-const STALE_CODES = ["version_conflict", "wrong_status", "locked", "forbidden", "not_found"];
+const STALE_CODES = ["version_conflict", "wrong_status", "locked", "shipped", "load_shipped", "forbidden", "not_found"];
 
-/** Whether a request was refused because its bundle had moved on. */
+/** Whether a request was refused because its bundle or load had moved on. */
 export const isStale = ({ code }) => STALE_CODES.includes(code);
 
 /** The error for silence, and for a reply that is not our server's, such as a Wi-Fi login page. */

@@ -6,12 +6,19 @@ import { api } from "./client";
 // Somebody is waiting for it, and a report is about a megabyte.
 const EXPORT_TIMEOUT_MS = 60_000;
 
-/** A measurement's tally as "csv", "xls" or "pdf". */
-export async function fetchExport(id, format, language) {
+async function fetchDocument(path, request) {
   const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
-  const { url, fileName, contentType } = await api.post(`/measurements/${id}/exports`, { format, language, timeZone });
+  const { url, fileName, contentType } = await api.post(`${path}/exports`, { ...request, timeZone });
   return { name: fileName, contentType, content: await api.bytes(url, { timeoutMs: EXPORT_TIMEOUT_MS }) };
 }
+
+/** A measurement's tally as "csv", "xls" or "pdf". */
+export const fetchExport = (id, format, language) => fetchDocument(`/measurements/${id}`, { format, language });
+
+export const fetchPackingList = (id, format, language) => fetchDocument(`/loads/${id}`, { format, language });
+
+/** The stock at an ISO time, or with null as it is now. */
+export const fetchStockFile = (asOf, format, language) => fetchDocument("/stock", { asOf, format, language });
 
 /** The ZPL of a tag's layout. Letters that a label printer's font lacks are drawn from outlines that the server has. */
 export async function buildTagFile(layout, bundleCode) {

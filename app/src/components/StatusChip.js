@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { LOAD_ICON } from "./loads/LoadPill";
 import { Pill } from "./Pill";
 
 export const STATUS_LOOKS = {
@@ -15,8 +16,9 @@ export const STATUS_LOOKS = {
 const UNSETTLED = { tone: "warning", icon: "alert-circle-outline" };
 
 /** A tally that was submitted with open questions or unchecked doubts gets no green tick. */
-export function StatusChip({ status, isUnsettled }) {
+export function StatusChip({ status, isUnsettled, shippedAt }) {
   const { t } = useTranslation();
+  if (shippedAt) return <Pill icon={LOAD_ICON} label={t("trade.shipping.shipped")} />;
   return (
     <Pill
       label={t(`trade.statuses.${status}`)}

@@ -9,10 +9,14 @@ import { ExportPreviewScreen } from "../screens/ExportPreviewScreen";
 import { HelpScreen } from "../screens/HelpScreen";
 import { HomeScreen } from "../screens/HomeScreen";
 import { IntegrationScreen } from "../screens/IntegrationScreen";
+import { LoadScreen } from "../screens/LoadScreen";
+import { LoadsScreen } from "../screens/LoadsScreen";
 import { MarkerSheetsScreen } from "../screens/MarkerSheetsScreen";
+import { PackingListScreen } from "../screens/PackingListScreen";
 import { ResultsScreen } from "../screens/ResultsScreen";
 import { SettingsScreen } from "../screens/SettingsScreen";
 import { SignInScreen } from "../screens/SignInScreen";
+import { StockScreen } from "../screens/StockScreen";
 import { TagScreen } from "../screens/TagScreen";
 import { TeamScreen } from "../screens/TeamScreen";
 import { TutorialScreen } from "../screens/TutorialScreen";
@@ -27,6 +31,10 @@ const SIGNED_IN_SCREENS = {
   Detail: DetailScreen,
   ExportPreview: ExportPreviewScreen,
   Tag: TagScreen,
+  Stock: StockScreen,
+  Loads: LoadsScreen,
+  Load: LoadScreen,
+  PackingList: PackingListScreen,
   Team: TeamScreen,
   Account: AccountScreen,
   Integration: IntegrationScreen,

@@ -1,7 +1,7 @@
 import { currentUser } from "../state/sessionStore";
 import { APP_SCHEME, readInvite } from "../utils/inviteLink";
 
-const SCREENS_OF_A_BUNDLE = ["Results", "Detail"];
+const SCREENS_WITH_AN_ID = ["Results", "Detail", "Load"];
 
 /**
  * Makes invite links, and the browser's Back button and reload, work. The screen is named in the query, because paths
@@ -23,7 +23,7 @@ export const linking = {
     if (invite && !currentUser()) return { routes: [{ name: "SignIn", params: { invite } }] };
 
     const [name, id] = [query.get("screen"), query.get("id")];
-    if (!SCREENS_OF_A_BUNDLE.includes(name) || !/^[\da-f-]{36}$/.test(id)) return undefined;
+    if (!SCREENS_WITH_AN_ID.includes(name) || !/^[\da-f-]{36}$/.test(id)) return undefined;
     return { routes: [{ name: "Home" }, { name, params: { id } }] };
   },
 };

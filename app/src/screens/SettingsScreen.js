@@ -8,7 +8,7 @@ import { Chip, ChipGroup } from "../components/Chip";
 import { Screen } from "../components/Screen";
 import { Segmented } from "../components/Segmented";
 import { MarkerSide } from "../components/settings/MarkerSide";
-import { SpeciesList } from "../components/settings/SpeciesList";
+import { NameList } from "../components/settings/NameList";
 import { TeamTally } from "../components/settings/TeamTally";
 import { Text } from "../components/Text";
 import { useOnline } from "../state/connectionStore";
@@ -17,6 +17,7 @@ import { changeSettings, useSettingsStore } from "../state/settingsStore";
 import { chooseLanguage } from "../sync/language";
 
 const LANGUAGE_CHOICES = ["device", ...LANGUAGES];
+const TEAM_LIST_TITLES = { species: "settings.species.team", grades: "stock.grades.team" };
 
 export function SettingsScreen() {
   const { t } = useTranslation();
@@ -68,21 +69,26 @@ export function SettingsScreen() {
       {account?.markerSideMm && (
         <MarkerSide markerSideMm={account.markerSideMm} units={settings.units} online={online} />
       )}
-      <SpeciesList
+      <NameList
+        kind="species"
         title={t("settings.species.own")}
         note={t("settings.species.ownNote")}
-        species={settings.speciesList}
+        names={settings.speciesList}
         onChange={(speciesList) => changeSettings({ speciesList })}
       />
-      {user.role === "supervisor" && account && (
-        <SpeciesList
-          title={t("settings.species.team")}
-          note={t(online ? "settings.species.teamNote" : "common.offline")}
-          species={account.species}
-          disabled={!online}
-          onChange={(species) => updateAccount({ species })}
-        />
-      )}
+      {user.role === "supervisor" &&
+        account &&
+        Object.entries(TEAM_LIST_TITLES).map(([kind, titleKey]) => (
+          <NameList
+            key={kind}
+            kind={kind}
+            title={t(titleKey)}
+            note={t(online ? "settings.species.teamNote" : "common.offline")}
+            names={account[kind] ?? []}
+            disabled={!online}
+            onChange={(names) => updateAccount({ [kind]: names })}
+          />
+        ))}
     </Screen>
   );
 }

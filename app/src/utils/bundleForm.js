@@ -8,8 +8,7 @@ import {
   thicknessEntry,
   widthsEntry,
 } from "../../../core/units.js";
-import { bundleEntryOf, bundleSchema } from "../../../core/validation.js";
-import { distinctSpecies, speciesKey } from "./species";
+import { bundleEntryOf, bundleSchema, distinctNames, nameKey } from "../../../core/validation.js";
 
 const FORM_FIELDS = Object.keys(bundleSchema.shape);
 
@@ -53,7 +52,7 @@ export function sizesInUnits(entry, units, language) {
 
 /** The first few of `species`, without repeats, narrowed to those that hold `typed` until it names one of them. */
 export function suggestSpecies(species, typed) {
-  const names = distinctSpecies(species);
-  const wanted = names.map(speciesKey).includes(speciesKey(typed)) ? "" : speciesKey(typed);
-  return names.filter((name) => speciesKey(name).includes(wanted)).slice(0, SPECIES_SUGGESTED);
+  const names = distinctNames(species);
+  const wanted = names.map(nameKey).includes(nameKey(typed)) ? "" : nameKey(typed);
+  return names.filter((name) => nameKey(name).includes(wanted)).slice(0, SPECIES_SUGGESTED);
 }

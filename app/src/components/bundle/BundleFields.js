@@ -9,6 +9,7 @@ import { FormField } from "../FormField";
 import { Segmented } from "../Segmented";
 import { Text } from "../Text";
 import { ExtraLengths } from "./ExtraLengths";
+import { GradeField } from "./GradeField";
 import { RuleFields } from "./RuleFields";
 import { SizeField } from "./SizeField";
 import { SpeciesField } from "./SpeciesField";
@@ -40,7 +41,7 @@ export function BundleFields({ form, measuredWidthsMm }) {
             autoCorrect={false}
             style={styles.half}
           />
-          <FormField control={control} name="grade" label={t("trade.terms.grade")} style={styles.half} />
+          <GradeField control={control} onChoose={setter("grade")} style={styles.half} />
         </View>
         <Segmented
           hidesLabel

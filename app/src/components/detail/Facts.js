@@ -1,23 +1,12 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { liveBoards } from "../../../../core/tally.js";
 import { lengthsOf } from "../../editing/lengths";
 import { useFormat } from "../../hooks/useFormat";
-import { colors, radius, space } from "../../theme";
+import { colors } from "../../theme";
 import { Card } from "../Card";
+import { Fact } from "../Fact";
 import { Text } from "../Text";
-
-function Fact({ label, value, color }) {
-  return (
-    <View style={styles.fact}>
-      {color && <View style={[styles.dot, { backgroundColor: color }]} />}
-      <Text color={colors.textSecondary}>{label}</Text>
-      <Text variant="strong" style={styles.value}>
-        {value}
-      </Text>
-    </View>
-  );
-}
 
 /** The bundle's data, and the key to the colours on its photo. */
 export function Facts({ measurement }) {
@@ -52,9 +41,3 @@ export function Facts({ measurement }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  fact: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.sm },
-  dot: { width: 12, height: 12, borderRadius: radius.round },
-  value: { flexGrow: 1, maxWidth: "100%", textAlign: "right" },
-});

@@ -4,6 +4,7 @@ import { useFormat } from "../../hooks/useFormat";
 import { colors, radius, space } from "../../theme";
 import { Card } from "../Card";
 import { IconBadge } from "../IconBadge";
+import { LOAD_ICON } from "../loads/LoadPill";
 import { STATUS_LOOKS } from "../StatusChip";
 import { Text } from "../Text";
 
@@ -14,6 +15,8 @@ const EVENT_LOOKS = {
   analysed: { icon: "scan-outline", tone: "accent" },
   unlocked: { icon: "lock-open-outline", tone: "accent" },
   restored: { icon: "arrow-undo-outline", tone: "neutral" },
+  ship: { icon: LOAD_ICON, tone: "success" },
+  unship: { icon: "arrow-undo-outline", tone: "warning" },
   reopened: STATUS_LOOKS.draft,
 };
 

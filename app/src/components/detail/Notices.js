@@ -3,6 +3,7 @@ import { isHeld } from "../../editing/fate";
 import { Banner } from "../Banner";
 import { RedoNote } from "../RedoNote";
 import { HeldEdits } from "../unsent/HeldEdits";
+import { LoadNotice } from "./LoadNotice";
 import { ReviewKey } from "./ReviewKey";
 import { Warnings } from "./Warnings";
 
@@ -12,6 +13,7 @@ export function Notices({ measurement, fate }) {
   return (
     <>
       <ReviewKey measurement={measurement} />
+      <LoadNotice measurement={measurement} />
       <RedoNote measurement={measurement} />
       <HeldEdits id={measurement.id} measurement={measurement} />
       {fate && !isHeld(fate) && <Banner icon="create-outline" text={t("detail.unsavedEdits")} />}

@@ -32,7 +32,7 @@ export function Summary({ measurement, children }) {
             {t("detail.title", { code: bundleCode })}
           </Text>
           <View testID="status">
-            <StatusChip status={status} isUnsettled={isUnsettled(measurement)} />
+            <StatusChip status={status} shippedAt={measurement.shippedAt} isUnsettled={isUnsettled(measurement)} />
           </View>
         </View>
         <Text color={colors.textSecondary}>

@@ -6,9 +6,9 @@ import { BundleRow, rowHeightAt } from "./BundleRow";
 
 /**
  * Home's list. Only the rows near the screen exist, so its cost does not grow with the inventory.
- * Any further props go to each row.
+ * With `isSelected(bundle)` the rows are ticked. Any further props go to each row.
  */
-export function BundleList({ bundles, header, empty, ...row }) {
+export function BundleList({ bundles, header, empty, isSelected, ...row }) {
   const height = rowHeightAt(useWindowDimensions().fontScale);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [refreshing, setRefreshing] = useState(false);
@@ -24,7 +24,7 @@ export function BundleList({ bundles, header, empty, ...row }) {
       testID="bundles"
       data={bundles}
       keyExtractor={(bundle) => bundle.id}
-      renderItem={({ item }) => <BundleRow bundle={item} height={height} {...row} />}
+      renderItem={({ item }) => <BundleRow bundle={item} height={height} isSelected={isSelected?.(item)} {...row} />}
       getItemLayout={(_, index) => ({ index, length: height, offset: headerHeight + index * height })}
       windowSize={5}
       ListHeaderComponent={

@@ -13,6 +13,7 @@ import { Pill } from "../Pill";
 import { StatusChip } from "../StatusChip";
 import { Text } from "../Text";
 import { Thumbnail } from "../Thumbnail";
+import { Tick } from "../Tick";
 import { Touchable } from "../Touchable";
 import { Marks, Verdict } from "./Marks";
 
@@ -29,14 +30,14 @@ function State({ bundle, isReviewing }) {
       {isReviewing ? (
         <Verdict bundle={bundle} />
       ) : (
-        <StatusChip status={bundle.status} isUnsettled={isUnsettled(bundle)} />
+        <StatusChip status={bundle.status} shippedAt={bundle.shippedAt} isUnsettled={isUnsettled(bundle)} />
       )}
       {bundle.isUnsent && <Pill tone="warning" icon="phone-portrait-outline" label={t("unsent.mark")} />}
     </>
   );
 }
 
-export const BundleRow = memo(function BundleRow({ bundle, height, today, isReviewing, onOpen }) {
+export const BundleRow = memo(function BundleRow({ bundle, height, today, isReviewing, isSelected, onOpen }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { rule } = headlineOf(bundle);
@@ -46,9 +47,17 @@ export const BundleRow = memo(function BundleRow({ bundle, height, today, isRevi
   const isMeasured = hasResults(bundle);
   const when = isSameDay(bundle.createdAt, today) ? format.time(bundle.createdAt) : format.date(bundle.createdAt);
   const origin = isOwn ? when : `${when} · ${bundle.createdByName}`;
+  const destination = bundle.load && `${t("loads.name", { number: bundle.load.number })} · ${bundle.load.customer}`;
+  const isTickable = isSelected !== undefined;
   return (
-    <Touchable testID="bundle" onPress={() => onOpen(bundle)} style={[styles.row, { height: height - space.sm }]}>
-      <Thumbnail uri={thumbnail} size={TEXT_HEIGHT} />
+    <Touchable
+      testID="bundle"
+      role={isTickable ? "checkbox" : "button"}
+      selected={isSelected}
+      onPress={() => onOpen(bundle)}
+      style={[styles.row, { height: height - space.sm }]}
+    >
+      {isTickable ? <Tick isOn={isSelected} /> : <Thumbnail uri={thumbnail} size={TEXT_HEIGHT} />}
       <View style={styles.lines}>
         <View style={styles.line}>
           <Text variant="heading" numberOfLines={1} ellipsizeMode="middle" style={styles.wide}>
@@ -67,7 +76,7 @@ export const BundleRow = memo(function BundleRow({ bundle, height, today, isRevi
           <State bundle={bundle} isReviewing={isReviewing} />
           {!bundle.isUnsent && (
             <Text variant="caption" numberOfLines={1} style={styles.origin}>
-              {isReviewing ? bundle.createdByName : origin}
+              {isReviewing ? bundle.createdByName : (destination ?? origin)}
             </Text>
           )}
         </View>

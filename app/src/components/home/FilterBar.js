@@ -40,7 +40,8 @@ export function FilterBar({ filter, bundles, onChange }) {
     <>
       <Field
         icon="search-outline"
-        placeholder={t("home.search")}
+        aria-label={t("home.search")}
+        placeholder={t("home.searchHint")}
         value={filter.search}
         onChangeText={(search) => onChange({ search })}
         autoCapitalize="none"

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { totalOfBundles } from "../../../../core/stock.js";
 import { isRefusal } from "../../api/client";
 import { performAction } from "../../api/measurements";
 import { useAction } from "../../hooks/useAction";
@@ -11,7 +12,6 @@ import { Banner } from "../Banner";
 import { Button } from "../Button";
 import { ConfirmModal } from "../ConfirmModal";
 import { ErrorBanner } from "../ErrorBanner";
-import { totalsOfBundles } from "./listing";
 
 /** Locks the clean ones of the listed `bundles`, each at the version that the list showed when the user was asked. */
 export function LockClean({ bundles }) {
@@ -58,7 +58,7 @@ export function LockClean({ bundles }) {
         <ConfirmModal
           visible
           title={t("review.lockClean", { count: asked.length })}
-          text={t("review.lockCleanText", { amount: format.amount(totalsOfBundles(asked)) })}
+          text={t("review.lockCleanText", { amount: format.amount(totalOfBundles(asked)) })}
           confirmLabel={t("detail.actions.lock")}
           onConfirm={confirm}
           onCancel={() => setAsked(null)}

@@ -3,10 +3,13 @@ import { useTranslation } from "react-i18next";
 import { useUser } from "../../state/sessionStore";
 import { Card } from "../Card";
 import { ListRow } from "../ListRow";
+import { LOAD_ICON } from "../loads/LoadPill";
 import { SheetModal } from "../SheetModal";
 import { Text } from "../Text";
 
 const ENTRIES = [
+  { screen: "Stock", icon: "layers-outline", titleKey: "trade.shipping.stock" },
+  { screen: "Loads", icon: LOAD_ICON, titleKey: "loads.title", role: "supervisor" },
   { screen: "Team", icon: "people-outline", titleKey: "team.title", role: "supervisor" },
   { screen: "Integration", icon: "git-network-outline", titleKey: "integration.title", role: "supervisor" },
   { screen: "Settings", icon: "settings-outline", titleKey: "settings.title" },

@@ -2,12 +2,10 @@ import { endOfDay } from "date-fns/endOfDay";
 import { startOfDay } from "date-fns/startOfDay";
 import { subDays } from "date-fns/subDays";
 import { can } from "../../../../core/rights.js";
-import { sum } from "../../../../core/statistics.js";
-import { headlineOf } from "../../../../core/tally.js";
-import { bundleCodeKey } from "../../../../core/validation.js";
+import { bundleCodeKey, nameKey } from "../../../../core/validation.js";
 import { newestFirst, withUpload } from "../../utils/queuedBundle";
 import { riskiestFirst } from "../../utils/review";
-import { speciesKey } from "../../utils/species";
+import { searchBundles } from "./search";
 
 /** What can wait for a user's hand. A banner counts by the same test that then filters the list. */
 export const TASKS = {
@@ -19,9 +17,9 @@ export const TASKS = {
 
 /** The filters that pick one value, each with the key by which bundles agree in it. */
 export const FACETS = {
-  species: (bundle) => speciesKey(bundle.species),
+  species: (bundle) => nameKey(bundle.species ?? ""),
   thickness: (bundle) => bundle.thicknessMm,
-  grade: (bundle) => bundle.grade?.toLowerCase(),
+  grade: (bundle) => nameKey(bundle.grade ?? ""),
   measurer: (bundle) => bundle.createdBy,
 };
 
@@ -59,19 +57,6 @@ function boundsOf(period, now) {
   return { earliest: from && startOfDay(from).toISOString(), latest: period?.to && endOfDay(period.to).toISOString() };
 }
 
-// Folding 5,000 codes on each keystroke would make typing lag.
-const codeKeys = new WeakMap();
-function codeKeyOf(bundle) {
-  if (!codeKeys.has(bundle)) codeKeys.set(bundle, bundleCodeKey(bundle.bundleCode));
-  return codeKeys.get(bundle);
-}
-
-/** The code itself comes first, then those that begin with it, then the rest. */
-function closestFirst(bundles, search) {
-  const rankOf = (key) => Number(key !== search) + Number(!key.startsWith(search));
-  return [0, 1, 2].flatMap((rank) => bundles.filter((bundle) => rankOf(codeKeyOf(bundle)) === rank));
-}
-
 /** The bundles that pass a filter. Archived ones are out of the inventory, and show only by status or by search. */
 export function filterBundles(bundles, filter, user, now) {
   const search = bundleCodeKey(filter.search);
@@ -85,23 +70,8 @@ export function filterBundles(bundles, filter, user, now) {
       (!filter.mineOnly || bundle.createdBy === user.id) &&
       (!earliest || bundle.createdAt >= earliest) &&
       (!latest || bundle.createdAt <= latest) &&
-      facets.every((name) => FACETS[name](bundle) === FACETS[name](filter[name])) &&
-      (!search || codeKeyOf(bundle).includes(search)),
+      facets.every((name) => FACETS[name](bundle) === FACETS[name](filter[name])),
   );
   const ordered = filter.task === "review" ? riskiestFirst(passing) : passing;
-  return search ? closestFirst(ordered, search) : ordered;
-}
-
-/** Each bundle counts by its own rule. `rule` is the one that they all share, if any. */
-export function totalsOfBundles(bundles) {
-  const tallies = bundles.map(headlineOf).filter(({ pieces }) => pieces > 0);
-  const total = (field) => sum(tallies.map((tally) => tally[field]));
-  const [rule, ...otherRules] = new Set(tallies.map((tally) => tally.rule));
-  return {
-    rule: otherRules.length === 0 ? rule : undefined,
-    bundleCount: bundles.length,
-    boardCount: total("pieces"),
-    volumeM3: total("volumeM3"),
-    boardFeet: total("boardFeet"),
-  };
+  return search ? searchBundles(ordered, search) : ordered;
 }

@@ -3,18 +3,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { can } from "../../../../core/rights.js";
 import { fetchExport } from "../../api/files";
-import { shareFile } from "../../device/shareFile";
-import { useAction } from "../../hooks/useAction";
 import { useOnline } from "../../state/connectionStore";
 import { useUser } from "../../state/sessionStore";
-import { Banner } from "../Banner";
-import { Card } from "../Card";
-import { ErrorBanner } from "../ErrorBanner";
-import { ListRow } from "../ListRow";
-import { SheetModal } from "../SheetModal";
 import { Tool, ToolRow } from "../Tool";
-
-const FORMAT_ICONS = { csv: "list-outline", xls: "grid-outline", pdf: "document-text-outline" };
+import { FormatModal } from "./FormatModal";
+import { useSharing } from "./useSharing";
 
 /** Detail's row of Export, Share and Print tag. Share sends the PDF, which any partner can open. */
 export function ShareActions({ measurement, hasUnsentEdits }) {
@@ -22,20 +15,10 @@ export function ShareActions({ measurement, hasUnsentEdits }) {
   const navigation = useNavigation();
   const user = useUser();
   const online = useOnline();
-  const { run, busy, error } = useAction();
-  const [isChoosing, setIsChoosing] = useState(false);
-  const [fetching, setFetching] = useState(null);
-  if (!can("export", user, measurement)) return null;
-
   const { id } = measurement;
-
-  const share = (format) =>
-    run(async () => {
-      const cancelled = new Promise((cancel) => setFetching({ cancel }));
-      const fetched = Promise.race([fetchExport(id, format, i18n.language), cancelled]);
-      const file = await fetched.finally(() => setFetching(null));
-      if (file) await shareFile(file);
-    });
+  const { share, busy, banners } = useSharing((format) => fetchExport(id, format, i18n.language));
+  const [isChoosing, setIsChoosing] = useState(false);
+  if (!can("export", user, measurement)) return null;
 
   function exportAs(format) {
     setIsChoosing(false);
@@ -58,28 +41,13 @@ export function ShareActions({ measurement, hasUnsentEdits }) {
           {...tool}
         />
       </ToolRow>
-      {fetching && (
-        <Banner
-          icon="hourglass-outline"
-          text={t("detail.preparingFile")}
-          actionLabel={t("common.cancel")}
-          onAction={() => fetching.cancel()}
-        />
-      )}
-      <ErrorBanner error={error} />
-      <SheetModal visible={isChoosing} title={t("sharing.export")} onClose={() => setIsChoosing(false)}>
-        <Card>
-          {Object.entries(FORMAT_ICONS).map(([format, icon]) => (
-            <ListRow
-              key={format}
-              icon={icon}
-              title={format.toUpperCase()}
-              detail={t(`sharing.formats.${format}`)}
-              onPress={() => exportAs(format)}
-            />
-          ))}
-        </Card>
-      </SheetModal>
+      {banners}
+      <FormatModal
+        visible={isChoosing}
+        notesKey="sharing.formats"
+        onChoose={exportAs}
+        onClose={() => setIsChoosing(false)}
+      />
     </>
   );
 }

@@ -8,6 +8,7 @@ import errors from "./errors.json";
 import help from "./help.json";
 import home from "./home.json";
 import integration from "./integration.json";
+import loads from "./loads.json";
 import progress from "./progress.json";
 import results from "./results.json";
 import review from "./review.json";
@@ -16,6 +17,7 @@ import server from "./server.json";
 import settings from "./settings.json";
 import sharing from "./sharing.json";
 import signIn from "./signIn.json";
+import stock from "./stock.json";
 import team from "./team.json";
 import unsent from "./unsent.json";
 
@@ -29,6 +31,7 @@ const TOPICS = {
   help,
   home,
   integration,
+  loads,
   progress,
   results,
   review,
@@ -37,6 +40,7 @@ const TOPICS = {
   settings,
   sharing,
   signIn,
+  stock,
   team,
   unsent,
 };

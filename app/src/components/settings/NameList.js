@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { LIMITS } from "../../../../core/limits.js";
+import { nameKey } from "../../../../core/validation.js";
 import { useAction } from "../../hooks/useAction";
-import { speciesKey } from "../../utils/species";
 import { Card } from "../Card";
 import { Chip, ChipGroup } from "../Chip";
 import { ErrorBanner } from "../ErrorBanner";
@@ -10,28 +10,34 @@ import { Field } from "../Field";
 import { IconButton } from "../IconButton";
 import { Text } from "../Text";
 
-/** A list of species to add to and take from. `onChange` gets the whole new list, and may fail. */
-export function SpeciesList({ title, note, species, disabled, onChange }) {
+const KINDS = {
+  species: { textsKey: "settings.species", limit: LIMITS.species },
+  grades: { textsKey: "stock.grades", limit: LIMITS.grade },
+};
+
+/** A list of species or grades to add to and take from. `onChange` gets the whole new list, and may fail. */
+export function NameList({ kind, title, note, names, disabled, onChange }) {
   const { t } = useTranslation();
+  const { textsKey, limit } = KINDS[kind];
   const { run, error } = useAction();
   const [typed, setTyped] = useState("");
   const name = typed.trim();
   const canAdd = name !== "" && !disabled;
 
   async function add() {
-    const isListed = species.some((other) => speciesKey(other) === speciesKey(name));
-    if (!isListed) await onChange([...species, name]);
+    const isListed = names.some((other) => nameKey(other) === nameKey(name));
+    if (!isListed) await onChange([...names, name]);
     setTyped("");
   }
 
-  const remove = (unwanted) => run(() => onChange(species.filter((other) => other !== unwanted)));
+  const remove = (unwanted) => run(() => onChange(names.filter((other) => other !== unwanted)));
 
   return (
     <Card title={title} role="group" aria-label={title}>
       <Text variant="caption">{note}</Text>
-      {species.length > 0 && (
+      {names.length > 0 && (
         <ChipGroup>
-          {species.map((listed) => (
+          {names.map((listed) => (
             <Chip
               key={listed}
               icon="close"
@@ -44,12 +50,12 @@ export function SpeciesList({ title, note, species, disabled, onChange }) {
         </ChipGroup>
       )}
       <Field
-        label={t("settings.species.another")}
+        label={t(`${textsKey}.another`)}
         value={typed}
-        maxLength={LIMITS.species.max}
+        maxLength={limit.max}
         onChangeText={setTyped}
         onSubmitEditing={() => canAdd && run(add)}
-        right={<IconButton icon="add" label={t("settings.species.add")} disabled={!canAdd} onPress={() => run(add)} />}
+        right={<IconButton icon="add" label={t(`${textsKey}.add`)} disabled={!canAdd} onPress={() => run(add)} />}
       />
       <ErrorBanner error={error} />
     </Card>
