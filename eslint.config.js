@@ -11,7 +11,7 @@ const MAY_IMPORT = {
   vision: ["core"],
   server: ["core", "vision"],
   cli: ["core", "vision", "server"],
-  app: ["core"],
+  app: ["core", "vision"],
   training: ["core", "vision"],
 };
 const FOLDERS = [...Object.keys(MAY_IMPORT), "e2e", "bench"];
@@ -42,6 +42,8 @@ const stepZones = [
     message: "A step may import only those before it.",
   })),
   { target: "vision/*.js", from: "vision/node", message: "The analysis must run outside Node too." },
+  { target: "app/analyser", from: "vision/node", message: "The phone's analyser runs in a browser." },
+  { target: "app/src", from: "vision", message: "Only app/analyser, which runs in a Worker, may analyse." },
 ];
 
 const TESTS = ["**/test/**", "**/*.test.js"];

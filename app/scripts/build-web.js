@@ -2,6 +2,7 @@
 const { execFileSync } = require("node:child_process");
 const path = require("node:path");
 const { generateSW } = require("workbox-build");
+const { buildAnalyser } = require("./build-analyser");
 
 const appDir = path.dirname(require.resolve("../package.json"));
 const outputDir = path.resolve(process.argv[2] ?? path.join(appDir, "dist"));
@@ -13,11 +14,13 @@ execFileSync(
   { cwd: appDir, stdio: ["ignore", 2, 2], env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" } },
 );
 
-// The service worker keeps every file of the build, so that the page opens without a connection.
+buildAnalyser(path.join(outputDir, "analyser"));
+
+// The service worker keeps the page, so that it opens without a connection. The app itself fetches the analyser later.
 generateSW({
   globDirectory: outputDir,
   globPatterns: ["**/*"],
-  globIgnores: ["metadata.json"],
+  globIgnores: ["metadata.json", "analyser/*"],
   swDest: path.join(outputDir, "service-worker.js"),
   maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
   ignoreURLParametersMatching: [/./],

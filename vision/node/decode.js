@@ -1,11 +1,7 @@
 import exifReader from "exif-reader";
 import sharp from "sharp";
-import { brightened } from "../picture/brighten.js";
+import { pictureOf, pictureSizeFor } from "../picture/picture.js";
 import { damagedPhoto, inspectPhoto, openPhoto } from "./photo.js";
-
-// More pixels than this add nothing to the widths, and would cost time and memory.
-const MAX_PICTURE_PIXELS = 16e6;
-const FULL_FRAME_DIAGONAL_MM = 43.27;
 
 async function lensOf(bytes) {
   const { exif } = await sharp(bytes, { limitInputPixels: false }).metadata();
@@ -17,26 +13,15 @@ async function lensOf(bytes) {
   }
 }
 
-/**
- * (bytes) -> Promise<{data, width, height, channels, photo: {width, height}, focalShare}>: upright RGB pixels, shrunk
- * if the photo is very large, and brightened if it is dark. `focalShare` is the focal length as a share of the diagonal, or null when unknown.
- */
+/** (bytes) -> Promise of the picture that `analysePicture` takes. */
 export async function decodePicture(bytes) {
-  const { width, height } = await inspectPhoto(bytes);
-  const shrink = Math.sqrt((width * height) / MAX_PICTURE_PIXELS);
+  const photo = await inspectPhoto(bytes);
+  const size = pictureSizeFor(photo);
   const image = await openPhoto(bytes);
-  if (shrink > 1) image.resize(Math.ceil(width / shrink), Math.ceil(height / shrink), { fit: "fill" });
+  if (size.width < photo.width || size.height < photo.height) image.resize({ ...size, fit: "fill" });
   const { data, info } = await image
     .raw()
     .toBuffer({ resolveWithObject: true })
     .catch((cause) => Promise.reject(damagedPhoto(cause)));
-  const lensMm = await lensOf(bytes);
-  return {
-    data: brightened(data),
-    width: info.width,
-    height: info.height,
-    channels: 3,
-    photo: { width, height },
-    focalShare: lensMm > 0 ? lensMm / FULL_FRAME_DIAGONAL_MM : null,
-  };
+  return pictureOf({ ...info, data }, photo, await lensOf(bytes));
 }
