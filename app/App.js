@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { TapShield } from "./src/components/TapShield";
+import { AnalyserHost } from "./src/device/analyser";
 import { useStoredState } from "./src/hooks/useStoredState";
 import { i18n } from "./src/i18n";
 import { RootNavigator } from "./src/navigation/RootNavigator";
@@ -16,6 +17,7 @@ export function App() {
         <I18nextProvider i18n={i18n}>{ready && <RootNavigator />}</I18nextProvider>
       </SafeAreaProvider>
       <TapShield />
+      <AnalyserHost />
     </GestureHandlerRootView>
   );
 }

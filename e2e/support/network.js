@@ -1,7 +1,19 @@
+import { expect } from "@playwright/test";
+
 export const setAirplaneMode = (page, on) => page.context().setOffline(on);
 
 /** Waits until the page would open without a connection. */
 export const untilPageIsKept = (page) => page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+
+/** Waits until the page has stored the analyser, whose manifest it stores last. */
+export async function untilAnalyserIsKept(page) {
+  async function countManifests() {
+    const resultOf = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await resultOf(indexedDB.open("lumber-documents"));
+    return resultOf(database.transaction("files").objectStore("files").count("analyser/manifest.json"));
+  }
+  await expect.poll(() => page.evaluate(countManifests)).toBe(1);
+}
 
 /**
  * The server gets the next change whose path ends in `ending`, but its reply never arrives. With `losesSignal`, nothing

@@ -39,11 +39,18 @@ function signedInStorage(url, { token, user }) {
   return { cookies: [], origins: [{ origin: url, localStorage: [session] }] };
 }
 
+function withholdAnalyser() {
+  const realFetch = window.fetch;
+  window.fetch = async (url, options) =>
+    String(url).includes("/analyser/") ? new Response(null, { status: 404 }) : realFetch(url, options);
+}
+
 /**
  * Opens the app on a touch phone of its own, signed in as `client` unless that is null. `screen` and `id` open a bundle;
- * `onPage` sees the page before it loads; the other options are those of a Playwright context.
+ * `onPage` sees the page before it loads. Unless it `canAnalyse`, the phone never gets the analyser, and leaves every
+ * photo to the server. The other options are those of a Playwright context.
  */
-export async function openPhone(browser, url, client, { screen, id, onPage, ...options } = {}) {
+export async function openPhone(browser, url, client, { screen, id, onPage, canAnalyse = false, ...options } = {}) {
   const context = await browser.newContext({
     viewport: SMALL_PHONE,
     deviceScaleFactor: 1,
@@ -55,6 +62,7 @@ export async function openPhone(browser, url, client, { screen, id, onPage, ...o
     ...options,
   });
   context.setDefaultTimeout(30_000);
+  if (!canAnalyse) await context.addInitScript(withholdAnalyser);
   const page = await context.newPage();
   await onPage?.(page);
   await page.goto(screen ? `${url}/?${new URLSearchParams({ screen, id })}` : url);

@@ -26,6 +26,10 @@ export async function fetchMeasurement(id) {
   }
 }
 
+/** `fetchMeasurement`, but resolves to null when the server has no such bundle. */
+export const findMeasurement = (id) =>
+  fetchMeasurement(id).catch((error) => (error.code === "not_found" ? null : Promise.reject(error)));
+
 /** `changes` holds `version`, with any form fields and `boards`. */
 export const saveMeasurement = (id, changes) => requestMeasurement(id, () => api.put(`/measurements/${id}`, changes));
 

@@ -2,7 +2,9 @@ import { useCallback, useEffect, useMemo, useState } from "react";
 import { fetchMeasurement } from "../api/measurements";
 import { useReconnections } from "../state/connectionStore";
 import { loadStoredDetail, useMeasurementsStore, watchDetail } from "../state/measurementsStore";
-import { withUpload } from "../utils/queuedBundle";
+import { readAnalysis } from "../state/queueStore";
+import { withBoards, withUpload } from "../utils/queuedBundle";
+import { useLoaded } from "./useLoaded";
 import { useOwnQueue } from "./useOwnQueue";
 
 const POLL_INTERVAL_MS = 3000;
@@ -22,7 +24,11 @@ export function useMeasurement(id) {
 
   // An open screen keeps its boards, and with them its sheets and what is typed there, while a newer version loads.
   const stored = detail && detail.photoId === summary?.photoId ? detail : summary;
-  const measurement = useMemo(() => withUpload(stored, item), [stored, item]);
+  const analysis = useLoaded(item?.analysed ? item.localId : null, () => readAnalysis(item));
+  const measurement = useMemo(() => {
+    const bundle = withUpload(stored, item);
+    return analysis ? withBoards(bundle, analysis) : bundle;
+  }, [stored, item, analysis]);
   const isQueued = measurement?.status === "queued";
   const isAnalysing = measurement?.status === "analysing";
   const missingVersion = detail?.version === summary?.version ? null : summary?.version;

@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+import { keepAnalysing } from "../analysis/analyseQueue";
 import { loadUnsentHistories } from "../state/editsStore";
 import { openCache, useMeasurementsStore } from "../state/measurementsStore";
 import { loadQueue } from "../state/queueStore";
@@ -25,7 +26,9 @@ export function useStoredState() {
     if (userId) loadUnsentHistories(userId);
   }, [userId]);
 
-  useEffect(() => (loaded && userId && isCacheOpen ? keepInSync() : undefined), [loaded, userId, isCacheOpen]);
+  const workingUserId = loaded && isCacheOpen ? userId : null;
+  useEffect(() => (workingUserId ? keepInSync() : undefined), [workingUserId]);
+  useEffect(() => (workingUserId ? keepAnalysing() : undefined), [workingUserId]);
 
   return loaded && isCacheOpen;
 }

@@ -1,13 +1,17 @@
 import { can } from "../../../core/rights.js";
+import { asUploaded } from "../utils/queuedBundle";
 
 const STATUSES_WITHOUT_RESULTS = ["queued", "analysing", "failed"];
 
 /** Whether the bundle's photo has been analysed, so that it has boards to show. */
-export const hasResults = (measurement) => !STATUSES_WITHOUT_RESULTS.includes(measurement.status);
+export const hasResults = (measurement) => !STATUSES_WITHOUT_RESULTS.includes(asUploaded(measurement).status);
 
 /** Opens a bundle where its work goes on: Results until it is submitted, and Detail from then on. */
 export function openBundle(navigation, user, measurement) {
-  const isUnfinished = !hasResults(measurement) || (measurement.status === "draft" && can("edit", user, measurement));
+  const isUnfinished =
+    measurement.upload ||
+    !hasResults(measurement) ||
+    (measurement.status === "draft" && can("edit", user, measurement));
   navigation.navigate(isUnfinished ? "Results" : "Detail", { id: measurement.id });
 }
 

@@ -1,5 +1,6 @@
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useAnalyserStore } from "../analysis/analyseQueue";
 import { BundleForm } from "../components/bundle/BundleForm";
 import { failedBundle, newBundle, parkedUpload } from "../components/bundle/subjects";
 import { Button } from "../components/Button";
@@ -26,6 +27,7 @@ export function BundleFormScreen({ navigation, route }) {
   const photoUri = useLocalPhotoUri(subject?.photoPath);
   const { run, busy, error } = useAction();
   const sent = useRef(false);
+  const canAnalyse = useAnalyserStore(({ isReady }) => isReady);
 
   if (!subject) {
     return (
@@ -54,7 +56,9 @@ export function BundleFormScreen({ navigation, route }) {
       footer={
         <>
           <ErrorBanner error={error} />
-          <OfflineBanner text={t(subject.isStored ? "common.offline" : "progress.willAnalyse")} />
+          {(subject.isStored || !canAnalyse) && (
+            <OfflineBanner text={t(subject.isStored ? "common.offline" : "progress.willAnalyse")} />
+          )}
           <Button size="large" {...mainAction} busy={busy} onPress={submit} />
         </>
       }

@@ -26,6 +26,10 @@ export async function cachedPhotoUri(userId, measurement, size) {
   return downloading.get(path);
 }
 
+/** Has an uploaded photo serve as its bundle's preview, so that correcting can go on if the signal is lost again. */
+export const keepAsPreview = async (userId, measurement, photo) =>
+  downloads.write(pathOf(userId, measurement, "preview"), new Uint8Array(await photo.arrayBuffer()));
+
 export function forgetPhotos(userId, measurement) {
   return Promise.all(Object.keys(SIZES).map((size) => downloads.remove(pathOf(userId, measurement, size))));
 }

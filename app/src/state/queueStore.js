@@ -12,6 +12,7 @@ const FORMAT_VERSION = 1;
  *  payload (the form), markerSideMm, photoPath, attempts, lastError, refusal}. A `refusal` parks it until it is mended.
  * A retake's payload holds only the fields that change. It also has the whole `form`, by which it is known if its bundle
  * is deleted, and a `basis` (see editing/fate.js).
+ * Once the phone has analysed the photo, the item has `analysed` (see utils/queuedBundle.js), and the analysis is a file.
  */
 export const useQueueStore = create(() => ({ items: [] }));
 
@@ -54,8 +55,13 @@ export function changeQueueItem(localId, changes) {
   });
 }
 
-/** Drops an item together with its photo. */
+/** Where the phone's analysis of an item's photo is kept. A day's outlines would not fit in a browser's AsyncStorage. */
+export const analysisPathOf = ({ localId }) => `analyses/${localId}.json`;
+
+export const readAnalysis = async (item) => JSON.parse(await documents.readText(analysisPathOf(item)));
+
+/** Drops an item together with its photo and analysis. */
 export async function removeFromQueue(item) {
   await changeStorage(() => AsyncStorage.removeItem(keyOf(item.localId)));
-  await documents.remove(item.photoPath);
+  await Promise.all([item.photoPath, analysisPathOf(item)].map(documents.remove));
 }

@@ -27,6 +27,8 @@ const NO_WORK = {
   captures: [],
   // [{measurementId, photoId}] of the latest uploads that were discarded.
   discarded: [],
+  // By measurement id; see sync/submissions.js.
+  submissions: {},
   // A choice of language that the server has not heard of.
   unsentLanguage: null,
   // See losses.js.
@@ -39,6 +41,13 @@ const workIn = ({ byUser }, user) => ({ ...NO_WORK, ...byUser[user?.id] });
 export function useWork() {
   const user = useUser();
   return useWorkStore(useShallow((state) => workIn(state, user)));
+}
+
+/** Whether the bundle is to be submitted when the server has it. */
+export function useIsSubmitting(id) {
+  const user = useUser();
+  const submission = useWorkStore((state) => workIn(state, user).submissions[id]);
+  return Boolean(submission) && !submission.problem;
 }
 
 export const currentWork = () => workIn(useWorkStore.getState(), currentUser());

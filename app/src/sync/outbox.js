@@ -1,14 +1,17 @@
 import { documents } from "../device/files";
-import { retakeBasis } from "../editing/fate";
+import { basisOverQueued, isReplacedBy, retakeBasis } from "../editing/fate";
 import { NO_HISTORY } from "../editing/history";
 import { isOnline } from "../state/connectionStore";
-import { currentHistory, keepHistory } from "../state/editsStore";
+import { currentBundle } from "../state/currentBundle";
+import { currentHistory, keepHistory, loadHistory } from "../state/editsStore";
 import { useMeasurementsStore } from "../state/measurementsStore";
-import { addToQueue, changeQueueItem, loadQueue, removeFromQueue } from "../state/queueStore";
+import { addToQueue, analysisPathOf, changeQueueItem, loadQueue, removeFromQueue } from "../state/queueStore";
 import { currentUser, useSessionStore } from "../state/sessionStore";
 import { captureFor, changeWork, currentWork } from "../state/workStore";
 import { formOf } from "../utils/bundleForm";
 import { newId } from "../utils/newId";
+import { analysedFields, withUpload } from "../utils/queuedBundle";
+import { withdrawSubmission } from "./submissions";
 import { flushQueue } from "./uploader";
 
 // A photo's way into the queue. A capture is {id, photoPath, takenAt, retakeId, basis}; its id becomes the localId.
@@ -68,34 +71,58 @@ export async function queueBundle(capture, form) {
 export function currentBasis(id) {
   const { details, summaries } = useMeasurementsStore.getState();
   const [measurement, user] = [details.get(id) ?? summaries.get(id), currentUser()];
-  return measurement ? retakeBasis(currentHistory(user.id, id), measurement, user) : null;
+  const [history, item] = [currentHistory(user.id, id), currentBundle(id)?.upload];
+  if (item) return basisOverQueued(history, item);
+  return measurement ? retakeBasis(history, measurement, user) : null;
 }
 
 /** Queues a new photo for the bundle `capture.retakeId`, in place of any photo of it that still waits here. */
 export async function queueRetake(capture, basis = currentBasis(capture.retakeId)) {
-  const { retakeId: measurementId, photoPath } = capture;
+  const { retakeId: measurementId } = capture;
   const waiting = (await loadQueue()).find((item) => item.measurementId === measurementId);
-  if (waiting?.kind === "new" && waiting.refusal) {
-    // The server refused this bundle, so it has no record whose photo could be replaced.
-    await changeQueueItem(waiting.localId, { photoPath, ...UNTRIED });
-    await documents.remove(waiting.photoPath);
-  } else {
-    const summary = useMeasurementsStore.getState().summaries.get(measurementId);
-    const fresh = { form: summary && formOf(summary), payload: basis?.formChanges ?? {}, basis };
-    // While a retake waited, its bundle's boards were out of sight, so the user has seen nothing newer.
-    const isUnseen = waiting?.kind === "retake" && waiting.localId !== summary?.photoId;
-    await addToQueue({
-      ...fresh,
-      ...(isUnseen && waiting),
-      ...UNTRIED,
-      ...itemOf(capture),
+  const summary = useMeasurementsStore.getState().summaries.get(measurementId);
+  await withdrawSubmission(measurementId);
+  // The app may have stopped just after queueing this very photo.
+  if (waiting?.localId !== capture.id) {
+    const fresh = {
       kind: "retake",
       measurementId,
-    });
-    if (waiting?.kind === "retake" && waiting.localId !== capture.id) await removeFromQueue(waiting);
+      form: summary && formOf(summary),
+      payload: basis?.formChanges ?? {},
+    };
+    // While a photo waited, the server's boards were out of sight, so the user has seen nothing newer.
+    if (withUpload(summary, waiting)?.upload) await queueInPlaceOf(waiting, capture);
+    else await addToQueue({ ...itemOf(capture), ...fresh, basis });
+    if (waiting) await removeFromQueue(waiting);
   }
   await changeWork({ captures: capturesBut(capture) });
   sendSoon();
+}
+
+async function queueInPlaceOf({ analysed, analysisStarts, ...waiting }, capture) {
+  const { measurementId, kind, createdAt, createdBy, createdByName } = waiting;
+  const basis = basisOverQueued(await loadHistory(currentUser().id, measurementId), waiting);
+  const payload = { ...waiting.payload, ...basis.formChanges };
+  const origin = kind === "new" && { createdAt, createdBy, createdByName };
+  await addToQueue({ ...waiting, ...UNTRIED, ...itemOf(capture), ...origin, payload, basis });
+  await forgetEditsOn(waiting);
+}
+
+async function forgetEdits(id, isGivenUp) {
+  const userId = currentUser().id;
+  if (isGivenUp(await loadHistory(userId, id))) await keepHistory(userId, id, NO_HISTORY);
+}
+
+const forgetEditsOn = ({ measurementId, localId }) => forgetEdits(measurementId, ({ photoId }) => photoId === localId);
+
+/** Gives a queue item the phone's analysis of its photo, which from then on is its bundle's tally. */
+export async function keepAnalysis(item, analysis) {
+  const { localId, measurementId, basis } = item;
+  const analysed = analysedFields(currentBundle(measurementId), analysis, useSessionStore.getState().account);
+  await documents.write(analysisPathOf(item), JSON.stringify(analysis));
+  // A bundle has one history, so the edits that a retake gave up make room now.
+  if (basis) await forgetEdits(measurementId, (history) => isReplacedBy(basis, history));
+  await changeQueueItem(localId, { analysed });
 }
 
 /** Sends a parked item again, with any `changes`, such as a corrected `payload`. */
@@ -114,8 +141,9 @@ export async function discardUpload(item) {
     discarded: [...currentWork().discarded, { measurementId, photoId: localId }].slice(-DISCARDS_KEPT),
   });
   await removeFromQueue(item);
-  const hasArrived = useMeasurementsStore.getState().summaries.has(measurementId);
-  if (item.kind === "new" && !hasArrived) await keepHistory(currentUser().id, measurementId, NO_HISTORY);
+  await withdrawSubmission(measurementId);
+  const hasArrived = currentBundle(measurementId)?.photoId === localId;
+  if (!hasArrived) await forgetEditsOn(item);
 }
 
 /** Makes the signed-in user the sender of a colleague's items. The bundles stay the colleague's. */

@@ -1,5 +1,5 @@
 import { isRefusal, isStale } from "../api/client";
-import { fetchMeasurement, saveMeasurement } from "../api/measurements";
+import { findMeasurement, saveMeasurement } from "../api/measurements";
 import { savedFieldsOf, tallyAfter } from "../editing/edits";
 import { fateOf, reconcile } from "../editing/fate";
 import { areSameEdits, confirmed, hasUnsent } from "../editing/history";
@@ -16,9 +16,7 @@ const comparedAt = new WeakMap();
 const fateNow = (user, id) => fateOf(currentHistory(user.id, id), currentBundle(id), user);
 
 async function compareWithServer(user, id) {
-  const measurement = await fetchMeasurement(id).catch((error) =>
-    error.code === "not_found" ? null : Promise.reject(error),
-  );
+  const measurement = await findMeasurement(id);
   if (!measurement) return;
   await changeHistory(user.id, id, (history) => reconcile(history, measurement));
   comparedAt.set(currentHistory(user.id, id), measurement.version);
@@ -62,7 +60,8 @@ export function sendEdits(user, id) {
 
 async function pushEditsOf(user, id) {
   const [history, bundle] = [currentHistory(user.id, id), currentBundle(id)];
-  if (currentUser()?.id !== user.id || !bundle || [null, "waiting"].includes(fateNow(user, id))) return;
+  if (currentUser()?.id !== user.id || !bundle || bundle.upload || [null, "waiting"].includes(fateNow(user, id)))
+    return;
   const isLevel = history.base && history.baseVersion === bundle.version;
   if (!isLevel && comparedAt.get(history) !== bundle.version) await compareWithServer(user, id);
   if (fateNow(user, id) === "due") await save(user, id).catch((error) => isRefusal(error) || Promise.reject(error));

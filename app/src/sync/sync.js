@@ -9,7 +9,7 @@ import { topUpBundleNumbers } from "./bundleNumbers";
 import { fillDetails } from "./fillDetails";
 import { pushLanguage } from "./language";
 import { pullChanges } from "./pullChanges";
-import { pushEdits } from "./pushEdits";
+import { pushWork } from "./submissions";
 import { tidyStorage } from "./tidyStorage";
 import { flushQueue } from "./uploader";
 
@@ -33,7 +33,7 @@ export const syncNow = singleFlight(async () => {
     await Promise.all([fetchAccount(), topUpBundleNumbers().catch(warn), pushLanguage().catch(warn)]);
     await pullChanges();
     fillDetails().catch(warn);
-    await pushEdits();
+    await pushWork();
   } catch (error) {
     syncError = error;
   }

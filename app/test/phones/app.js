@@ -26,7 +26,7 @@ const fileArea = (map) => ({
   writeTexts: (entries) => entries.forEach(([path, text]) => map.set(path, text)),
   readText: (path) => map.get(path) ?? null,
   adopt: (photo, path) => void map.set(path, photo),
-  formPart: (path) => map.get(path) ?? null,
+  formPart: (path) => (map.has(path) ? new Blob([map.get(path)]) : null),
   remove: (path) => void map.delete(path),
   list: (folder) => [...map.keys()].flatMap((path) => path.split(`${folder}/`).slice(1)),
 });
@@ -38,6 +38,7 @@ function plugIn(disk, life) {
     ["@react-native-async-storage/async-storage", whileAlive(life, keyValueStore(disk.values))],
     ["../../src/device/files", { documents: whileAlive(life, fileArea(disk.files)), downloads: fileArea(new Map()) }],
     ["../../src/device/defaultServer", {}],
+    ["../../src/device/analyser", { runAnalyser: async () => life.analysis }],
     ["expo-crypto", { getRandomValues }],
     ["expo-localization", { getLocales: () => [{ languageTag: "en-GB" }] }],
     ["expo-network", {}],
@@ -50,7 +51,9 @@ function plugIn(disk, life) {
 export async function startApp(disk, life, session, serverAddress) {
   plugIn(disk, life);
   const app = {
+    ...require("../../src/analysis/analyseQueue"),
     ...require("../../src/api/measurements"),
+    ...require("../../src/components/bundle/subjects"),
     ...require("../../src/components/results/useEditor"),
     ...require("../../src/hooks/useMeasurement"),
     ...require("../../src/state/measurementsStore"),
@@ -58,6 +61,7 @@ export async function startApp(disk, life, session, serverAddress) {
     ...require("../../src/state/sessionStore"),
     ...require("../../src/state/workStore"),
     ...require("../../src/sync/outbox"),
+    ...require("../../src/sync/submissions"),
     ...require("../../src/sync/sync"),
     ...require("./unsentWork"),
     screen: {},

@@ -43,6 +43,8 @@ export function createLedger(bundles) {
     onServer,
     /** Each saved value that a phone undid without its user having meant to. */
     undoneUnseen: [],
+    /** [{phone, id, volumeM3}] for each submission that the server took. */
+    submissions: [],
     debts: () => debts,
     factsAt: ({ id, version }) => factsByVersion.get(`${id} ${version}`) ?? [],
 
@@ -62,9 +64,12 @@ export function createLedger(bundles) {
 
     onWrite(phone, id, measurement) {
       // Deleting a bundle asks first, and says that all of it goes.
-      const undone = measurement ? without(factsOf(onServer.get(id)), factsOf(measurement)) : [];
+      const undone = measurement ? without(factsOf(onServer.get(id) ?? {}), factsOf(measurement)) : [];
       const unseen = undone.filter((fact) => !released.has(`${phone.name} ${fact}`));
       ledger.undoneUnseen.push(...unseen.map((fact) => `The ${phone.name} undid ${fact}`));
+      if (onServer.get(id)?.status === "draft" && measurement?.status === "submitted") {
+        ledger.submissions.push({ phone, id, volumeM3: measurement.volumeM3 });
+      }
       onServer.set(id, measurement);
       if (measurement) factsByVersion.set(`${id} ${measurement.version}`, factsOf(measurement));
       debts = debts.filter((debt) => !isMet(debt));

@@ -21,9 +21,9 @@ export function createNetwork(serverUrl, onWrite) {
   async function deliver(phone, path, { signal, ...request }) {
     const reply = await realFetch(serverUrl + path, request);
     const text = await reply.text();
-    const id = path.split("/")[2];
     if (reply.ok && isWrite(path, request)) {
       const sent = text ? JSON.parse(text) : null;
+      const id = sent?.id ?? path.split("/")[2];
       onWrite(phone, id, sent);
       if (sent?.status === "analysing") onWrite(phone, id, await untilAnalysed(id, request));
     }
@@ -37,7 +37,7 @@ export function createNetwork(serverUrl, onWrite) {
     return lastRequest;
   }
 
-  const isWrite = (path, { method }) => method !== "GET" && path.startsWith("/measurements/");
+  const isWrite = (path, { method }) => method !== "GET" && path.startsWith("/measurements");
 
   // What can befall a phone's next change. `send` gives it to the server.
   const MISHAPS = {

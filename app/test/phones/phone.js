@@ -1,7 +1,9 @@
 // A user with a phone. Each method does what a screen offers, if it does, and tells the ledger what the user meant.
 import { randomUUID } from "node:crypto";
 import { bounds } from "../../../core/geometry.js";
+import { bundleSchema } from "../../../core/validation.js";
 import { can } from "../../../core/rights.js";
+import { asUploaded } from "../../src/utils/queuedBundle";
 import { startApp } from "./app";
 import { factsOf, FORM_FIELDS, isAnyones, without } from "./ledger";
 
@@ -16,13 +18,16 @@ function halvesOf(polygon) {
 }
 
 export class Phone {
-  disk = { values: new Map(), files: new Map() };
+  disk = { values: new Map(), files: new Map([["analyser/manifest.json", "{}"]]) };
   isOffline = false;
   mishaps = [];
   delayed = [];
   life = {};
+  isAlone = false;
+  // [{id, volumeM3}]: each total that the user has asked to submit. One that `waits` is the sync's to send.
+  asked = [];
 
-  /** `world` is {network, ledger, photo, pick(list), nextValue()}. */
+  /** `world` is {network, ledger, photo, analysis, bundles, pick(list), nextValue()}. */
   constructor(session, world) {
     Object.assign(this, world, { session, user: session.user, name: session.user.role });
   }
@@ -50,10 +55,35 @@ export class Phone {
 
   deliverDelayed = () => Promise.all(this.delayed.splice(0).map((deliver) => deliver()));
 
+  /** Photographs a new bundle, and opens it. Resolves to its id. */
+  async measure(fields) {
+    const capture = await this.app.keepCapture(this.photo);
+    const form = { bundleCode: capture.id.slice(0, 8), species: "Spruce", thicknessMm: 38, defaultLengthMm: 4000 };
+    await this.app.queueBundle(capture, bundleSchema.parse({ ...form, ...fields }));
+    this.bundles.push(capture);
+    this.open(capture.id);
+    await this.network.untilQuiet();
+    return capture.id;
+  }
+
+  /** Has the phone analyse the open bundle's waiting photo, with any `changes` to the survey. */
+  async analyse({ isUsable = true, ...changes } = {}) {
+    const { upload } = this.screen.measurement ?? {};
+    const survey = { ...this.analysis.survey, ...changes, ...(!isUsable && { photoWidth: 999 }) };
+    this.life.analysis = { ...this.analysis, survey };
+    if (upload) await this.app.analyseHere(upload);
+    await this.network.untilQuiet();
+  }
+
+  takeBackSubmission(id) {
+    for (const wish of this.asked) wish.waits &&= wish.id !== id;
+  }
+
   /** Does something in the editor. Resolves to the facts that it `added` to the screen and `removed` from it. */
   async change(act) {
     const { id, editor } = this.screen;
     const before = factsOf(editor.tally);
+    this.takeBackSubmission(id);
     await act(editor);
     await this.network.untilQuiet();
     const after = factsOf(this.screen.editor.tally);
@@ -100,6 +130,8 @@ export class Phone {
   finish() {
     const { measurement, editor } = this.screen;
     if (!editor?.isEditable) return;
+    this.asked.push({ id: measurement.id, volumeM3: editor.tally.volumeM3, waits: Boolean(measurement.upload) });
+    if (measurement.upload) return void this.app.submitWhenOnline(measurement, editor.tally);
     const submit = (saved) => can("submit", this.user, measurement) && this.app.performAction("submit", saved);
     ignoreFailure(editor.send().then(submit));
   }
@@ -109,13 +141,16 @@ export class Phone {
     const allowed = actions.filter(
       (action) => measurement && !measurement.upload && can(action, this.user, measurement),
     );
+    if (allowed.includes("submit")) this.asked.push({ id: measurement.id, volumeM3: measurement.volumeM3 });
     if (allowed.length > 0)
       ignoreFailure(this.app.performAction(this.pick(allowed), measurement, { comment: "Again" }));
   }
 
   async retake() {
     const { id, measurement, editor } = this.screen;
-    if (!editor || !can("retake", this.user, measurement)) return;
+    if (!editor || !can("retake", this.user, asUploaded(measurement))) return;
+    this.takeBackSubmission(id);
+    this.ledger.forgive(this, id, ({ edit }) => !edit);
     const shown = factsOf(editor.tally);
     const ofBoards = shown.filter((fact) => !FORM_FIELDS.includes(fact.split(" ")[0]));
     this.ledger.release(this, [...ofBoards, ...factsOf(measurement).filter((fact) => fact.startsWith("photo"))]);
@@ -141,21 +176,45 @@ export class Phone {
     return this.ledger.forgive(this, id, ({ edit }) => isAmong(read, edit) && !isAmong(applied, edit));
   }
 
-  chooseForUpload(item, goesOn) {
+  async chooseForUpload(item, goesOn) {
     const stored = this.app.useMeasurementsStore.getState().summaries.get(item.measurementId);
     if (!goesOn || !stored) {
-      this.ledger.forgive(this, item.measurementId, ({ edit }) => !edit);
-      return this.app.removeFromQueue(item);
+      await this.app.discardUpload(item);
+      // The question says that the edits go with a tally that the phone has made.
+      const kept = this.app.readableEdits(item.measurementId);
+      const isGivenUp = (edit) => (item.analysed || item.basis?.photoIds) && !kept.some((one) => isSame(one, edit));
+      this.ledger.forgive(this, item.measurementId, ({ edit }) => !edit || isGivenUp(edit));
+      this.takeBackSubmission(item.measurementId);
+      return undefined;
     }
     if (item.refusal.code !== "version_conflict") return this.app.resend(item);
     this.ledger.release(this, this.ledger.factsAt(stored));
     return this.app.resendOver(item, stored);
   }
 
+  /** At rest: each total that was submitted unasked, and each submission that neither went in nor is explained. */
+  submissionFaults() {
+    const made = this.ledger.submissions.filter(({ phone }) => phone === this);
+    const isAmong = (list, { id, volumeM3 }) =>
+      list.some((one) => one.id === id && Math.abs(one.volumeM3 - volumeM3) < 1e-9);
+    const { submissions } = this.app.currentWork();
+    const isLost = (wish) => wish.waits && !isAmong(this.ledger.submissions, wish) && !submissions[wish.id];
+    const isParked = (id) =>
+      this.app.useQueueStore.getState().items.some((item) => item.measurementId === id && item.refusal);
+    const stuck = Object.keys(submissions).filter((id) => !submissions[id].problem && !isParked(id));
+    return [
+      ...made.filter((one) => !isAmong(this.asked, one)).map(() => `The ${this.name} submitted a total unasked`),
+      ...this.asked.filter(isLost).map(() => `The ${this.name} lost a submission`),
+      ...stuck.map(() => `The ${this.name}'s submission waits for ever`),
+    ];
+  }
+
   /** With Home on screen: whether it leads the user to this piece of their work. */
   shows({ id, fact, edit }) {
     const parked = this.app.useQueueStore.getState().items.find((item) => item.measurementId === id && item.refusal);
     if (!edit) return fact === `photo ${parked?.localId}`;
+    // A change to the form travels with the photo that replaced its own.
+    if (parked && factsOf(parked.payload).includes(fact)) return true;
     const isPointedTo = Boolean(parked) || this.screen.listed.includes(id);
     return isPointedTo && this.app.readableEdits(id).some((one) => isSame(one, edit));
   }

@@ -1,7 +1,7 @@
 // What Home and HeldEdits show of unsent work and do with it, without their drawing.
 import { useBundles } from "../../src/components/home/useBundles";
-import { editsThatFit } from "../../src/editing/fate";
-import { NO_HISTORY, startHistory, unsentEdits } from "../../src/editing/history";
+import { appliedAgain, editsThatFit } from "../../src/editing/fate";
+import { NO_HISTORY, unsentEdits } from "../../src/editing/history";
 import { currentHistory, keepHistory } from "../../src/state/editsStore";
 import { currentUser } from "../../src/state/sessionStore";
 
@@ -21,7 +21,7 @@ export const asksToApplyAgain = (editor) => editor.isHeld && editor.mayEdit;
 /** Resolves to the edits that were applied. */
 export async function applyAgain({ measurement }) {
   const fitting = editsThatFit(historyOf(measurement.id), measurement);
-  await keepHistory(currentUser().id, measurement.id, startHistory(measurement, fitting));
+  await keepHistory(currentUser().id, measurement.id, appliedAgain(historyOf(measurement.id), measurement));
   return fitting;
 }
 

@@ -1,11 +1,5 @@
 // Seeded random walks of two phones against the real server. WALK=7 runs one alone, and WALKS=500 runs more.
-import { fork } from "node:child_process";
-import { once } from "node:events";
-import { join } from "node:path";
-import { nat, sample } from "fast-check";
-import { createLedger } from "./ledger";
-import { createNetwork } from "./network";
-import { Phone } from "./phone";
+import { comeToRest, newWorld } from "./world";
 
 const STEPS = 90;
 const WALKS = Number(process.env.WALKS ?? 40);
@@ -33,52 +27,16 @@ const STEPS_OF_AN_EDITOR = {
   choose: [4, (phone) => phone.choose()],
 };
 
+// Added in half of the walks.
+const STEPS_WITH_NO_SIGNAL = {
+  measure: [2, (phone) => phone.measure()],
+  analyse: [10, (phone) => phone.analyse({ isUsable: phone.pick([true, true, true, phone.isAlone]) })],
+  finish: [4, STEPS_OF_AN_EDITOR.finish[1]],
+  retake: [3, STEPS_OF_AN_EDITOR.retake[1]],
+  goOffline: [5, STEPS_OF_ANYONE.goOffline[1]],
+};
+
 const weighted = (steps) => Object.entries(steps).flatMap(([name, [weight, act]]) => Array(weight).fill([name, act]));
-
-let server;
-beforeAll(async () => {
-  server = fork(join(__dirname, "server.mjs"));
-  await once(server, "message");
-  // The app reports here each request that the network has lost.
-  jest.spyOn(console, "warn").mockImplementation(() => {});
-});
-afterAll(() => server.disconnect());
-
-async function newWorld(seed) {
-  server.send("a new team");
-  const [{ url, sessions, bundles, photo }] = await once(server, "message");
-  const dice = sample(nat(), { seed, numRuns: 10 * STEPS, unbiased: true });
-  const ledger = createLedger(bundles);
-  let value = 200;
-  const world = {
-    ledger,
-    bundles,
-    network: createNetwork(url, ledger.onWrite),
-    photo: new Blob([Buffer.from(photo, "base64")]),
-    pick: (list) => list[dice.pop() % list.length],
-    nextValue: () => value++,
-  };
-  const phones = sessions.map((session) => new Phone(session, world));
-  for (const phone of phones) {
-    await phone.restart();
-    phone.sync();
-    await world.network.untilQuiet();
-    phone.open(bundles[0].id);
-  }
-  await world.network.untilQuiet();
-  return { ...world, phones };
-}
-
-/** Every delayed message arrives, the signal holds, and each phone syncs on Home until nothing more happens. */
-async function comeToRest({ phones, network }) {
-  for (const phone of phones) Object.assign(phone, { isOffline: false, mishaps: [] });
-  for (const phone of phones) await phone.deliverDelayed().then(network.untilQuiet);
-  for (const phone of phones) await phone.restart();
-  for (const phone of [...phones, ...phones, ...phones]) {
-    phone.sync();
-    await network.untilQuiet();
-  }
-}
 
 const isToldOfAColleague = ({ screen: { measurement, editor }, app }) =>
   measurement?.upload?.refusal?.code === "version_conflict" || Boolean(editor && app.asksToApplyAgain(editor));
@@ -91,12 +49,14 @@ test.each(SEEDS)(
     const [measurer, supervisor] = phones;
     // In some walks the supervisor only moves bundles on, so that any conflict is the measurer's with themself.
     const editors = seed % 4 === 0 ? [measurer] : phones;
+    measurer.isAlone = editors.length === 1;
+    const editorSteps = { ...STEPS_OF_AN_EDITOR, ...(seed % 8 >= 4 && STEPS_WITH_NO_SIGNAL) };
     const trail = [];
     const faults = [];
 
     for (let step = 0; step < STEPS; step++) {
       const phone = pick(phones);
-      const [name, act] = pick(weighted({ ...STEPS_OF_ANYONE, ...(editors.includes(phone) && STEPS_OF_AN_EDITOR) }));
+      const [name, act] = pick(weighted({ ...STEPS_OF_ANYONE, ...(editors.includes(phone) && editorSteps) }));
       trail.push(`${phone.name} ${name}`);
       await act(phone, world);
       await network.untilQuiet();
@@ -107,7 +67,7 @@ test.each(SEEDS)(
     await comeToRest(world);
 
     const hidden = ledger.debts().filter((debt) => !debt.phone.shows(debt));
-    faults.push(...ledger.undoneUnseen);
+    faults.push(...ledger.undoneUnseen, ...phones.flatMap((phone) => phone.submissionFaults()));
     faults.push(
       ...hidden.map(({ phone, fact, isWanted }) => `The ${phone.name} lost ${isWanted ? "" : "undoing "}${fact}`),
     );

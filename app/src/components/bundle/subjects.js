@@ -3,9 +3,9 @@
 import { ruleOf } from "../../../../core/tally-rules.js";
 import { saveMeasurement } from "../../api/measurements";
 import { formChanges, tallyAfter } from "../../editing/edits";
-import { hasUnsent } from "../../editing/history";
+import { hasUnsent, record } from "../../editing/history";
 import { currentBundle } from "../../state/currentBundle";
-import { currentHistory } from "../../state/editsStore";
+import { changeHistory, currentHistory } from "../../state/editsStore";
 import { useQueueStore } from "../../state/queueStore";
 import { currentUser, useSessionStore } from "../../state/sessionStore";
 import { useSettingsStore } from "../../state/settingsStore";
@@ -44,9 +44,17 @@ export function newBundle() {
 export function parkedUpload(localId) {
   const item = useQueueStore.getState().items.find((candidate) => candidate.localId === localId);
   if (!item?.refusal) return null;
-  const initial = { ...item.form, ...item.payload };
-  const send = (form) => resend(item, { payload: { ...item.payload, ...formChanges(initial, form) } });
-  return { id: item.measurementId, photoPath: item.photoPath, initial, send };
+  const id = item.measurementId;
+  const queued = { ...item.form, ...item.payload };
+  const isEdited = currentHistory(currentUser().id, id).photoId === localId;
+  const initial = isEdited ? presentForm(id) : queued;
+  async function send(form) {
+    // The edits of the phone's own tally are made again after the upload, and must not take this change back.
+    const edit = { type: "changeForm", changes: formChanges(initial, form) };
+    if (isEdited) await changeHistory(currentUser().id, id, (history) => record(history, edit));
+    await resend(item, { payload: { ...item.payload, ...formChanges(queued, form) } });
+  }
+  return { id, photoPath: item.photoPath, initial, send };
 }
 
 /** A bundle whose analysis failed, and that so has no Results on which to edit its form. */

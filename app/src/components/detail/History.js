@@ -44,12 +44,13 @@ function withEditsJoined(events) {
 function Event({ event, format }) {
   const { t } = useTranslation();
   const name = nameOf(event);
+  const title = name ? `detail.events.${name}` : `trade.statuses.${event.toStatus}`;
   const totalsText = (totals) => `${t("common.pieces", { count: totals.boardCount })}, ${format.amount(totals)}`;
   return (
     <View role="listitem" style={styles.event}>
       <IconBadge size={36} {...(name ? EVENT_LOOKS[name] : STATUS_LOOKS[event.toStatus])} />
       <View style={styles.words}>
-        <Text variant="strong">{t(name ? `detail.events.${name}` : `trade.statuses.${event.toStatus}`)}</Text>
+        <Text variant="strong">{t(name === "analysed" && event.byUser ? "progress.here.measured" : title)}</Text>
         <Text variant="caption">{[format.dateTime(event.at), event.byUserName].filter(Boolean).join(" · ")}</Text>
         {event.totalsBefore && <Text>{`${totalsText(event.totalsBefore)} → ${totalsText(event.totalsAfter)}`}</Text>}
         {event.comment && (

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { useAnalyserStore } from "../../analysis/analyseQueue";
 import { useAction } from "../../hooks/useAction";
 import { useOnline } from "../../state/connectionStore";
 import { useMeasurementsStore } from "../../state/measurementsStore";
@@ -10,6 +11,7 @@ import { Banner } from "../Banner";
 import { ErrorBanner } from "../ErrorBanner";
 import { OfflineBanner } from "../OfflineBanner";
 import { LossesBanner } from "../restore/LossesBanner";
+import { SubmissionBanners } from "./SubmissionBanners";
 import { UpdateBanner } from "./UpdateBanner";
 
 /** Where the phone stands with the server: what waits to go up, and whether the list is complete. */
@@ -20,9 +22,11 @@ export function SyncBanners() {
   const items = useQueueStore((queue) => queue.items);
   const syncError = useMeasurementsStore((cache) => cache.syncError);
   const catchingUp = useMeasurementsStore((cache) => cache.catchingUp);
+  const isAnalysing = useAnalyserStore(({ running }) => running !== null);
   const { run, error } = useAction();
 
   const waiting = items.filter((item) => item.senderId === user.id && !item.refusal);
+  const needsServer = !online && waiting.some((item) => !item.analysed);
   const ofColleagues = items.filter((item) => item.accountId === user.accountId && item.senderId !== user.id);
   const colleagues = [...new Set(ofColleagues.map((item) => item.createdByName))].join(", ");
 
@@ -33,11 +37,12 @@ export function SyncBanners() {
           tone={online ? "info" : "warning"}
           icon={online ? "cloud-upload-outline" : "cloud-offline-outline"}
           title={t("home.waiting", { count: waiting.length })}
-          text={online ? null : t("progress.willAnalyse")}
+          text={isAnalysing ? t("progress.here.measuring") : needsServer && t("progress.willAnalyse")}
         />
       ) : (
         <OfflineBanner text={t("home.offline")} />
       )}
+      <SubmissionBanners />
       {ofColleagues.length > 0 && (
         <Banner
           tone="warning"

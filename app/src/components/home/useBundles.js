@@ -6,6 +6,7 @@ import { useOwnQueue } from "../../hooks/useOwnQueue";
 import { useEditsStore } from "../../state/editsStore";
 import { useMeasurementsStore } from "../../state/measurementsStore";
 import { useUser } from "../../state/sessionStore";
+import { figuresOf } from "../../utils/queuedBundle";
 import { listBundles } from "./listing";
 
 function unsentAmong(bundles, entries, user) {
@@ -18,29 +19,19 @@ function unsentAmong(bundles, entries, user) {
     });
 }
 
-const FIGURES = [
-  "boardCount",
-  "volumeM3",
-  "boardFeet",
-  "tally",
-  "warnings",
-  "questions",
-  "doubtCount",
-  "handEditCount",
-];
 const figuresByHistory = new WeakMap();
 
 function correctedFigures(history) {
   if (!figuresByHistory.has(history)) {
     const tally = tallyAfter(history.base, history.done);
-    figuresByHistory.set(history, { ...tally.form, ...Object.fromEntries(FIGURES.map((name) => [name, tally[name]])) });
+    figuresByHistory.set(history, { ...tally.form, ...figuresOf(tally) });
   }
   return figuresByHistory.get(history);
 }
 
 /** A row shows what Results would: the corrected figures, unless the corrections are held or their photo is replaced. */
 function withUnsent(bundle, { history, fate }) {
-  const isCorrected = history.base && !isHeld(fate) && bundle.upload?.kind !== "retake";
+  const isCorrected = history.base && !isHeld(fate) && (bundle.upload?.kind !== "retake" || bundle.upload.analysed);
   return { ...bundle, ...(isCorrected && correctedFigures(history)), isUnsent: true };
 }
 

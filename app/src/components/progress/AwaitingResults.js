@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Image, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { STEPS, useAnalyserStore } from "../../analysis/analyseQueue";
 import { usePhotoUri } from "../../hooks/usePhotoUri";
 import { hasResults } from "../../navigation/shortcuts";
 import { useOnline } from "../../state/connectionStore";
@@ -12,17 +13,22 @@ import { NextBundleButton } from "../NextBundleButton";
 import { RedoNote } from "../RedoNote";
 import { Text } from "../Text";
 import { HeldEdits } from "../unsent/HeldEdits";
+import { AnalysedHere } from "./AnalysedHere";
 import { Analysing } from "./Analysing";
+import { AnalysingHere } from "./AnalysingHere";
 import { Failed } from "./Failed";
 import { NotLoaded } from "./NotLoaded";
 import { Parked } from "./Parked";
 import { Queued } from "./Queued";
 
 /** Whether there are no boards to show yet, so that AwaitingResults takes the screen. */
-export const isAwaitingResults = (measurement) => !measurement?.boards || !hasResults(measurement);
+export const isAwaitingResults = (measurement) =>
+  !measurement?.boards || !hasResults(measurement) || Boolean(measurement.upload?.refusal);
 
-function Stage({ measurement, error, reload }) {
+function Stage({ measurement, step, error, reload }) {
   if (measurement?.upload?.refusal) return <Parked measurement={measurement} />;
+  if (measurement?.upload?.analysed) return <AnalysedHere measurement={measurement} />;
+  if (step) return <AnalysingHere item={measurement.upload} step={step} />;
   if (measurement?.upload) return <Queued measurement={measurement} />;
   if (measurement?.status === "analysing") return <Analysing measurement={measurement} />;
   if (measurement?.status === "failed") return <Failed measurement={measurement} />;
@@ -34,8 +40,12 @@ export function AwaitingResults({ id, measurement, error, reload }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const uri = usePhotoUri(measurement, "preview");
-  const isUploading = useOnline() && measurement?.upload?.refusal === null;
-  const isUnderWay = isUploading || measurement?.status === "analysing";
+  const { localId, refusal, analysed } = measurement?.upload ?? {};
+  const step = useAnalyserStore(({ running, asked }) =>
+    running && running.localId === localId ? running.step : asked.includes(localId) && STEPS[0],
+  );
+  const isSending = (useOnline() || Boolean(step)) && refusal === null && !analysed;
+  const isUnderWay = isSending || measurement?.status === "analysing";
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <FocusedStatusBar onDark />
@@ -53,7 +63,7 @@ export function AwaitingResults({ id, measurement, error, reload }) {
         {isUnderWay && <NextBundleButton kind="onDark" style={styles.next} />}
         <Glass style={styles.panel}>
           <ScrollView contentContainerStyle={styles.content}>
-            <Stage measurement={measurement} error={error} reload={reload} />
+            <Stage measurement={measurement} step={step} error={error} reload={reload} />
             {measurement && <RedoNote measurement={measurement} />}
             {(measurement || error) && <HeldEdits id={id} measurement={measurement} />}
           </ScrollView>

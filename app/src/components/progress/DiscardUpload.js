@@ -14,6 +14,7 @@ export function DiscardUpload({ item }) {
   const [confirming, setConfirming] = useState(false);
   const { run, error } = useAction();
   const mayHaveArrived = item.attempts > 0 && !item.refusal;
+  const photoText = mayHaveArrived ? "progress.mayHaveArrived" : "progress.discardText";
 
   function discard() {
     setConfirming(false);
@@ -27,7 +28,7 @@ export function DiscardUpload({ item }) {
       <ConfirmModal
         visible={confirming}
         title={t("progress.discardTitle")}
-        text={t(mayHaveArrived ? "progress.mayHaveArrived" : "progress.discardText")}
+        text={t(item.analysed ? "progress.here.discardText" : photoText)}
         confirmLabel={t("common.discard")}
         danger
         onConfirm={discard}

@@ -6,6 +6,7 @@ import { lengthsOf } from "../../editing/lengths";
 import { useFormat } from "../../hooks/useFormat";
 import { useUser } from "../../state/sessionStore";
 import { colors, column, space, TOUCH } from "../../theme";
+import { asUploaded } from "../../utils/queuedBundle";
 import { FocusedStatusBar } from "../FocusedStatusBar";
 import { BoardCanvas } from "./BoardCanvas";
 import { HintRow } from "./HintRow";
@@ -77,7 +78,7 @@ export function ResultsEditor({ measurement, reload }) {
     listed,
     setListed,
     openSheet: setSheet,
-    retake: isOffered("retake", user, measurement) ? retake : null,
+    retake: isOffered("retake", user, asUploaded(measurement)) ? retake : null,
   };
 
   return (

@@ -7,6 +7,8 @@ import { NO_HISTORY, record, redo, undo } from "../../editing/history";
 import { changeHistory, forgetSavedHistories, useStoredEdits } from "../../state/editsStore";
 import { useUser } from "../../state/sessionStore";
 import { sendEdits } from "../../sync/pushEdits";
+import { withdrawSubmission } from "../../sync/submissions";
+import { asUploaded } from "../../utils/queuedBundle";
 
 /**
  * A measurement with this phone's corrections on top.
@@ -20,7 +22,11 @@ export function useEditor(measurement) {
   const entry = useStoredEdits(user.id, id);
   const stored = entry?.history;
   const [isSending, setIsSending] = useState(false);
-  const change = (step) => changeHistory(user.id, id, step);
+
+  function change(step) {
+    withdrawSubmission(id);
+    return changeHistory(user.id, id, step);
+  }
 
   const history = useMemo(() => reconcile(stored ?? NO_HISTORY, measurement), [stored, measurement]);
   useLayoutEffect(() => {
@@ -29,7 +35,7 @@ export function useEditor(measurement) {
   useEffect(() => forgetSavedHistories(user.id, id), [user.id, id]);
 
   const fate = fateOf(history, measurement, user);
-  const mayEdit = can("edit", user, measurement);
+  const mayEdit = can("edit", user, asUploaded(measurement));
   const { base, done, undone } = isHeld(fate) ? { ...NO_HISTORY, base: measurement } : history;
 
   const tally = useMemo(() => {

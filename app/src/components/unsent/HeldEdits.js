@@ -2,13 +2,14 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { can } from "../../../../core/rights.js";
-import { editsThatFit, isHeld } from "../../editing/fate";
-import { NO_HISTORY, startHistory, unsentEdits } from "../../editing/history";
+import { appliedAgain, editsThatFit, isHeld } from "../../editing/fate";
+import { NO_HISTORY, unsentEdits } from "../../editing/history";
 import { useFormat } from "../../hooks/useFormat";
 import { useUnsentEdits } from "../../hooks/useUnsentEdits";
 import { keepHistory } from "../../state/editsStore";
 import { useUser } from "../../state/sessionStore";
 import { colors, radius, space, tones } from "../../theme";
+import { asUploaded } from "../../utils/queuedBundle";
 import { Banner } from "../Banner";
 import { Button } from "../Button";
 import { ConfirmModal } from "../ConfirmModal";
@@ -43,7 +44,8 @@ export function HeldEdits({ id, measurement }) {
   const [isAsking, setIsAsking] = useState(false);
   if (!isHeld(fate)) return null;
 
-  const fitting = measurement?.survey && can("edit", user, measurement) ? editsThatFit(history, measurement) : null;
+  const fitting =
+    measurement?.survey && can("edit", user, asUploaded(measurement)) ? editsThatFit(history, measurement) : null;
   const lines = linesOf(history, measurement, fitting, t, format);
   const status = measurement && t(`trade.statuses.${measurement.status}`);
 
@@ -70,7 +72,7 @@ export function HeldEdits({ id, measurement }) {
       {fitting?.length > 0 && (
         <Button
           label={t(fitting.length < lines.length ? "unsent.applyRest" : "unsent.apply")}
-          onPress={() => keepHistory(user.id, id, startHistory(measurement, fitting))}
+          onPress={() => keepHistory(user.id, id, appliedAgain(history, measurement))}
         />
       )}
       <Button kind="secondary" label={t("unsent.discard")} onPress={() => setIsAsking(true)} />

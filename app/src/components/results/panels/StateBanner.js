@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { warningText } from "../../../../../core/warnings.js";
 import { errorText } from "../../../api/errorText";
 import { useOnline } from "../../../state/connectionStore";
+import { useIsSubmitting } from "../../../state/workStore";
 import { Banner } from "../../Banner";
 import { RedoNote } from "../../RedoNote";
 import { useResults } from "../ResultsContext";
@@ -11,6 +12,7 @@ export function StateBanner() {
   const { t } = useTranslation();
   const online = useOnline();
   const { measurement, tally, editor, saving, question, format, openSheet } = useResults();
+  const isSubmitting = useIsSubmitting(measurement.id);
   const [warning, ...others] = tally.warnings;
   return (
     <>
@@ -25,7 +27,10 @@ export function StateBanner() {
       )}
       {editor.isUnstored && <Banner tone="danger" text={t("results.unstored")} />}
       {online && saving.error && <Banner tone="danger" text={errorText(saving.error)} />}
-      {!online && editor.mayEdit && <Banner icon="cloud-offline-outline" text={t("results.offline")} />}
+      {isSubmitting && <Banner icon="cloud-upload-outline" text={t("unsent.submission.changeWithdraws")} />}
+      {!online && editor.mayEdit && !isSubmitting && (
+        <Banner icon="cloud-offline-outline" text={t("results.offline")} />
+      )}
     </>
   );
 }

@@ -31,7 +31,7 @@ function MainButton() {
   const { saving } = useResults();
   return (
     <Button
-      label={t(`common.${saving.kind}`)}
+      label={t(saving.waits ? "unsent.submission.submit" : `common.${saving.kind}`)}
       busy={saving.busy}
       disabled={!saving.isPossible}
       onPress={saving.finish}
