@@ -34,7 +34,7 @@ async function firstForm(openApp, client) {
 async function analyse(page, values) {
   await fill(page, values);
   await tap(page, "Analyse");
-  await expect(button(page, "Cluster")).toBeEnabled();
+  await expect(button(page, "Edit bundle data")).toBeEnabled();
 }
 
 async function openNextForm(page) {
