@@ -87,7 +87,7 @@ describe("the inventory list", () => {
   });
 
   test("lists a queued bundle once, also when the server has it already, and counts no volume for it", () => {
-    const item = (measurementId) => ({ kind: "new", measurementId, payload: FORM, createdAt: now.toISOString() });
+    const item = (id) => ({ kind: "new", localId: id, measurementId: id, payload: FORM, createdAt: now.toISOString() });
     const listed = listBundles(summaries, [item("waiting"), item(stored[3].id)]);
     expect(listed.map(({ status }) => status)).toEqual(["queued", "draft", "archived", "draft", "submitted"]);
     expect(totalOfBundles(listed)).toMatchObject({ bundles: 5, pieces: 8 });
