@@ -69,11 +69,11 @@ export const BundleRow = memo(function BundleRow({ bundle, height, today, isRevi
           <Text variant="caption" color={colors.textSecondary} numberOfLines={1} style={styles.wide}>
             {product.filter(Boolean).join(" · ")}
           </Text>
-          {isMeasured && <Marks bundle={bundle} />}
           {isMeasured && <Text variant="label">{t("common.pieces", { count: bundle.boardCount })}</Text>}
         </View>
         <View style={styles.line}>
           <State bundle={bundle} isReviewing={isReviewing} />
+          {isMeasured && <Marks bundle={bundle} besideVerdict={isReviewing} />}
           {!bundle.isUnsent && (
             <Text variant="caption" numberOfLines={1} style={styles.origin}>
               {isReviewing ? bundle.createdByName : (destination ?? origin)}

@@ -18,9 +18,10 @@ function Mark({ icon, tone, label, text, style }) {
 }
 
 /** A row's open questions, warnings, unchecked doubts and hand edits, as signs with their counts. */
-export function Marks({ bundle }) {
+export function Marks({ bundle, besideVerdict }) {
   const { t } = useTranslation();
-  return marksOf(bundle).map(({ name, count, icon, tone }) => (
+  const marks = marksOf(bundle).slice(besideVerdict ? 1 : 0);
+  return marks.map(({ name, count, icon, tone }) => (
     <Mark key={name} icon={icon} tone={tone} label={t(`review.marks.${name}`, { count })} text={count} />
   ));
 }
