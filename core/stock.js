@@ -52,8 +52,8 @@ function speller(lots, field, listed, keyOf) {
   return (lot) => spellings.get(keyOf(lot[field] ?? ""));
 }
 
-// Folding a name costs more than all the rest, and a yard has few names.
-function rememberingNameKey() {
+/** A `nameKey` for long lists: folding a name is slow, and a yard has few names. */
+export function rememberingNameKey() {
   const keys = new Map();
   return (name) => keys.get(name) ?? keys.set(name, nameKey(name)).get(name);
 }

@@ -2,7 +2,8 @@ import { endOfDay } from "date-fns/endOfDay";
 import { startOfDay } from "date-fns/startOfDay";
 import { subDays } from "date-fns/subDays";
 import { can } from "../../../../core/rights.js";
-import { bundleCodeKey, nameKey } from "../../../../core/validation.js";
+import { rememberingNameKey } from "../../../../core/stock.js";
+import { bundleCodeKey } from "../../../../core/validation.js";
 import { newestFirst, withUpload } from "../../utils/queuedBundle";
 import { riskiestFirst } from "../../utils/review";
 import { searchBundles } from "./search";
@@ -14,6 +15,8 @@ export const TASKS = {
   redo: (bundle, user) => bundle.status === "redo_requested" && can("reopen", user, bundle),
   review: (bundle, user) => bundle.status === "submitted" && user.role === "supervisor",
 };
+
+const nameKey = rememberingNameKey();
 
 /** The filters that pick one value, each with the key by which bundles agree in it. */
 export const FACETS = {

@@ -20,7 +20,7 @@ function findByCode(code) {
  * Takes one bundle code after another, each ended by Enter as a scanner does. Whoever scans looks at the tags, so
  * refusals stay until they are closed.
  */
-export function CodeField({ loadId, ids, onAdd }) {
+export function CodeField({ loadId, ids, readOnly, onAdd }) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState("");
   const [refusals, setRefusals] = useState([]);
@@ -54,6 +54,7 @@ export function CodeField({ loadId, ids, onAdd }) {
         label={t("loads.scan")}
         hint={news}
         value={typed}
+        readOnly={readOnly}
         onChangeText={setTyped}
         onSubmitEditing={({ nativeEvent }) => enter(nativeEvent.text)}
         blurOnSubmit={false}

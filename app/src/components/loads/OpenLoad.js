@@ -57,8 +57,9 @@ export function OpenLoad({ load, changes, actions }) {
           text: `${t("home.bundles", { count: ids.length })} · ${format.amount(totals)}\n${t("loads.shipText")}`,
           confirmLabel: t("loads.ship"),
         };
+  // The reply to a save replaces the form, so nothing can be typed or scanned meanwhile.
   const field = (name, style) => (
-    <FormField control={control} name={name} label={t(`trade.shipping.${name}`)} style={style} />
+    <FormField control={control} name={name} label={t(`trade.shipping.${name}`)} readOnly={actions.busy} style={style} />
   );
 
   const footer = (
@@ -82,6 +83,7 @@ export function OpenLoad({ load, changes, actions }) {
           size="large"
           icon={LOAD_ICON}
           label={t("loads.ship")}
+          busy={actions.busy}
           disabled={disabled || ids.length === 0 || midEdit.length > 0}
           onPress={handleSubmit((texts) => setAsked(texts))}
         />
@@ -92,7 +94,7 @@ export function OpenLoad({ load, changes, actions }) {
   return (
     <LoadPage load={load} isUnsaved={isUnsaved} footer={footer}>
       <Totals totals={totals} />
-      <CodeField loadId={load.id} ids={ids} onAdd={add} />
+      <CodeField loadId={load.id} ids={ids} readOnly={actions.busy} onAdd={add} />
       <Card>
         {field("customer")}
         <View style={styles.pair}>

@@ -21,7 +21,6 @@ export function ShareActions({ measurement, hasUnsentEdits }) {
   if (!can("export", user, measurement)) return null;
 
   function exportAs(format) {
-    setIsChoosing(false);
     if (format === "pdf") navigation.navigate("ExportPreview", { id });
     else share(format);
   }
