@@ -59,7 +59,13 @@ export function OpenLoad({ load, changes, actions }) {
         };
   // The reply to a save replaces the form, so nothing can be typed or scanned meanwhile.
   const field = (name, style) => (
-    <FormField control={control} name={name} label={t(`trade.shipping.${name}`)} readOnly={actions.busy} style={style} />
+    <FormField
+      control={control}
+      name={name}
+      label={t(`trade.shipping.${name}`)}
+      readOnly={actions.busy}
+      style={style}
+    />
   );
 
   const footer = (
