@@ -16,15 +16,16 @@ export function loadingRefusal(bundle, loadId) {
 }
 
 /** A bundle counts by its own rule. */
-function amountOf(bundle) {
-  const { pieces, volumeM3, boardFeet } = headlineOf(bundle);
-  return { bundles: 1, pieces, volumeM3, boardFeet };
-}
+const amountOf = (bundle) => ({ bundles: 1, ...headlineOf(bundle) });
 
 export const withAmount = (bundle) => ({ ...bundle, ...amountOf(bundle) });
 
-export const totalOf = (amounts) =>
-  Object.fromEntries(AMOUNT_FIELDS.map((field) => [field, sum(amounts.map((amount) => amount[field]))]));
+/** Their sum. Its `rule` is the one that they all share, if any, by which it is then written. */
+export function totalOf(amounts) {
+  const [rule, ...others] = new Set(amounts.filter(({ pieces }) => pieces > 0).map((amount) => amount.rule));
+  const sums = AMOUNT_FIELDS.map((field) => [field, sum(amounts.map((amount) => amount[field]))]);
+  return { ...Object.fromEntries(sums), rule: others.length === 0 ? rule : undefined };
+}
 
 export const totalOfBundles = (bundles) => totalOf(bundles.map(amountOf));
 

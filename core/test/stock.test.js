@@ -2,7 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { ACTIONS, isOffered } from "../rights.js";
-import { byProduct, productName, totalOf } from "../stock.js";
+import { byProduct, productName, totalOf, totalOfBundles } from "../stock.js";
+import { formatAmount } from "../tally-text.js";
 
 const lots = fc.array(
   fc.record({
@@ -36,6 +37,13 @@ test("capitals and spaces make no other product", () => {
     const copies = list.map((lot) => ({ ...lot, species: shouted(lot.species), grade: shouted(lot.grade) }));
     assert.deepEqual(counts([...list, ...copies]).sort(), counts([...list, ...list]).sort());
   });
+});
+
+test("a total is in whole board feet only if all of its bundles are", () => {
+  const bundle = (rule, pieces, boardFeet) => ({ tally: { rule, pieces, boardFeet, volumeM3: 0 } });
+  const written = (...bundles) => formatAmount(totalOfBundles(bundles), "imperial", "en");
+  assert.equal(written(bundle("nhla", 20, 176), bundle("measured", 0, 0)), "176 bf");
+  assert.equal(written(bundle("nhla", 20, 176), bundle("measured", 1, 4.25)), "180.25 bf");
 });
 
 test("a shipped bundle can only be exported", () => {
