@@ -1,8 +1,10 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import PgBoss from "pg-boss";
 import PQueue from "p-queue";
 import { nextPriority } from "./turns.js";
 
 const QUEUE = "analysis";
+const POLLING_DELAY_MS = 500;
 // A job throws only when its outcome could not be stored, and its row waits until it is.
 const RETRY_FOR_EVER = 2 ** 31 - 1;
 const FIND_PRIORITIES = `
@@ -16,14 +18,34 @@ export async function openSharedQueue({ databaseUrl, analysisTimeoutSeconds, req
     max: 3,
     schedule: false,
     maintenanceIntervalSeconds: requeueSeconds,
-    pollingIntervalSeconds: 0.5,
   });
-  boss.on("error", (error) => log.error({ err: error }, "The job queue failed"));
+  const logFault = (error) => log.error({ err: error }, "The job queue failed");
+  boss.on("error", logFault);
   await boss.start();
   await boss.createQueue(QUEUE);
 
-  const workerIds = [];
-  const skipPollingDelay = () => workerIds.forEach((id) => boss.notifyWorker(id));
+  let workers = [];
+  let isOpen = true;
+  let delay = new AbortController();
+
+  function skipPollingDelay() {
+    delay.abort();
+    delay = new AbortController();
+  }
+
+  // Not `boss.work`: stopping does not wait for it, and a job that it had just fetched would lie there until it expired.
+  async function workUntilClosed(handler) {
+    while (isOpen) {
+      const { signal } = delay;
+      const [job] = await boss.fetch(QUEUE);
+      if (job) {
+        const settle = (outcome) => () => boss[outcome](QUEUE, job.id);
+        await handler(job.data).then(settle("complete"), settle("fail")).catch(logFault);
+      } else {
+        await sleep(POLLING_DELAY_MS, null, { signal }).catch(() => {});
+      }
+    }
+  }
 
   async function send(job) {
     const { rows } = await boss.getDb().executeSql(FIND_PRIORITIES, [QUEUE, job.accountId]);
@@ -43,12 +65,15 @@ export async function openSharedQueue({ databaseUrl, analysisTimeoutSeconds, req
   return {
     add: (job) => sending.add(() => send(job)),
 
-    async work(concurrency, handler) {
-      while (workerIds.length < concurrency) {
-        workerIds.push(await boss.work(QUEUE, ([job]) => handler(job.data).finally(skipPollingDelay)));
-      }
+    work(concurrency, handler) {
+      workers = Array.from({ length: concurrency }, () => workUntilClosed(handler));
     },
 
-    close: () => boss.stop({ graceful: false }),
+    async close() {
+      isOpen = false;
+      skipPollingDelay();
+      await Promise.all(workers);
+      await boss.stop({ graceful: false });
+    },
   };
 }
