@@ -38,7 +38,7 @@ export const test = base.extend({
     await use((client, { url = server.url, onPage, ...options } = {}) => {
       const watch = (page) => {
         pages.push(page);
-        page.on("pageerror", (error) => errors.push(error.stack));
+        page.on("pageerror", (error) => errors.push(error.stack || String(error)));
         return onPage?.(page);
       };
       return openPhone(browser, url, client, { ...options, onPage: watch });

@@ -27,7 +27,8 @@ function call(client, { method, path, requestBody }, { measurement, member, invi
     format: "csv",
     language: "en",
   };
-  const json = { version: measurement.version, toStatus: "archived", format: "csv", userId: member.id };
+  const { version, photoId } = measurement;
+  const json = { version, photoId, analysis: {}, toStatus: "archived", format: "csv", userId: member.id };
   const body = requestBody && (requestBody.content["multipart/form-data"] ? multipart({}, testPhoto()) : json);
   return client.send(
     method,
