@@ -15,7 +15,8 @@ export const ROW = {
   thicknessPx: 3 * LINES + 4,
   recessed: 3 * LINES + 5,
   judged: 3 * LINES + 6,
-  isBoard: 3 * LINES + 7,
+  isLookalike: 3 * LINES + 7,
+  isBoard: 3 * LINES + 8,
 };
 /** A column for each board. The first is the background, and the second stands for any board past the last. */
 export const TABLE_SHAPE = [ROW.isBoard + 1, 2048];
@@ -43,10 +44,11 @@ function describe({ polygon, faceEdges, thicknessPx, recessed, glancing }, write
 }
 
 /** (a scene) -> its `pixels`, its `table`, and in `columns` each pixel's column of that; each as {values, shape}. */
-export function boardExample({ ends, boards, pixels, ...size }) {
+export function boardExample({ ends, boards, pixels, isLookalike, isBoardShaped, ...size }) {
   const [rows, width] = TABLE_SHAPE;
   const table = new Float32Array(rows * width).fill(FAR_PX, ROW.offset * width, ROW.isEnd * width);
-  table[ROW.judged * width] = 1;
+  table[ROW.judged * width] = !isBoardShaped;
+  table[ROW.isLookalike * width] = isLookalike;
   const columnOf = new Int16Array(2 ** 16).fill(1, 1);
   boards.slice(0, width - 2).forEach((board, i) => {
     columnOf[board.number] = i + 2;

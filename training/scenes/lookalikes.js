@@ -229,7 +229,7 @@ const flat =
     height,
   });
 
-// How often each is met, and the share of them that lie on the ground.
+// How often each is met, the share of them that lie on the ground, and whether only a close look tells it from lumber.
 const LOOKALIKES = {
   brickwork: { build: flat(PATTERNS.brickwork), weight: 5, lies: 0.15 },
   tiles: { build: flat(PATTERNS.tiles), weight: 1.5, lies: 0.4 },
@@ -238,14 +238,14 @@ const LOOKALIKES = {
   table: { build: flat(PATTERNS.table), weight: 2, brightness: 0.85 },
   parquet: { build: flat(PATTERNS.parquet), weight: 1, lies: 0.8 },
   wall: { build: flat(PATTERNS.wall), weight: 1 },
-  blocks: { build: blocks, weight: 3 },
-  paving: { build: blocks, weight: 2, lies: 1 },
+  blocks: { build: blocks, weight: 3, isBoardShaped: true },
+  paving: { build: blocks, weight: 2, lies: 1, isBoardShaped: true },
   cartons: { build: (...given) => blocks(...given, true), weight: 2 },
-  briquettes: { build: briquettes, weight: 1.5 },
+  briquettes: { build: briquettes, weight: 1.5, isBoardShaped: true },
   shelving: { build: shelving, weight: 1.5 },
   pallet: { build: pallet, weight: 1, lies: 1 },
   planks: { build: planks, weight: 2.5, lies: 0.4 },
-  logs: { build: logs, weight: 2.5 },
+  logs: { build: logs, weight: 1.5, isBoardShaped: true },
   forest: { build: forest, weight: 1 },
   "long-side": { build: longSide, weight: 3.5 },
 };
@@ -254,13 +254,18 @@ export const LOOKALIKE_KINDS = Object.keys(LOOKALIKES);
 const WEIGHTS = Object.fromEntries(LOOKALIKE_KINDS.map((kind) => [kind, LOOKALIKES[kind].weight]));
 
 /**
- * (random, {lookalike: true or a kind, thicknessMm}) -> {prisms, width, height, unitMm, placement, isLying, squareOn, film, brightness}:
- * a subject whose parts are about `unitMm` in size.
+ * (random, {lookalike: true or a kind, thicknessMm}) -> {prisms, width, height, unitMm, placement, isLying, squareOn, film, brightness,
+ * isBoardShaped}: a subject whose parts are about `unitMm` in size.
  */
 export function buildLookalike(random, { lookalike, thicknessMm }) {
-  const { build, lies = 0, brightness } = LOOKALIKES[lookalike === true ? random.weighted(WEIGHTS) : lookalike];
+  const {
+    build,
+    lies = 0,
+    brightness,
+    isBoardShaped,
+  } = LOOKALIKES[lookalike === true ? random.weighted(WEIGHTS) : lookalike];
   const size = { width: thicknessMm * random.between(35, 65), height: thicknessMm * random.between(25, 45) };
-  const built = { unitMm: thicknessMm, brightness, ...build(random, size, thicknessMm) };
+  const built = { unitMm: thicknessMm, brightness, isBoardShaped, ...build(random, size, thicknessMm) };
   return random.chance(lies) ? { ...built, isLying: true, placement: { pitch: -Math.PI / 2 } } : built;
 }
 
@@ -273,7 +278,7 @@ export function buildObstacle(random, size, unitMm) {
     "wall",
     "brickwork",
     "panes",
-    "blocks",
+    "cartons",
     "cartons",
     "planks",
     "logs",

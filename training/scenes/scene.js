@@ -1,13 +1,24 @@
 import { clamp } from "../../core/statistics.js";
 import { createRandom } from "./random.js";
 import { shoot } from "./shoot.js";
-import { drawBundlePlan, drawStyledPlan } from "./styles.js";
+import { drawBundlePlan, drawStyledPlan, STYLE_SHARES } from "./styles.js";
 import { aboveGround, drawTurn, phoneFocalPx, pointOn } from "./viewpoints.js";
 import { buildYard, CROWDED_SETTINGS, drawMarkerPlaces } from "./yard.js";
 
 const [WIDTH, HEIGHT] = [640, 512];
 // No lens is wider than this, in pixels of focal length.
 const LEAST_FOCAL_PX = 480;
+// The styles that the network gets wrong most are shown more often than they are met.
+const TAUGHT_SHARES = {
+  ...STYLE_SHARES,
+  planed: 8,
+  written: 12,
+  ragged: 11,
+  unedged: 8,
+  rough: 7,
+  boules: 7,
+  beams: 5,
+};
 
 // A close look falls anywhere on the face, and more often on the edge beyond which the top or a side shows.
 function drawCloseAim(random, { view, lookalike }, yaw) {
@@ -43,15 +54,15 @@ function drawTrainingView(random, plan, { subject, floor }) {
 
 /**
  * (seed, {style, ...overrides of the bundle's plan}, shrink) -> {width, height, pixels (RGB), ends (a board's number for
- * each pixel), boards}: part of a yard, mostly in a close look, and sometimes as in a first look at a whole photo.
- * `shrink` gives the same scene with that many times fewer pixels each way.
+ * each pixel), boards, isLookalike, isBoardShaped}: part of a yard, mostly in a close look, and sometimes as in a first look
+ * at a whole photo. `shrink` gives the same scene with that many times fewer pixels each way.
  */
 export function trainingScene(seed, { style, ...overrides } = {}, shrink = 1) {
   const random = createRandom(seed);
   const setting = random.chance(0.42) ? random.pick(CROWDED_SETTINGS) : "apart";
   const lookalike = !style && random.chance(0.12);
   const plan = {
-    ...drawStyledPlan(random, style),
+    ...drawStyledPlan(random, style ?? random.weighted(TAUGHT_SHARES)),
     lookalike,
     setting,
     markers: !lookalike && random.chance(0.25) ? 2 : 0,
@@ -65,7 +76,7 @@ export function trainingScene(seed, { style, ...overrides } = {}, shrink = 1) {
   const yard = buildYard(random, plan);
   const { view, thicknessPx } = drawTrainingView(random, plan, yard);
   for (const size of ["width", "height", "pxPerMm"]) view[size] /= shrink;
-  return shoot(random, yard, view, {
+  const picture = shoot(random, yard, view, {
     brightness: (yard.subject.brightness ?? plan.brightness ?? 0.28) * random.scale(0.47, plan.lookalike ? 1.6 : 2.1),
     contrasts: [0.85, 1.35],
     raggedPx: (random.scale(0.04, 0.9) * thicknessPx) / 27,
@@ -73,6 +84,7 @@ export function trainingScene(seed, { style, ...overrides } = {}, shrink = 1) {
     film: plan.lookalike ? yard.subject.film : plan.film,
     draft: true,
   });
+  return { ...picture, isLookalike: Boolean(plan.lookalike), isBoardShaped: Boolean(yard.subject.isBoardShaped) };
 }
 
 /**

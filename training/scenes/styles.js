@@ -134,6 +134,11 @@ const STYLES = {
       light: random.pick(["any", "lamp", "open"]),
     };
   },
+  planed: (random) => ({
+    kind: "machined",
+    look: { ...softwoodLook(random), colour: woodColour(random), rings: random.scale(0.05, 0.4), fibres: 0 },
+    wear: { scores: 0, grime: 0, flecks: 0, cup: 0, burrs: 0 },
+  }),
   any: () => ({}),
   ragged: (random, mm) => ({
     kind: edgedKind(random),
@@ -305,11 +310,12 @@ const STYLES = {
   }),
 };
 
-/** How often each style is met, in parts of a hundred. The first three are the ordinary neat packs. */
+/** How often each style is met, in parts of a hundred. The first four are the ordinary neat packs. */
 export const STYLE_SHARES = {
-  softwood: 18,
+  softwood: 15,
   "mixed-widths": 15,
   studs: 6,
+  planed: 3,
   any: 3,
   ragged: 8,
   rough: 5,

@@ -9,10 +9,14 @@ export const SIDES = ["left", "right", "top", "bottom"];
 
 /**
  * The network's maps, in order. `left` to `bottom` are the encoded distances from the cell's centre to the four edges of
- * its board, along the picture's axes. The rest are log-odds: well inside one board, on any board's end, and on an end
- * that lies behind the face.
+ * its board, along the picture's axes. The rest are log-odds: well inside one board, on any board's end, on an end that
+ * lies behind the face, and on wood. Stacked blocks may pass for boards on all but the last, so that a very even pack is
+ * not lost for looking like them.
  */
-export const MAPS = [...SIDES, "core", "board", "recessed"];
+export const MAPS = [...SIDES, "core", "board", "recessed", "lumber"];
+
+/** In log-odds: a cell below this is on no board, whatever lies around it. */
+export const LEAST_BOARD = -2.5;
 
 /** Distances are learnt up to this far; a longer one reads as this. */
 export const MAX_REACH_PX = 128;
