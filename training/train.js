@@ -16,7 +16,7 @@ import { ON_GPU } from "./torch/library.js";
 const HELD_SHARE = 0.15;
 const CHECKPOINT_MS = 60_000;
 // `ends` is small and learns sooner, so it takes a step only this often.
-const STEP_EVERY = { boards: 1, ends: 2 };
+const STEP_EVERY = { boards: 1, ends: 4 };
 
 const { values: options, positionals } = parseArgs({
   allowPositionals: true,

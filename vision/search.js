@@ -9,6 +9,7 @@ import { grown, holds, sidesOf, wholeOf } from "./picture/regions.js";
 import { chooseStacks, isConvincing } from "./stacks/choose.js";
 import { contactsAmong } from "./stacks/contacts.js";
 import { findParts } from "./stacks/find.js";
+import { isMuchUnread } from "./stacks/unread.js";
 
 // Long sides to try, in pixels: the usual one, then those for a distant bundle and for a close-up of a few boards.
 const FIRST_LOOK_SIDES = [768, 1536, 320];
@@ -48,10 +49,12 @@ function stacksNear(chosen, stacks, picture) {
 }
 
 function read(view, framing, markers, picture) {
-  const outlines = withBoardOdds(findOutlines(view, picture)).filter(({ odds }) => odds > 0);
+  const candidates = withBoardOdds(findOutlines(view, picture));
+  const outlines = candidates.filter(({ odds }) => odds > 0);
   const contacts = contactsAmong(outlines);
   const { stacks, chosen, isUnsure } = chooseStacks(findParts(outlines, contacts), contacts, markers, picture);
-  return { view, framing, chosen, others: stacksNear(chosen, stacks, picture), isUnsure };
+  const others = stacksNear(chosen, stacks, picture);
+  return { view, framing, chosen, others, isUnsure: isMuchUnread(chosen.flat(), candidates, markers) || isUnsure };
 }
 
 /** (the bundle's outlines, all that should show, turn, margin in thicknesses, picture) -> a close look's framing. */

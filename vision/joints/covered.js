@@ -1,9 +1,9 @@
 // Layers run on behind a marker's card that is fixed on the end face.
-import { between, centroid, distance } from "../../core/geometry.js";
+import { between, distance } from "../../core/geometry.js";
 import { median } from "../../core/statistics.js";
 import { frameOf, middleOf, sizeOf } from "../outlines/shape.js";
 import { contactsAmong } from "../stacks/contacts.js";
-import { sideOf } from "../stacks/marked.js";
+import { centreOf, sideOf } from "../stacks/marked.js";
 
 // In marker sides from its centre: the least card reaches to the first, and an uncut sheet to the second.
 const CARD = { least: 0.75, most: 1.5 };
@@ -19,7 +19,7 @@ const hidden = (board, shape) => ({ ...board, shape, ...sizeOf(shape), joints: H
 // Where the marker's centre lies along a board and below it, from a point of it, in marker sides.
 const markerFrom = (board, point, marker) =>
   frameOf({ centre: point, along: board.along })
-    .toFrame(centroid(marker.corners))
+    .toFrame(centreOf(marker))
     .map((px) => px / sideOf(marker));
 
 function liesAcross({ first, second }, marker) {

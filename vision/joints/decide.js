@@ -15,8 +15,9 @@ import { readStrips } from "./strips.js";
 // In log-odds: where both networks are this sure of a joint, the sizes need not be asked.
 const SURE_JOINT = 3;
 
-// In a larger bundle the surest boards are left as they are, to keep it quick.
-const MAX_STRIPS = 200;
+// To keep it quick, boards and strips together stay within the first. The surest boards of a large bundle are not read.
+const MOST_BOARDS_AND_STRIPS = 440;
+const LEAST_STRIPS = 80;
 
 const NO_JOINT = { odds: -Infinity };
 const UNREAD = { before: Infinity, after: Infinity, within: NO_JOINT, shift: 0 };
@@ -99,7 +100,7 @@ export async function decideJoints(boards, view, picture, tools, oddsOfJoint = (
     .filter((board) => isReadable(board, usualHeight))
     .map((board) => ({ board, sureness: Math.min(weakestCoreOf(board, view).odds, (3 * board.width) / usualWidth) }))
     .sort((a, b) => a.sureness - b.sureness)
-    .slice(0, MAX_STRIPS)
+    .slice(0, Math.max(LEAST_STRIPS, MOST_BOARDS_AND_STRIPS - boards.length))
     .map(({ board }) => board);
   const strips = await readStrips(picture, readable, tools);
   const parts = new Map(readable.map((board, i) => [board, partsOf(board, interpretStrip(strips[i], picture))]));
@@ -110,5 +111,5 @@ export async function decideJoints(boards, view, picture, tools, oddsOfJoint = (
     settleRow(partsIn(row), view, oddsBySize, oddsOfJoint),
   );
   const all = [...settled, ...boards.filter((board) => !wasRead(board)).map((board) => ({ ...board, joints: UNREAD }))];
-  return all.filter((board) => !settled.some((other) => hasGrownOver(other, board)));
+  return all.filter((board) => board.thickness > 0 && !settled.some((other) => hasGrownOver(other, board)));
 }

@@ -1,6 +1,10 @@
 import { clamp } from "../../core/statistics.js";
 import { cropOf } from "../picture/regions.js";
-import { CELL_PX, MAPS, SIDE_MULTIPLE_PX } from "./maps.js";
+import { CELL_PX, LEAST_BOARD, logOddsOf, MAPS, probabilityOf, SIDE_MULTIPLE_PX } from "./maps.js";
+
+// In log-odds above its core, a cell's being on a board leaves the core as it is.
+const SURE_BOARD = 4;
+const SUREST_SHARE = 0.93;
 
 const fitted = (px) => SIDE_MULTIPLE_PX * Math.max(2, Math.round(px / SIDE_MULTIPLE_PX));
 
@@ -36,6 +40,15 @@ function averageWithMirrored(values, others, columns) {
   });
 }
 
+// Where the network doubts that it sees lumber, its cores fade too. Their share of that doubt still shows the joints.
+function takeCoresAsOnBoards({ core, board }) {
+  for (let cell = 0; cell < core.length; cell++) {
+    if (board[cell] <= LEAST_BOARD || board[cell] > core[cell] + SURE_BOARD) continue;
+    const share = probabilityOf(core[cell]) / probabilityOf(board[cell]);
+    core[cell] = Math.max(core[cell], logOddsOf(Math.min(SUREST_SHARE, share)));
+  }
+}
+
 /**
  * Shows the network one part of the picture. (picture, {region, scale, turn, twice}, {resample, runNetwork}) ->
  * Promise<{maps: {columns, rows, a Float32Array for each of MAPS}, toPicture(point), toLook(point)}>. `turn` is 0, or 90
@@ -51,8 +64,10 @@ export async function look(picture, { region, scale, turn, twice }, { resample, 
   if (twice) averageWithMirrored(values, await runNetwork("boards", mirrored(pixels, size), size), columns);
 
   const mapAt = (i) => values.subarray(i * columns * rows, (i + 1) * columns * rows);
+  const maps = { columns, rows, ...Object.fromEntries(MAPS.map((name, i) => [name, mapAt(i)])) };
+  takeCoresAsOnBoards(maps);
   return {
-    maps: { columns, rows, ...Object.fromEntries(MAPS.map((name, i) => [name, mapAt(i)])) },
+    maps,
     toPicture: (point) => crop.toPicture(turned(point, -turn, size)),
     toLook: (point) => turned(crop.toCrop(point), turn, crop),
   };

@@ -1,10 +1,11 @@
-// An outline is {shape, ...its size, isCut, colour, presence, core, recessed, fill, misfit}, in the picture's pixels.
-// `presence`, `core` and `recessed` are the network's log-odds over it, `fill` is the share of it that its cells cover, and
-// `misfit` is how far its height is from what they say, on a log scale.
+// An outline is {shape, ...its size, place, isCut, colour, presence, core, lumber, recessed, fill, misfit}, in the picture's
+// pixels. `place` is its centre, from -1 to 1 over the picture. `presence` to `recessed` are the network's log-odds over it,
+// `fill` is the share of it that its cells cover, and `misfit` is how far its height is from what they say, on a log scale.
 import { clamp } from "../../core/statistics.js";
 import { CELL_PX, decodeReach, logOddsOf, probabilityOf } from "../looks/maps.js";
 import { sampleOf } from "../sampling.js";
 import { fitOutline } from "./fit.js";
+import { isOneLayer, layersOf } from "./layers.js";
 import { findPieces } from "./pieces.js";
 import { frameOf, isCutBy, mapShape, sizeOf } from "./shape.js";
 
@@ -33,36 +34,52 @@ function colourOf(size, { data, width, height }) {
   return [Math.log(sums[1]), Math.log(sums[0] / sums[2]), Math.log(sums[1] ** 2 / (sums[0] * sums[2]))];
 }
 
-// Null for a piece with no outline that a board could have.
-function outlineOf(cells, { maps, toPicture }, picture) {
-  if (cells.length < MIN_CELLS) return null;
-  const levelOf = (name, share) => levelAtShare((cell) => maps[name][cell], cells, share);
-  const presence = levelOf("board", 0.6);
+// In the look's pixels. None for a piece with no outline that a board could have.
+function outlinesOf(cells, maps) {
+  if (cells.length < MIN_CELLS) return [];
+  const presence = levelAtShare((cell) => maps.board[cell], cells, 0.6);
   // The lit wall or floor of a gap can cling to the board beside it, and shows as cells that are much less board-like.
-  const leastSolid = logOddsOf(Math.max(0, probabilityOf(presence) - MAX_BOARD_DROP));
-  const fitted = fitOutline(
+  const leastSolid = logOddsOf(probabilityOf(presence) * (1 - MAX_BOARD_DROP));
+  const shape = fitOutline(
     cells.filter((cell) => maps.board[cell] > leastSolid),
     maps,
   );
-  if (!fitted) return null;
-  const shape = mapShape(fitted, toPicture);
-  const size = sizeOf(shape);
-  if (!(Math.max(size.width, size.height) < MAX_ASPECT * size.thickness)) return null;
-  const inLook = sizeOf(fitted);
+  const size = shape && sizeOf(shape);
+  if (!shape || !(Math.max(size.width, size.height) < MAX_ASPECT * size.thickness)) return [];
   const saidHeight = levelAtShare((cell) => decodeReach(maps.top[cell]) + decodeReach(maps.bottom[cell]), cells, 0.5);
+  return [
+    { cells, shape, ...size, presence, saidHeight, misfit: Math.abs(Math.log(Math.max(1, saidHeight) / size.height)) },
+  ];
+}
+
+function inPicture({ cells, presence, misfit, ...inLook }, { maps, toPicture }, picture) {
+  const shape = mapShape(inLook.shape, toPicture);
+  const size = sizeOf(shape);
+  const levelOf = (name, share) => levelAtShare((cell) => maps[name][cell], cells, share);
   return {
     shape,
     ...size,
+    place: [picture.width, picture.height].map((side, k) => (2 * size.centre[k]) / side - 1),
     isCut: isCutBy({ shape, ...size }, picture),
     colour: colourOf(size, picture),
     presence,
     core: levelOf("core", 0.75),
+    lumber: levelOf("lumber", 0.5),
     recessed: levelOf("recessed", 0.5),
     fill: Math.min(1, (cells.length * CELL_PX ** 2) / (inLook.width * inLook.height)),
-    misfit: Math.abs(Math.log(Math.max(1, saidHeight) / inLook.height)),
+    misfit,
   };
 }
 
 /** (a look, its picture) -> the outlines of all that may be a board, or a part of one. */
-export const findOutlines = (view, picture) =>
-  findPieces(view.maps).flatMap((cells) => outlineOf(cells, view, picture) ?? []);
+export function findOutlines(view, picture) {
+  const { maps } = view;
+  const pieces = findPieces(maps).flatMap((cells) => outlinesOf(cells, maps));
+  const sound = pieces.filter((piece) => piece.presence > 0 && isOneLayer(piece));
+  return pieces
+    .flatMap((piece) => {
+      const layers = piece.presence > 0 ? layersOf(piece, sound, maps) : [];
+      return layers.length > 1 ? layers.flatMap((cells) => outlinesOf(cells, maps)) : piece;
+    })
+    .map((outline) => inPicture(outline, view, picture));
+}

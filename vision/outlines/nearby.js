@@ -1,22 +1,31 @@
-import { frameOf } from "./shape.js";
+// These run for every pair of outlines, so they make no vectors.
 
-/** (outline, another) -> how far apart they are, along the first and across it; negative where they overlap. */
-export function gapsBetween(first, second) {
-  const [along, down] = frameOf(first).toFrame(second.centre);
-  return [Math.abs(along) - (first.width + second.width) / 2, Math.abs(down) - (first.height + second.height) / 2];
-}
+/** (outline, another) -> how far the other's centre lies along the first. */
+export const alongTo = ({ centre, along }, other) =>
+  (other.centre[0] - centre[0]) * along[0] + (other.centre[1] - centre[1]) * along[1];
+
+/** (outline, another) -> how far the other's centre lies below the first. */
+export const downTo = ({ centre, along }, other) =>
+  (other.centre[1] - centre[1]) * along[0] - (other.centre[0] - centre[0]) * along[1];
+
+/** (outline, another) -> the gap between them along the first; negative where they overlap. */
+export const gapAlong = (first, second) => Math.abs(alongTo(first, second)) - (first.width + second.width) / 2;
+
+/** As `gapAlong`, across the first. */
+export const gapAcross = (first, second) => Math.abs(downTo(first, second)) - (first.height + second.height) / 2;
+
+/** The larger of those two gaps. */
+export const gapBetween = (first, second) => Math.max(gapAlong(first, second), gapAcross(first, second));
 
 /** (outline, outlines, count) -> that many others, the nearest first. */
 export function nearestTo(outline, outlines, count) {
   const nearest = [];
-  const [[x, y], [alongX, alongY]] = [outline.centre, outline.along];
   for (const other of outlines) {
-    const [offX, offY] = [other.centre[0] - x, other.centre[1] - y];
-    const along = Math.max(0, Math.abs(offX * alongX + offY * alongY) - (outline.width + other.width) / 2);
-    const apart = along + Math.abs(offY * alongX - offX * alongY);
+    const apart = Math.max(0, gapAlong(outline, other)) + Math.abs(downTo(outline, other));
     if (other === outline || (nearest.length === count && apart >= nearest[count - 1].apart)) continue;
-    nearest.splice(nearest.findLastIndex((near) => near.apart <= apart) + 1, 0, { other, apart });
-    nearest.length = Math.min(count, nearest.length);
+    let place = Math.min(nearest.length, count - 1);
+    for (; place > 0 && nearest[place - 1].apart > apart; place--) nearest[place] = nearest[place - 1];
+    nearest[place] = { other, apart };
   }
   return nearest.map(({ other }) => other);
 }

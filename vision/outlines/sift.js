@@ -3,11 +3,11 @@ import { cross } from "../../core/geometry.js";
 import { clamp, sum } from "../../core/statistics.js";
 import { oddsFrom } from "../fitted.js";
 import { probabilityOf } from "../looks/maps.js";
-import { gapsBetween, nearestTo } from "./nearby.js";
-import { frameOf } from "./shape.js";
+import { alongTo, downTo, gapBetween, nearestTo } from "./nearby.js";
 
 const NEIGHBOURS = 10;
-// In log-odds: the network is as good as sure beyond this.
+// In log-odds: the network is seldom wrong beyond the first, and as good as sure beyond the second.
+const LIKELY = 2;
 const SURE = 5;
 // A neighbour bears an outline out when it lies within this many thicknesses, and is as thick to this factor.
 const FELLOW = { gap: 2.5, ratio: 1.25 };
@@ -25,24 +25,36 @@ function usualAmong(outlines, valueOf) {
 const capped = (value, most = 1) => clamp(value, 0, most);
 const lengthOf = ({ width, height }) => Math.max(width, height);
 
-function featuresOf(outline, outlines, usualPresence) {
+const isAsThick = (first, second) =>
+  first.thickness < FELLOW.ratio * second.thickness && second.thickness < FELLOW.ratio * first.thickness;
+
+// Toward how many of its four sides, however far off, a board of its thickness lies of which the network is sure.
+function sidesBorneOut(outline, sure) {
+  const sides = [0, 0, 0, 0];
+  for (const other of sure) {
+    if (other === outline || !isAsThick(outline, other)) continue;
+    const along = alongTo(outline, other);
+    const down = downTo(outline, other);
+    if (Math.abs(down) < outline.height / 2) sides[along < 0 ? 0 : 1] = 1;
+    else if (Math.abs(along) < other.width / 2) sides[down < 0 ? 2 : 3] = 1;
+  }
+  return sum(sides);
+}
+
+function featuresOf(outline, { outlines, sure, usualPresence }) {
   const near = nearestTo(outline, outlines, NEIGHBOURS);
   const above = (valueOf) => valueOf(outline) - usualAmong([outline, ...near], valueOf);
   const thicker = above(({ thickness }) => Math.log(thickness));
   const longer = above((one) => Math.log(lengthOf(one)));
   const fellows = near.filter(
-    (other) =>
-      Math.max(...gapsBetween(outline, other)) < FELLOW.gap * outline.thickness &&
-      Math.abs(Math.log(other.thickness / outline.thickness)) < Math.log(FELLOW.ratio),
+    (other) => gapBetween(outline, other) < FELLOW.gap * outline.thickness && isAsThick(outline, other),
   );
   const presence = Math.min(SURE, outline.presence);
-  const levels = fellows.map((other) => frameOf(outline).toFrame(other.centre)[1] / outline.height);
-  const isOuter = !(Math.min(...levels) < -0.5 && Math.max(...levels) > 0.5);
+  const sides = sidesBorneOut(outline, sure);
   const tintTo = (other) => Math.hypot(...[1, 2].map((k) => outline.colour[k] - other.colour[k]));
-  const tint = capped(usualAmong([outline, ...near], tintTo));
   return {
     presence,
-    faint: capped(1.5 - presence, 2),
+    faint: Math.max(0, -presence),
     fainterThanAll: capped(usualPresence - presence, SURE),
     fainterThanNear: capped(-above((one) => Math.min(SURE, one.presence)), SURE),
     core: Math.min(3, outline.core),
@@ -53,10 +65,11 @@ function featuresOf(outline, outlines, usualPresence) {
     longer: capped(longer - 0.4),
     shorter: capped(-longer - 0.4, 2),
     turn: capped(Math.abs(above((one) => cross(outline.along, one.along))), 0.3),
-    tint,
-    outer: Number(isOuter),
-    outerTint: isOuter * tint,
-    support: Math.log1p(sum(fellows.map((other) => probabilityOf(other.presence - 2)))),
+    tint: capped(usualAmong([outline, ...near], tintTo)),
+    sides,
+    enclosed: Number(sides === 4),
+    fellows: Math.log1p(fellows.length),
+    support: Math.log1p(sum(fellows.map((other) => probabilityOf(other.presence - LIKELY)))),
   };
 }
 
@@ -64,7 +77,8 @@ function featuresOf(outline, outlines, usualPresence) {
 export function boardFeatures(outlines) {
   if (outlines.length === 0) return [];
   const usualPresence = usualAmong(outlines, ({ presence }) => Math.min(SURE, presence));
-  return outlines.map((outline) => featuresOf(outline, outlines, usualPresence));
+  const sure = outlines.filter(({ presence }) => presence > Math.min(LIKELY, usualPresence));
+  return outlines.map((outline) => featuresOf(outline, { outlines, sure, usualPresence }));
 }
 
 /** (all the outlines of a look) -> them with `odds`, the log-odds of being on a board's end. */

@@ -1,6 +1,7 @@
-// All in log-odds. A cell is on a board above the first. A core above the second holds no joint, and two peaks are one
-// when the dip between them is shallower than the third.
-const LEAST_BOARD = -0.5;
+import { LEAST_BOARD } from "../looks/maps.js";
+
+// In log-odds. A core above the first holds no joint, and two peaks are one when the dip between them is shallower than
+// the second.
 const SURE_CORE = 2.5;
 const MIN_DIP = 0.5;
 const LEVELS = 128;

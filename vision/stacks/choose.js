@@ -7,8 +7,9 @@ import { groupsOf, merge } from "./grouping.js";
 import { linkOdds } from "./links.js";
 import { markedRegion, markersBy, reachOf } from "./marked.js";
 
-// In log-odds: what it says of a stack to lie between markers at opposite corners, under two on top, or outside them.
-const MARKED = { between: 8, under: 2, outside: -5 };
+// In log-odds: what it says of a stack to lie between markers at opposite corners, under two on top, in line with one,
+// in line with one and against a neighbour, or outside them.
+const MARKED = { between: 8, under: 2.5, inLine: 0.5, contested: -2.5, outside: -8 };
 // A stack that faces none of the bundle.
 const UNLINKED = -6;
 // Parts are one stack when their link is surer than this, or than half of it if one has only a few boards.
@@ -22,8 +23,8 @@ function markerPull(outlines, markers) {
   const near = markersBy(markers, outlines);
   const nearness = 8 ** sum(near.map((marker) => 1 / Math.max(1, reachOf(marker, outlines))));
   if (near.length < 2) return nearness;
-  const { shareWithin, isAbove } = markedRegion(near, outlines);
-  return nearness * (isAbove ? 0.2 : 1) * (0.02 + shareWithin(outlines));
+  const { sharesOf, isAbove } = markedRegion(near, outlines);
+  return nearness * (isAbove ? 0.2 : 1) * (1.02 - sharesOf(outlines).outside);
 }
 
 // Near boards are large in the picture, and whoever took it aimed at the bundle and kept it in the frame.
@@ -31,7 +32,12 @@ function prominenceOf(outlines, markers, picture) {
   const weights = outlines.map((outline) => {
     const offCentre = Math.hypot(outline.centre[0] / picture.width - 0.5, outline.centre[1] / picture.height - 0.5);
     const size = outline.thickness * Math.sqrt(outline.width * outline.height);
-    return size * probabilityOf(outline.presence) ** 8 * Math.exp(-10 * offCentre ** 2) * (outline.isCut ? 0.2 : 1);
+    return (
+      size *
+      probabilityOf(Math.min(outline.presence, outline.lumber)) ** 4 *
+      Math.exp(-10 * offCentre ** 2) *
+      (outline.isCut ? 0.2 : 1)
+    );
   });
   return sum(weights) * markerPull(outlines, markers);
 }
@@ -43,9 +49,19 @@ function growFrom(seed, stacks, contacts, markedOdds) {
   const waiting = new Map(groups.map((group, i) => [group, { stack: stacks[i], marked: markedOdds(stacks[i]) }]));
   waiting.delete(bundle);
   const odds = new Map([[seed, Infinity]]);
+  // A card beside the bundle may lie on its neighbour, so what is in line with it may be of either.
+  const touchesOutside = (group) =>
+    [...group.borders].some(
+      ([other, border]) => waiting.get(other)?.marked < MARKED.contested && border.some(({ gap }) => gap < 1),
+    );
+  for (const [group, entry] of waiting)
+    if (entry.marked <= MARKED.inLine && touchesOutside(group)) entry.marked = Math.min(entry.marked, MARKED.contested);
   for (;;) {
-    for (const [group, { stack, marked }] of waiting)
-      odds.set(stack, marked + (bundle.borders.has(group) ? linkOdds(bundle, group) : UNLINKED));
+    for (const [group, { stack, marked }] of waiting) {
+      const link = bundle.borders.has(group) ? linkOdds(bundle, group) : UNLINKED;
+      // Markers may stand short of the corners, so they alone never settle that a close fit is left out.
+      odds.set(stack, Math.max(marked + link, link > ONE_STACK.odds ? -1 : -Infinity));
+    }
     const best = maxBy([...waiting.keys()], (group) => odds.get(waiting.get(group).stack));
     if (!best || odds.get(waiting.get(best).stack) <= 0) return odds;
     merge(bundle, best);
@@ -56,21 +72,21 @@ function growFrom(seed, stacks, contacts, markedOdds) {
 function markedOddsFor(bundle, markers) {
   const pair = markersBy(markers, bundle);
   if (pair.length < 2) return () => 0;
-  const { boundsBoth, shareWithin } = markedRegion(pair, bundle);
+  const { boundsBoth, sharesOf } = markedRegion(pair, bundle);
   return (stack) => {
-    const share = shareWithin(stack);
-    if (share > 0.5) return boundsBoth ? MARKED.between : MARKED.under;
+    const { inside, outside } = sharesOf(stack);
+    if (inside > Math.max(0.2, outside)) return boundsBoth ? MARKED.between : MARKED.under;
     // A few boards may stick out past a marker.
-    return MARKED.outside * (1 - 2 * share) * Math.min(1, stack.length / 8);
+    return MARKED.inLine + MARKED.outside * outside * Math.min(1, stack.length / 20);
   };
 }
 
-// No stack reaches across the bounds that the markers set, but for a few boards that stick out.
-function stacksOf(parts, contacts, markedOdds) {
+// Joins those that are surely one, if `mayJoin(outlines, outlines)` lets it.
+function stacksOf(parts, contacts, mayJoin) {
   function oddsOfOne(first, second) {
     const isFew = Math.min(first.outlines.length, second.outlines.length) < ONE_STACK.fewBoards;
     const odds = linkOdds(first, second) - ONE_STACK.odds / (isFew ? 2 : 1);
-    return odds <= 0 || isFew || markedOdds(first.outlines) < 0 === markedOdds(second.outlines) < 0 ? odds : -1;
+    return odds > 0 && mayJoin(first.outlines, second.outlines) ? odds : -1;
   }
   return joinWhileLikely(groupsOf(parts, contacts), oddsOfOne, merge).map((group) => group.outlines);
 }
@@ -86,7 +102,8 @@ export function chooseStacks(parts, contacts, markers, picture) {
     .sort((a, b) => b.prominence - a.prominence);
   const [{ outlines: likeliest, prominence }] = bundles;
   const markedOdds = markedOddsFor(likeliest, markers);
-  const stacks = stacksOf(parts, contacts, markedOdds);
+  const isInside = (outlines) => markedOdds(outlines) > MARKED.inLine;
+  const stacks = stacksOf(parts, contacts, (first, second) => isInside(first) === isInside(second));
   const likely = new Set(likeliest);
   const seed = maxBy(
     stacks.filter((stack) => stack.some((outline) => likely.has(outline))),
@@ -94,19 +111,26 @@ export function chooseStacks(parts, contacts, markers, picture) {
   );
   const odds = growFrom(seed, stacks, contacts, markedOdds);
 
-  const chosen = stacks.filter((stack) => odds.get(stack) > 0);
-  const taken = new Set(chosen.flat());
+  const taken = new Set(stacks.filter((stack) => odds.get(stack) > 0).flat());
   const unsureWood = sum(stacks.map((stack) => areaOf(stack) * probabilityOf(-Math.abs(odds.get(stack)))));
-  const hasRival = bundles.some((rival) => !taken.has(rival.outlines[0]) && rival.prominence > RIVAL * prominence);
-  return { stacks, chosen, isUnsure: hasRival || unsureWood > UNSURE_WOOD * areaOf([...taken]) };
+  const hasRival = bundles.some(
+    (rival) =>
+      !taken.has(rival.outlines[0]) && rival.prominence > RIVAL * prominence && markedOdds(rival.outlines) >= 0,
+  );
+  const settled = stacksOf(stacks, contacts, ([first], [second]) => taken.has(first) === taken.has(second));
+  return {
+    stacks: settled,
+    chosen: settled.filter(([first]) => taken.has(first)),
+    isUnsure: hasRival || unsureWood > UNSURE_WOOD * areaOf([...taken]),
+  };
 }
 
-// In log-odds. Bricks, cartons and planks seen from the side each give some outlines, but few of which the network is sure.
-const CONVINCING_PRESENCE = 3;
-const MIN_CONVINCING_BOARDS = 3;
+// In log-odds. Bricks, cartons and planks seen from the side each give some outlines, of which the network is less sure.
+// Among them a small patch is often sure by chance, so the fewer the outlines, the more is asked.
+const CONVINCING = { lumber: 3.5, overCount: 12, boards: 3 };
 
 /** (the bundle's outlines, markers) -> whether they are lumber. Where markers stand, someone has vouched for that. */
 export const isConvincing = (outlines, markers) =>
   markersBy(markers, outlines).length > 0 ||
-  (outlines.length >= MIN_CONVINCING_BOARDS &&
-    median(outlines.map((outline) => outline.presence)) > CONVINCING_PRESENCE);
+  (outlines.length >= CONVINCING.boards &&
+    median(outlines.map(({ lumber }) => lumber)) > CONVINCING.lumber + CONVINCING.overCount / outlines.length);

@@ -1,6 +1,7 @@
 // A contact is {first, second, isBelow, gap, facing, rarity}: two outlines that face each other, the second below the first or to
 // its right. The gap is in thicknesses, and `facing` is the share of the shorter side that faces the other. `rarity` runs
 // from 0, where every such gap in the picture is about as wide, to 1.
+import { alongTo, downTo, gapAcross, gapAlong } from "../outlines/nearby.js";
 
 // In thicknesses. Thin boards may stand this far apart across a bearer.
 const MAX_GAP = 8;
@@ -12,20 +13,17 @@ const ALIKE_GAP = 0.65;
 const RARE = 20;
 
 function contactsOf(first, outlines, maxGap) {
-  const [[x, y], [alongX, alongY]] = [first.centre, first.along];
   const [below, beside] = [[], []];
   for (const second of outlines) {
-    const along = (second.centre[0] - x) * alongX + (second.centre[1] - y) * alongY;
-    const down = (second.centre[1] - y) * alongX - (second.centre[0] - x) * alongY;
-    const gapAlong = Math.abs(along) - (first.width + second.width) / 2;
-    const gapDown = Math.abs(down) - (first.height + second.height) / 2;
-    const isBelow = gapDown / Math.min(first.height, second.height) > gapAlong / Math.min(first.width, second.width);
-    const facing = Math.min(
-      1,
-      isBelow ? -gapAlong / Math.min(first.width, second.width) : -gapDown / Math.min(first.height, second.height),
-    );
-    const gap = (2 * (isBelow ? gapDown : gapAlong)) / (first.thickness + second.thickness);
-    if ((isBelow ? down : along) > 0 && facing > MIN_FACING && gap < maxGap)
+    const apartAlong = gapAlong(first, second);
+    const apartAcross = gapAcross(first, second);
+    if (apartAlong > 0 && apartAcross > 0) continue;
+    const shareAlong = -apartAlong / Math.min(first.width, second.width);
+    const shareAcross = -apartAcross / Math.min(first.height, second.height);
+    const isBelow = shareAlong > shareAcross;
+    const facing = Math.min(1, Math.max(shareAlong, shareAcross));
+    const gap = (2 * (isBelow ? apartAcross : apartAlong)) / (first.thickness + second.thickness);
+    if ((isBelow ? downTo : alongTo)(first, second) > 0 && facing > MIN_FACING && gap < maxGap)
       (isBelow ? below : beside).push({ first, second, isBelow, gap, facing });
   }
   return [below, beside].flatMap((contacts) => {

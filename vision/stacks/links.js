@@ -1,22 +1,33 @@
 // Whether two groups that face each other are of one bundle.
-import { convexHull, cross, dot } from "../../core/geometry.js";
+import { bounds, convexHull, cross, dot } from "../../core/geometry.js";
 import { clamp, mean, median } from "../../core/statistics.js";
 import { oddsFrom } from "../fitted.js";
 import { thicknessOf } from "../outlines/shape.js";
+import { sampleOf } from "../sampling.js";
 
 // A group of this many outlines says all it can by its sizes, its colour and its extent.
 const FULL_GROUP = 12;
+// Two bundles of one lot look just like one with a batten, so across a wide and rare gap a link is never surer than this.
+const PARTED = { gap: 0.55, odds: 1.5 };
+const SAMPLED = 31;
+// A boule, or a column of boards, is no more than this many times as wide as its widest board.
+const COLUMN = 1.3;
 
 const stepBetween = (first, second) => Math.min(1, Math.abs(first - second));
 
-// A group is asked about many times between two changes.
+// A group is asked about many times between two changes, and only ever grows.
 function summaryOf(group) {
   const { outlines } = group;
   if (group.summary?.count === outlines.length) return group.summary;
-  const usual = (valueOf) => median(outlines.map(valueOf));
+  const { count = 0, hull = [] } = group.summary ?? {};
+  const sample =
+    outlines.length > SAMPLED ? Array.from({ length: SAMPLED }, (_, i) => sampleOf(outlines, i)) : outlines;
+  const usual = (valueOf) => median(sample.map(valueOf));
   group.summary = {
     count: outlines.length,
-    hull: convexHull(outlines.flatMap(({ shape }) => [shape.left[0], shape.right.at(-1)])),
+    hull: convexHull([...hull, ...outlines.slice(count).flatMap(({ shape }) => [shape.left[0], shape.right.at(-1)])]),
+    widest: Math.max(...sample.map(({ width }) => width)),
+    place: bounds(outlines.map(({ place }) => place)),
     aspect: usual(({ width, height }) => Math.abs(Math.log(width / height))),
     colour: [0, 1].map((k) => usual(({ colour }) => colour[k])),
     odds: Math.min(
@@ -37,6 +48,19 @@ function overlapOn(axis, summaries, along) {
   };
 }
 
+// Whoever takes the photo centres it on the bundle, so the parts of one are more central together than apart.
+function offCentre(...summaries) {
+  const { left, top, right, bottom } = bounds(
+    summaries.flatMap(({ place }) => [
+      [place.left, place.top],
+      [place.right, place.bottom],
+    ]),
+  );
+  return Math.hypot(left + right, top + bottom) / 2;
+}
+
+const nearnessToFrame = ({ place: { left, top, right, bottom } }) => Math.max(-left, -top, right, bottom);
+
 /** (group, one that it faces) -> {feature: value}: all that speaks for or against their being one bundle. */
 export function linkFeatures(first, second) {
   const contacts = first.borders.get(second);
@@ -46,6 +70,7 @@ export function linkFeatures(first, second) {
   const [alongBorder, acrossBorder] = (isBelow ? [dot, cross] : [cross, dot]).map((axis) =>
     overlapOn(axis, [smaller, larger], border[0].first.along),
   );
+  const areColumns = !isBelow && [smaller, larger].map(({ widest }, k) => acrossBorder.lengths[k] < COLUMN * widest);
   const sharedOf = ({ shared, lengths }) => clamp(shared / Math.min(...lengths), 0, 1);
   const rareGap = median(border.map((contact) => contact.rarity * clamp(contact.gap, 0, 1)));
   const bulk = Math.min(1, Math.log(smaller.count) / Math.log(FULL_GROUP));
@@ -58,6 +83,7 @@ export function linkFeatures(first, second) {
     gap,
     bulkGapBelow: isBelow ? bulk * gap : 0,
     bulkGapBeside: isBelow ? 0 : bulk * gap,
+    columns: areColumns ? bulk * mean(areColumns.map(Number)) : 0,
     layerStep: isBelow ? 0 : 1 - mean(border.map((contact) => contact.facing)),
     thicknessStep: stepBetween(...thicknesses),
     turn: Math.min(0.3, median(contacts.map((contact) => Math.abs(cross(contact.first.along, contact.second.along))))),
@@ -69,10 +95,16 @@ export function linkFeatures(first, second) {
     overhang: 1 - sharedOf(alongBorder),
     interlock: sharedOf(acrossBorder),
     cutStep: bulk * stepBetween(smaller.cutShare, larger.cutShare),
+    decentring: offCentre(smaller, larger) - Math.min(offCentre(smaller), offCentre(larger)),
+    nearFrame: Math.max(0.6, nearnessToFrame(smaller), nearnessToFrame(larger)) - 0.6,
     sureness: Math.min(smaller.odds, larger.odds),
     surenessStep: Math.abs(smaller.odds - larger.odds),
   };
 }
 
 /** As `linkFeatures` -> the log-odds that they are one bundle. */
-export const linkOdds = (first, second) => oddsFrom("link", linkFeatures(first, second));
+export function linkOdds(first, second) {
+  const features = linkFeatures(first, second);
+  const areParted = features.bulk === 1 && features.rareGapBelow + features.rareGapBeside > PARTED.gap;
+  return Math.min(oddsFrom("link", features), areParted ? PARTED.odds : Infinity);
+}

@@ -61,8 +61,8 @@ test("the marked bundle is told from its neighbours, however they stand", async 
 
 test("logs, bricks, cartons, planks and walls are seldom taken for a bundle", async () => {
   let alarms = 0;
-  for (let i = 0; i < 6; i++) {
-    const options = { width: 800, height: 600, bundle: { lookalike: true, tidy: true, markers: 0 } };
+  for (const [i, lookalike] of ["logs", "brickwork", "blocks", "cartons", "planks", "wall"].entries()) {
+    const options = { width: 800, height: 600, bundle: { lookalike, tidy: true, markers: 0 } };
     const { jpeg, truth } = await renderPhoto(FIRST_HELD_OUT_SEED + 200 + i, options);
     if ((await measure(jpeg, truth)).boardCount > 0) alarms++;
   }

@@ -22,3 +22,16 @@ export function boardAt(place, top, bottom = top, level = 0) {
   const shape = mapShape({ left: side(0), right: side(1) }, place);
   return { shape, ...sizeOf(shape) };
 }
+
+const MARKER_SIDE = 120;
+
+/** (place, its centre, id) -> a marker. */
+export const markerAt = (place, [x, y], id = 0) => ({
+  id,
+  corners: [
+    [-1, -1],
+    [1, -1],
+    [1, 1],
+    [-1, 1],
+  ].map(([u, v]) => place([x + (u * MARKER_SIDE) / 2, y + (v * MARKER_SIDE) / 2])),
+});

@@ -5,11 +5,10 @@ import fc from "fast-check";
 import { chooseStacks } from "../stacks/choose.js";
 import { contactsAmong } from "../stacks/contacts.js";
 import { findParts } from "../stacks/find.js";
-import { boardAt, check, HEIGHT, placings } from "./outlines.js";
+import { boardAt, check, HEIGHT, markerAt, placings } from "./outlines.js";
 
 const [WIDTH, COLUMNS, LAYERS, SURE] = [150, 6, 8, 6];
 const PICTURE = { width: 8000, height: 8000 };
-const MARKER_SIDE = 120;
 const centred = (place) => (point) => place(point).map((value, k) => 4000 + value - place([450, 170])[k]);
 
 // A block of boards as a faultless network would see it. Every other layer is shifted, so that the joints are staggered.
@@ -19,21 +18,20 @@ function blockAt(place, [left, top], { sticker = 0 } = {}) {
     const jointAt = (k) => left + k * WIDTH + (k % COLUMNS && layer % 2 ? WIDTH / 3 : 0);
     const span = [jointAt(column), jointAt(column + 1) - 2];
     const board = boardAt(place, span, span, top + layer * (HEIGHT + 2 + sticker));
-    return { ...board, presence: SURE, odds: SURE, colour: [7, 0.5, 0], isCut: false };
+    return {
+      ...board,
+      place: board.centre.map((px) => (px - 4000) / 1000),
+      presence: SURE,
+      lumber: SURE,
+      odds: SURE,
+      colour: [7, 0.5, 0],
+      isCut: false,
+    };
   });
 }
 const [BLOCK_WIDTH, BLOCK_HEIGHT] = [COLUMNS * WIDTH, LAYERS * (HEIGHT + 2)];
 
-const markersAt = (place, ...centres) =>
-  centres.map(([x, y], id) => ({
-    id,
-    corners: [
-      [-1, -1],
-      [1, -1],
-      [1, 1],
-      [-1, 1],
-    ].map(([u, v]) => place([x + (u * MARKER_SIDE) / 2, y + (v * MARKER_SIDE) / 2])),
-  }));
+const markersAt = (place, ...centres) => centres.map((centre, id) => markerAt(place, centre, id));
 
 function choose(blocks, markers = []) {
   const contacts = contactsAmong(blocks.flat());
