@@ -31,6 +31,9 @@ const test = base.extend({
   byServer: ({ server }, use) => use(async (photo) => (await newTeam(server.url)).measurer.measure({}, photo)),
 });
 
+// Up to three analyses on one thread, on a machine that may be busy.
+test.setTimeout(360_000);
+
 async function measureOffline(page, photo = BUNDLE_PHOTO, values = FIRST_BUNDLE) {
   await setAirplaneMode(page, true);
   await tap(page, "New measurement");
@@ -107,7 +110,7 @@ test("a retake, questions and the next bundle need no signal, even on plain HTTP
   const page = await openReady({ url: server.url.replace("127.0.0.1", PLAIN_HTTP_HOST) });
   await measureOffline(page, PHOTO_WITHOUT_MARKERS, { ...FIRST_BUNDLE, Thickness: "50" });
   await untilTally(page);
-  await page.getByTestId("scale").tap();
+  await tap(page, "Details and history");
   await tap(page, "Retake");
   await givePhoto(page, BUNDLE_PHOTO);
   await tap(page, "Use photo");
@@ -155,6 +158,30 @@ test("a slow upload offers the phone's tally, which stands though the server has
   await tap(page, "Submit");
   await expectStatus(page, "Submitted");
   expect((await onServer(team)).map(sizesOf)).toEqual([sizes]);
+});
+
+test("when the server's total is not the one that was shown, the bundle stays a draft and Home says why", async ({
+  openReady,
+  team,
+}) => {
+  const page = await openReady();
+  await measureOffline(page);
+  await untilTally(page);
+  const volume = await page.getByTestId("volume").innerText();
+  await setAirplaneMode(page, false);
+  await expect(button(page, "Submit")).toBeEnabled();
+  await setAirplaneMode(page, true);
+  await tap(page, "Submit when online");
+  await tap(page, "Back");
+
+  const [draft] = await onServer(team);
+  await team.supervisor.edit(draft, { boards: draft.boards.slice(1) });
+  await setAirplaneMode(page, false);
+  await expect(text(page, `You saw 20 pieces, ${volume}; the server has 19 pieces`)).toBeVisible();
+  await expect(bundleRows(page)).toHaveText([/Draft/]);
+  await tap(page, "Show");
+  await tap(page, "Submit");
+  await expectStatus(page, "Submitted");
 });
 
 test("a cancelled analysis leaves the photo to the server", async ({ openReady, team }) => {

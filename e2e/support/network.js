@@ -12,7 +12,7 @@ export async function untilAnalyserIsKept(page) {
     const database = await resultOf(indexedDB.open("lumber-documents"));
     return resultOf(database.transaction("files").objectStore("files").count("analyser/manifest.json"));
   }
-  await expect.poll(() => page.evaluate(countManifests)).toBe(1);
+  await expect.poll(() => page.evaluate(countManifests), { timeout: 120_000 }).toBe(1);
 }
 
 /**

@@ -43,7 +43,7 @@ export async function discardCapture(capture) {
   if (!isQueued) await documents.remove(capture.photoPath);
 }
 
-function itemOf(capture) {
+function itemOf(capture, formChanges) {
   const user = currentUser();
   return {
     localId: capture.id,
@@ -53,7 +53,7 @@ function itemOf(capture) {
     senderId: user.id,
     createdBy: user.id,
     createdByName: user.displayName,
-    markerSideMm: useSessionStore.getState().account?.markerSideMm,
+    markerSideMm: formChanges?.markerSideMm ?? useSessionStore.getState().account?.markerSideMm,
   };
 }
 
@@ -92,7 +92,7 @@ export async function queueRetake(capture, basis = currentBasis(capture.retakeId
     };
     // While a photo waited, the server's boards were out of sight, so the user has seen nothing newer.
     if (withUpload(summary, waiting)?.upload) await queueInPlaceOf(waiting, capture);
-    else await addToQueue({ ...itemOf(capture), ...fresh, basis });
+    else await addToQueue({ ...itemOf(capture, fresh.payload), ...fresh, basis });
     if (waiting) await removeFromQueue(waiting);
   }
   await changeWork({ captures: capturesBut(capture) });
@@ -104,7 +104,7 @@ async function queueInPlaceOf({ analysed, analysisStarts, ...waiting }, capture)
   const basis = basisOverQueued(await loadHistory(currentUser().id, measurementId), waiting);
   const payload = { ...waiting.payload, ...basis.formChanges };
   const origin = kind === "new" && { createdAt, createdBy, createdByName };
-  await addToQueue({ ...waiting, ...UNTRIED, ...itemOf(capture), ...origin, payload, basis });
+  await addToQueue({ ...waiting, ...UNTRIED, ...itemOf(capture, payload), ...origin, payload, basis });
   await forgetEditsOn(waiting);
 }
 

@@ -45,7 +45,7 @@ async function expectSubmitted(id, volumeM3) {
 
 const MISHAPS = ["lostRequest", "lostReply", "lostReplyAndSignal", "lateRequest", "slowReply"];
 
-describe.each(["upload", "edits", "submission"].map((message, position) => [message, position]))(
+describe.each(["upload", "save", "submission"].map((message, position) => [message, position]))(
   "photo, analysis, edits and submission arrive in order, once, when the %s meets",
   (_, position) => {
     test.each(MISHAPS)("%s and a restart", async (mishap) => {
@@ -119,11 +119,12 @@ test.each([
   const id = await Object.assign(measurer, signal).measure();
   await measurer.analyse();
   await setWidth(measurer, 2, 444);
-  await apply(measurer, { type: "changeForm", changes: { grade: "7" } });
+  await apply(measurer, { type: "changeForm", changes: { grade: "7", markerSideMm: 97 } });
   await then(() => measurer.retake());
   const { localId } = measurer.screen.measurement.upload;
   await expectSubmitted(id, await tallyOnPhone());
   expect(factsOf(onServer(id))).toEqual(["grade 7", "width 222", `photo ${localId}`]);
+  expect(onServer(id).markerSideMm).toBe(97);
   expect(movesOf(id).filter((status) => status === "analysing")).toHaveLength(photoCount);
 });
 

@@ -173,7 +173,22 @@ export class Phone {
       else await this.app.discardEdits(this.screen);
     });
     const isAmong = (edits, edit) => edits.some((one) => isSame(one, edit));
-    return this.ledger.forgive(this, id, ({ edit }) => isAmong(read, edit) && !isAmong(applied, edit));
+    this.ledger.forgive(
+      this,
+      id,
+      ({ edit }) =>
+        isAmong(read, edit) &&
+        !isAmong(
+          applied.map(([old]) => old),
+          edit,
+        ),
+    );
+    // On another analysis of the photo, the same boards have other ids.
+    for (const debt of this.ledger.debts().filter((one) => one.phone === this && one.id === id)) {
+      const [old, edit] = applied.find(([one]) => isSame(one, debt.edit)) ?? [];
+      if (edit) Object.assign(debt, { edit, fact: old.ids ? debt.fact.replace(old.ids[0], edit.ids[0]) : debt.fact });
+    }
+    return undefined;
   }
 
   async chooseForUpload(item, goesOn) {

@@ -18,11 +18,11 @@ export const lastEdit = (id) => historyOf(id).done.at(-1);
 
 export const asksToApplyAgain = (editor) => editor.isHeld && editor.mayEdit;
 
-/** Resolves to the edits that were applied. */
+/** Resolves to [[an edit that was applied, as it now reads]]. */
 export async function applyAgain({ measurement }) {
   const fitting = editsThatFit(historyOf(measurement.id), measurement);
   await keepHistory(currentUser().id, measurement.id, appliedAgain(historyOf(measurement.id), measurement));
-  return fitting;
+  return fitting.map((edit, position) => [edit, historyOf(measurement.id).done[position]]);
 }
 
 export const discardEdits = ({ id }) => keepHistory(currentUser().id, id, NO_HISTORY);

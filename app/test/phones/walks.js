@@ -27,13 +27,21 @@ const STEPS_OF_AN_EDITOR = {
   choose: [4, (phone) => phone.choose()],
 };
 
+/** A whole bundle in one go, which chance alone seldom gets to the end of. */
+async function tallyOnPhone(phone, { network }) {
+  phone.pick([STEPS_OF_ANYONE.goOffline, STEPS_OF_ANYONE.mishap])[1](phone);
+  const steps = { ...STEPS_OF_AN_EDITOR, ...STEPS_WITH_NO_SIGNAL };
+  for (const name of [phone.pick(["measure", "retake"]), "analyse", "edit", "finish"]) {
+    await steps[name][1](phone);
+    await network.untilQuiet();
+  }
+}
+
 // Added in half of the walks.
 const STEPS_WITH_NO_SIGNAL = {
-  measure: [2, (phone) => phone.measure()],
-  analyse: [10, (phone) => phone.analyse({ isUsable: phone.pick([true, true, true, phone.isAlone]) })],
-  finish: [4, STEPS_OF_AN_EDITOR.finish[1]],
-  retake: [3, STEPS_OF_AN_EDITOR.retake[1]],
-  goOffline: [5, STEPS_OF_ANYONE.goOffline[1]],
+  tallyOnPhone: [4, tallyOnPhone],
+  measure: [1, (phone) => phone.measure()],
+  analyse: [5, (phone) => phone.analyse({ isUsable: phone.pick([true, true, true, phone.isAlone]) })],
 };
 
 const weighted = (steps) => Object.entries(steps).flatMap(([name, [weight, act]]) => Array(weight).fill([name, act]));

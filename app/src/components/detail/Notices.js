@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { isHeld } from "../../editing/fate";
+import { useIsSubmitting } from "../../state/workStore";
 import { Banner } from "../Banner";
 import { RedoNote } from "../RedoNote";
 import { HeldEdits } from "../unsent/HeldEdits";
@@ -10,13 +11,15 @@ import { Warnings } from "./Warnings";
 /** What a reader must know before trusting the figures, or before acting on them. `fate` is that of their own edits. */
 export function Notices({ measurement, fate }) {
   const { t } = useTranslation();
+  const isSubmitting = useIsSubmitting(measurement.id);
   return (
     <>
       <ReviewKey measurement={measurement} />
       <LoadNotice measurement={measurement} />
       <RedoNote measurement={measurement} />
       <HeldEdits id={measurement.id} measurement={measurement} />
-      {fate && !isHeld(fate) && <Banner icon="create-outline" text={t("detail.unsavedEdits")} />}
+      {isSubmitting && <Banner icon="cloud-upload-outline" text={t("unsent.submission.willSubmit")} />}
+      {fate && !isHeld(fate) && !isSubmitting && <Banner icon="create-outline" text={t("detail.unsavedEdits")} />}
       {measurement.questions?.map((code) => (
         <Banner
           key={code}
