@@ -5,15 +5,19 @@ import { analysePicture } from "../../vision/index.js";
 import { decodePicture } from "./decode.js";
 import { resample } from "./resample.js";
 
+// More threads would need cross-origin isolation, which plain HTTP and a web view lack.
+env.wasm.numThreads = 1;
+
+const sessions = {};
+
 async function analyse({ photo, runtime, ...networks }, report) {
   report("photo");
   const picture = await decodePicture(photo);
-  // More threads would need cross-origin isolation, which plain HTTP and a web view lack.
-  Object.assign(env.wasm, { numThreads: 1, wasmBinary: await runtime.arrayBuffer() });
+  env.wasm.wasmBinary ??= await runtime.arrayBuffer();
 
-  const sessions = {};
+  let looks = 0;
   async function runNetwork(name, pixels, { width, height }) {
-    if (name === "boards") report(sessions.boards ? "boards" : "bundle");
+    if (name === "boards") report(looks++ > 0 ? "boards" : "bundle");
     else report("joints");
     sessions[name] ??= networks[name].arrayBuffer().then((bytes) => InferenceSession.create(bytes));
     const { maps } = await (await sessions[name]).run({ photo: new Tensor("uint8", pixels, [1, height, width, 3]) });
