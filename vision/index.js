@@ -4,7 +4,7 @@ import { orderByLayer } from "../core/numbering.js";
 import { clamp, median, roundTo } from "../core/statistics.js";
 import { judgeBoards } from "./doubts/boards.js";
 import { suspectGaps } from "./doubts/gaps.js";
-import { warningsOn } from "./doubts/photo.js";
+import { isHardToRead, warningsOn } from "./doubts/photo.js";
 import { fitEdges } from "./edges/fit.js";
 import { withCoveredBoards } from "./joints/covered.js";
 import { decideJoints } from "./joints/decide.js";
@@ -102,7 +102,7 @@ export async function analysePicture(picture, tools) {
       boardFit,
       warnings: seen.chosen.length > 0 ? warningsOn(subject, { plane, edgeSpread: bundle.edgeSpread, isSteep }) : [],
       stacks,
-      choiceUnsure: seen.isUnsure,
+      choiceUnsure: seen.isUnsure || isHardToRead(bundle.boards),
       gaps: gaps.filter(hasArea),
     },
   };

@@ -6,13 +6,14 @@ import { findOutlines } from "./outlines/find.js";
 import { areaOf, extentOf, thicknessOf } from "./outlines/shape.js";
 import { withBoardOdds } from "./outlines/sift.js";
 import { grown, holds, sidesOf, wholeOf } from "./picture/regions.js";
-import { chooseStacks, isConvincing } from "./stacks/choose.js";
+import { chooseStacks } from "./stacks/choose.js";
 import { contactsAmong } from "./stacks/contacts.js";
 import { findParts } from "./stacks/find.js";
+import { isConvincing } from "./stacks/subject.js";
 import { isMuchUnread } from "./stacks/unread.js";
 
-// Long sides to try, in pixels: the usual one, then those for a distant bundle and for a close-up of a few boards.
-const FIRST_LOOK_SIDES = [768, 1536, 320];
+/** Long sides to try, in pixels: the usual one, then those for a distant bundle and for a close-up of a few boards. */
+export const FIRST_LOOK_SIDES = [768, 1536, 320];
 const IDEAL_THICKNESS_PX = 26;
 // Boards that need more than this are under 6 px thick in the photo, and cannot be measured.
 const MAX_ENLARGEMENT = 4.5;
@@ -52,7 +53,7 @@ function read(view, framing, markers, picture) {
   const candidates = withBoardOdds(findOutlines(view, picture));
   const outlines = candidates.filter(({ odds }) => odds > 0);
   const contacts = contactsAmong(outlines);
-  const { stacks, chosen, isUnsure } = chooseStacks(findParts(outlines, contacts), contacts, markers, picture);
+  const { stacks, chosen, isUnsure } = chooseStacks(findParts(outlines, contacts), contacts, markers);
   const others = stacksNear(chosen, stacks, picture);
   return { view, framing, chosen, others, isUnsure: isMuchUnread(chosen.flat(), candidates, markers) || isUnsure };
 }

@@ -8,7 +8,7 @@ import * as tools from "../../vision/node/tools.js";
 import { findOutlines } from "../../vision/outlines/find.js";
 import { middleOf } from "../../vision/outlines/shape.js";
 import { cropOf, grown, sidesOf, wholeOf } from "../../vision/picture/regions.js";
-import { framingFor } from "../../vision/search.js";
+import { FIRST_LOOK_SIDES, framingFor } from "../../vision/search.js";
 import { createRandom } from "../scenes/random.js";
 
 export const SUBJECT = 0;
@@ -16,7 +16,6 @@ export const SUBJECT = 0;
 const CUT_EVERY = 2;
 // Real light and weathering change more across one bundle than the scenes' do. These go with an outline's `colour`.
 const COLOUR_DRIFTS = [0.5, 0.25, 0.05];
-const FIRST_LOOK_PX = 768;
 // In thicknesses around the bundle, so that its neighbours show.
 const MARGIN = 7;
 // An outline is on a board when it is as thick to this factor.
@@ -69,7 +68,7 @@ export async function sightingsOf(path, place) {
     }));
     return { picture, view, truth, outlines, isClose };
   }
-  const scale = FIRST_LOOK_PX / Math.max(picture.width, picture.height);
+  const scale = FIRST_LOOK_SIDES[0] / Math.max(picture.width, picture.height);
   const first = await sighting({ region: wholeOf(picture), scale, turn: 0 }, false);
   const subject = labels.slice(0, truth.boards.length);
   return [first, await sighting(framingFor(subject, subject, 0, MARGIN, picture), true)];

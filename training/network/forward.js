@@ -3,13 +3,12 @@ import { call, concat, TYPE } from "../torch/tensor.js";
 import { paddingOf } from "./layers.js";
 
 // GPUs and recent CPUs convolve fastest in 16 bits, with the channels last.
-const WORKING_TYPE = TYPE.bfloat16;
 const CHANNELS_LAST = 2;
 const channelsLast = (pictures) => call("contiguous", pictures, CHANNELS_LAST);
 
-/** (network, the flat tensor of weights, photos) -> their maps. */
-export function runNetwork({ build, parameters }, weights, photos) {
-  const parts = weights.as(WORKING_TYPE).split(parameters.map(({ size }) => size));
+/** (network, the flat tensor of weights, photos, the TYPE to work in) -> their maps. */
+export function runNetwork({ build, parameters }, weights, photos, type = TYPE.bfloat16) {
+  const parts = weights.as(type).split(parameters.map(({ size }) => size));
   const named = Object.fromEntries(parameters.map(({ name, shape }, i) => [name, parts[i].reshape(shape)]));
   const ops = {
     convolve: (layer, x) =>
@@ -27,7 +26,7 @@ export function runNetwork({ build, parameters }, weights, photos) {
         x.shape.slice(2).map((side) => side * factor),
         "bilinear",
       ),
-    concat: (list) => channelsLast(concat(list, 1).as(WORKING_TYPE)),
+    concat: (list) => channelsLast(concat(list, 1).as(type)),
     ...Object.fromEntries(["add", "sub", "mul", "div", "map"].map((name) => [name, (x, other) => x[name](other)])),
   };
   return call("contiguous", build(ops, photos), 0).as(TYPE.float32);

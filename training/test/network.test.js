@@ -19,14 +19,14 @@ for (const [networkName, network] of Object.entries(NETWORKS)) {
     const photo = tensorOf(pixels, shape).as(TYPE.float32).permute([0, 3, 1, 2]);
 
     function squaredOutput(tensor) {
-      const maps = runNetwork(network, tensor, photo);
+      const maps = runNetwork(network, tensor, photo, TYPE.float32);
       return maps.mul(maps).sum([0, 1, 2, 3]);
     }
 
     test("the exported model gives the trainer's output", async () => {
       const session = await ort.InferenceSession.create(encodeModel(network, weights));
       const { maps } = await session.run({ photo: new ort.Tensor("uint8", pixels, shape) });
-      const output = runNetwork(network, tensorOf(weights), photo).values();
+      const output = runNetwork(network, tensorOf(weights), photo, TYPE.float32).values();
       assert.equal(maps.data.length, output.length);
       assert.ok(output.every((value, i) => Math.abs(value - maps.data[i]) < 1e-3));
     });

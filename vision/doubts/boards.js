@@ -6,17 +6,16 @@ import { weakestCoreOf } from "../joints/cores.js";
 import { probabilityOf } from "../looks/maps.js";
 import { nearestTo } from "../outlines/nearby.js";
 import { middleOf } from "../outlines/shape.js";
+import { areManyRecessed } from "./photo.js";
 
 // A board is doubtful when its outline is at least this likely to be wrong.
-const DOUBTFUL_FROM = 0.08;
+const DOUBTFUL_FROM = 0.09;
 // Sizes are compared with this many nearest boards, since perspective changes them across the photo.
 const NEIGHBOURS = 8;
 // In log-odds: the network is as good as sure beyond this.
 const SURE = 6;
 // A recessed board whose thickness reads this much less than its neighbours' reads as much too narrow.
 const RECESS_SHRINKAGE = 0.035;
-// Where more of the boards are recessed than this share, the photo's warning says so once.
-const MAX_RECESSED_SHARE = 0.03;
 
 const unsureness = (odds) => Math.max(0, SURE - Math.max(-2, odds));
 
@@ -67,8 +66,7 @@ function reasonFor(features, hasPartner) {
 
 /** (a bundle's boards, their look) -> [{confidence, doubt: a reason or null, joint}] in their order. */
 export function judgeBoards(boards, view) {
-  const fewAreRecessed =
-    boards.filter((board) => board.recessed > 0).length <= Math.max(1, MAX_RECESSED_SHARE * boards.length);
+  const fewAreRecessed = !areManyRecessed(boards);
   const verdicts = boards.map((board) => {
     const { features, joint, shrinkage } = evidenceOn(board, boards, view);
     const risk = probabilityOf(oddsFrom("doubt", features));

@@ -1,6 +1,6 @@
 // A shape is {left, right}: the two ends of a board, each as points from its top face to its bottom face. "Top" and
 // "left" are as the bundle stands, so in a photo that lies on its side they point other ways.
-import { between, bounds, cross, distance, dot, vector } from "../../core/geometry.js";
+import { between, bounds, convexHull, cross, distance, dot, vector } from "../../core/geometry.js";
 import { median, sum } from "../../core/statistics.js";
 
 /** (shape) -> its polygon, clockwise from the top left. */
@@ -29,6 +29,9 @@ export const frameOf = ({ centre, along }) => ({
 
 /** (outlines) -> the region around them. */
 export const extentOf = (outlines) => bounds(outlines.flatMap(({ shape }) => [...shape.left, ...shape.right]));
+
+/** (outlines) -> the convex polygon around them. */
+export const faceOf = (outlines) => convexHull(outlines.flatMap(({ shape }) => polygonOf(shape)));
 
 /** (outlines) -> their median thickness. */
 export const thicknessOf = (outlines) => median(outlines.map((outline) => outline.thickness));

@@ -1,15 +1,16 @@
 // Chooses which stacks are the bundle. The markers say so first; without them it is the largest central one.
-import { maxBy, median, sum } from "../../core/statistics.js";
+import { maxBy, sum } from "../../core/statistics.js";
 import { joinWhileLikely } from "../joining.js";
 import { probabilityOf } from "../looks/maps.js";
 import { areaOf } from "../outlines/shape.js";
 import { groupsOf, merge } from "./grouping.js";
 import { linkOdds } from "./links.js";
-import { markedRegion, markersBy, reachOf } from "./marked.js";
+import { markedRegion, markersBy } from "./marked.js";
+import { prominenceOf } from "./subject.js";
 
 // In log-odds: what it says of a stack to lie between markers at opposite corners, under two on top, in line with one,
-// in line with one and against a neighbour, or outside them.
-const MARKED = { between: 8, under: 2.5, inLine: 0.5, contested: -2.5, outside: -8 };
+// in line with one and against a neighbour, or outside them. Two on top say little, since another bundle may lie below.
+const MARKED = { between: 8, under: 0.6, inLine: 0.5, contested: -2.5, outside: -8 };
 // A stack that faces none of the bundle.
 const UNLINKED = -6;
 // Parts are one stack when their link is surer than this, or than half of it if one has only a few boards.
@@ -18,29 +19,6 @@ const ONE_STACK = { odds: 3, fewBoards: 6 };
 // bundle has this share of its prominence.
 const UNSURE_WOOD = 0.04;
 const RIVAL = 0.6;
-
-function markerPull(outlines, markers) {
-  const near = markersBy(markers, outlines);
-  const nearness = 8 ** sum(near.map((marker) => 1 / Math.max(1, reachOf(marker, outlines))));
-  if (near.length < 2) return nearness;
-  const { sharesOf, isAbove } = markedRegion(near, outlines);
-  return nearness * (isAbove ? 0.2 : 1) * (1.02 - sharesOf(outlines).outside);
-}
-
-// Near boards are large in the picture, and whoever took it aimed at the bundle and kept it in the frame.
-function prominenceOf(outlines, markers, picture) {
-  const weights = outlines.map((outline) => {
-    const offCentre = Math.hypot(outline.centre[0] / picture.width - 0.5, outline.centre[1] / picture.height - 0.5);
-    const size = outline.thickness * Math.sqrt(outline.width * outline.height);
-    return (
-      size *
-      probabilityOf(Math.min(outline.presence, outline.lumber)) ** 4 *
-      Math.exp(-10 * offCentre ** 2) *
-      (outline.isCut ? 0.2 : 1)
-    );
-  });
-  return sum(weights) * markerPull(outlines, markers);
-}
 
 // Takes stacks in, the likeliest first. -> Map of each stack to the log-odds that it is of the bundle.
 function growFrom(seed, stacks, contacts, markedOdds) {
@@ -92,13 +70,13 @@ function stacksOf(parts, contacts, mayJoin) {
 }
 
 /**
- * (parts, their contacts, markers, picture) -> {stacks, chosen: those of the bundle, isUnsure: whether another choice is
+ * (parts, their contacts, markers) -> {stacks, chosen: those of the bundle, isUnsure: whether another choice is
  * plausible}
  */
-export function chooseStacks(parts, contacts, markers, picture) {
+export function chooseStacks(parts, contacts, markers) {
   if (parts.length === 0) return { stacks: [], chosen: [], isUnsure: false };
   const bundles = joinWhileLikely(groupsOf(parts, contacts), linkOdds, merge)
-    .map(({ outlines }) => ({ outlines, prominence: prominenceOf(outlines, markers, picture) }))
+    .map(({ outlines }) => ({ outlines, prominence: prominenceOf(outlines, markers) }))
     .sort((a, b) => b.prominence - a.prominence);
   const [{ outlines: likeliest, prominence }] = bundles;
   const markedOdds = markedOddsFor(likeliest, markers);
@@ -107,7 +85,7 @@ export function chooseStacks(parts, contacts, markers, picture) {
   const likely = new Set(likeliest);
   const seed = maxBy(
     stacks.filter((stack) => stack.some((outline) => likely.has(outline))),
-    (stack) => prominenceOf(stack, markers, picture) * Math.exp(markedOdds(stack)),
+    (stack) => prominenceOf(stack, markers) * Math.exp(markedOdds(stack)),
   );
   const odds = growFrom(seed, stacks, contacts, markedOdds);
 
@@ -124,13 +102,3 @@ export function chooseStacks(parts, contacts, markers, picture) {
     isUnsure: hasRival || unsureWood > UNSURE_WOOD * areaOf([...taken]),
   };
 }
-
-// In log-odds. Bricks, cartons and planks seen from the side each give some outlines, of which the network is less sure.
-// Among them a small patch is often sure by chance, so the fewer the outlines, the more is asked.
-const CONVINCING = { lumber: 3.5, overCount: 12, boards: 3 };
-
-/** (the bundle's outlines, markers) -> whether they are lumber. Where markers stand, someone has vouched for that. */
-export const isConvincing = (outlines, markers) =>
-  markersBy(markers, outlines).length > 0 ||
-  (outlines.length >= CONVINCING.boards &&
-    median(outlines.map(({ lumber }) => lumber)) > CONVINCING.lumber + CONVINCING.overCount / outlines.length);

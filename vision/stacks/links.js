@@ -8,7 +8,7 @@ import { sampleOf } from "../sampling.js";
 // A group of this many outlines says all it can by its sizes, its colour and its extent.
 const FULL_GROUP = 12;
 // Two bundles of one lot look just like one with a batten, so across a wide and rare gap a link is never surer than this.
-const PARTED = { gap: 0.55, odds: 1.5 };
+const PARTED = { gap: 0.55, odds: 1 };
 const SAMPLED = 31;
 // A boule, or a column of boards, is no more than this many times as wide as its widest board.
 const COLUMN = 1.3;
@@ -72,7 +72,7 @@ export function linkFeatures(first, second) {
   );
   const areColumns = !isBelow && [smaller, larger].map(({ widest }, k) => acrossBorder.lengths[k] < COLUMN * widest);
   const sharedOf = ({ shared, lengths }) => clamp(shared / Math.min(...lengths), 0, 1);
-  const rareGap = median(border.map((contact) => contact.rarity * clamp(contact.gap, 0, 1)));
+  const rareGap = median(border.map((contact) => contact.rarity * clamp(contact.gap, 0, 2)));
   const bulk = Math.min(1, Math.log(smaller.count) / Math.log(FULL_GROUP));
   const gap = Math.log1p(Math.max(0, median(border.map((contact) => contact.gap))));
   const thicknesses = ["first", "second"].map((side) =>

@@ -1,13 +1,13 @@
 // Whether much of the bundle's face has no outlines, or only unsure ones.
-import { bounds, containsPoint, convexHull } from "../../core/geometry.js";
+import { bounds, containsPoint } from "../../core/geometry.js";
 import { sum } from "../../core/statistics.js";
 import { probabilityOf } from "../looks/maps.js";
 import { gapBetween } from "../outlines/nearby.js";
-import { areaOf, polygonOf } from "../outlines/shape.js";
+import { areaOf, faceOf } from "../outlines/shape.js";
 import { sideOf } from "./marked.js";
 
 // As shares of the face.
-const MOST = { unsure: 0.045, bare: 0.02 };
+const MOST = { unsure: 0.03, bare: 0.02 };
 // In thicknesses: the middle of a batten or a sticker is nearer to a board than this.
 const BARE_FROM = 1.5;
 // In marker sides. The boards behind a card are a guess.
@@ -29,7 +29,7 @@ function bareShareOf(face, bundle) {
 /** (the bundle's outlines, all of the look's with their odds, markers) -> whether the user should be asked. */
 export function isMuchUnread(bundle, candidates, markers) {
   if (bundle.length === 0) return false;
-  const face = convexHull(bundle.flatMap(({ shape }) => polygonOf(shape)));
+  const face = faceOf(bundle);
   const within = candidates.filter(({ centre }) => containsPoint(face, centre));
   const onFace = markers.filter(({ corners }) => corners.every((corner) => containsPoint(face, corner)));
   const unsureWood =

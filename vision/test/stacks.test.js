@@ -8,7 +8,6 @@ import { findParts } from "../stacks/find.js";
 import { boardAt, check, HEIGHT, markerAt, placings } from "./outlines.js";
 
 const [WIDTH, COLUMNS, LAYERS, SURE] = [150, 6, 8, 6];
-const PICTURE = { width: 8000, height: 8000 };
 const centred = (place) => (point) => place(point).map((value, k) => 4000 + value - place([450, 170])[k]);
 
 // A block of boards as a faultless network would see it. Every other layer is shifted, so that the joints are staggered.
@@ -35,7 +34,7 @@ const markersAt = (place, ...centres) => centres.map((centre, id) => markerAt(pl
 
 function choose(blocks, markers = []) {
   const contacts = contactsAmong(blocks.flat());
-  const { stacks, chosen, isUnsure } = chooseStacks(findParts(blocks.flat(), contacts), contacts, markers, PICTURE);
+  const { stacks, chosen, isUnsure } = chooseStacks(findParts(blocks.flat(), contacts), contacts, markers);
   const counts = blocks.map((block) => block.filter((board) => chosen.flat().includes(board)).length / block.length);
   return { stacks: stacks.length, counts, isUnsure };
 }
