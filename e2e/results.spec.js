@@ -96,7 +96,8 @@ test.describe("correcting", () => {
     await tap(page, "Redo");
     await tap(page, "Close");
     await volume.tap();
-    await expect(button(page, "150 mm, 8 pieces, 0.173 m³")).toBeVisible();
+    await expect(button(page, "150 mm × 2,400 mm, 1 piece, 0.014 m³")).toBeVisible();
+    await expect(button(page, "150 mm × 4,000 mm, 7 pieces, 0.160 m³")).toBeVisible();
   });
 
   test("a deleted board is drawn again by a long press and a drag", async ({ openDraft }) => {
