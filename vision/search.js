@@ -4,7 +4,7 @@ import { clamp, maxBy, sum } from "../core/statistics.js";
 import { look } from "./looks/look.js";
 import { findOutlines } from "./outlines/find.js";
 import { areaOf, extentOf, thicknessOf } from "./outlines/shape.js";
-import { withBoardOdds } from "./outlines/sift.js";
+import { isKept, withBoardOdds } from "./outlines/sift.js";
 import { grown, holds, sidesOf, wholeOf } from "./picture/regions.js";
 import { chooseStacks } from "./stacks/choose.js";
 import { contactsAmong } from "./stacks/contacts.js";
@@ -51,7 +51,7 @@ function stacksNear(chosen, stacks, picture) {
 
 function read(view, framing, markers, picture) {
   const candidates = withBoardOdds(findOutlines(view, picture));
-  const outlines = candidates.filter(({ odds }) => odds > 0);
+  const outlines = candidates.filter(isKept);
   const contacts = contactsAmong(outlines);
   const { stacks, chosen, isUnsure } = chooseStacks(findParts(outlines, contacts), contacts, markers);
   const others = stacksNear(chosen, stacks, picture);

@@ -6,7 +6,7 @@ import { joinWhileLikely } from "../../vision/joining.js";
 import { decideJoints } from "../../vision/joints/decide.js";
 import * as tools from "../../vision/node/tools.js";
 import { polygonOf } from "../../vision/outlines/shape.js";
-import { boardFeatures, withBoardOdds } from "../../vision/outlines/sift.js";
+import { boardFeatures, isKept, withBoardOdds } from "../../vision/outlines/sift.js";
 import { contactsAmong } from "../../vision/stacks/contacts.js";
 import { findParts } from "../../vision/stacks/find.js";
 import { groupsOf, merge } from "../../vision/stacks/grouping.js";
@@ -18,7 +18,7 @@ import { SUBJECT } from "./sightings.js";
 const FULL_STACK = 10;
 const FULL_ERRORS = 8;
 
-const sifted = (outlines) => withBoardOdds(outlines).filter(({ odds }) => odds > 0);
+const sifted = (outlines) => withBoardOdds(outlines).filter(isKept);
 const isSubject = (part) => mean(part.map(({ bundle }) => Number(bundle === SUBJECT))) >= 0.5;
 
 function subjectIn({ outlines }) {

@@ -22,8 +22,9 @@ const LEAST_STRIPS = 80;
 const NO_JOINT = { odds: -Infinity };
 const UNREAD = { before: Infinity, after: Infinity, within: NO_JOINT, shift: 0 };
 
-// A strip suits a board that lies flat, and is no two boards high.
-const isReadable = (board, usualHeight) => board.width > 0.4 * board.height && board.height < 1.5 * usualHeight;
+// A strip suits a board that lies flat, and is neither half hidden nor two boards high.
+const isReadable = (board, usualHeight) =>
+  board.width > 0.4 * board.height && Math.abs(Math.log(board.height / usualHeight)) < Math.log(1.5);
 
 // A run is the parts that are taken for one board.
 function sizeOfRun(parts) {

@@ -11,6 +11,8 @@ const LIKELY = 2;
 const SURE = 5;
 // A neighbour bears an outline out when it lies within this many thicknesses, and is as thick to this factor.
 const FELLOW = { gap: 2.5, ratio: 1.25 };
+// An unsure stub is at best a scrap of a board, and seldom a whole one, so it needs better odds.
+const STUB = { aspect: 2.5, odds: 1 };
 
 const weightOf = ({ width, height, presence, core }) =>
   Math.sqrt(width * height) * (probabilityOf(presence) * probabilityOf(core)) ** 3;
@@ -84,3 +86,6 @@ export function boardFeatures(outlines) {
 /** (all the outlines of a look) -> them with `odds`, the log-odds of being on a board's end. */
 export const withBoardOdds = (outlines) =>
   boardFeatures(outlines).map((features, i) => ({ ...outlines[i], odds: oddsFrom("board", features) }));
+
+/** (an outline with its odds) -> whether it is kept. */
+export const isKept = (outline) => outline.odds > (lengthOf(outline) < STUB.aspect * outline.thickness ? STUB.odds : 0);

@@ -30,7 +30,7 @@ export function prominenceOf(outlines, markers) {
 
 // In log-odds. Bricks, cartons and planks seen from the side each give some outlines, of which the network is less sure.
 // Among them a small patch is often sure by chance, so the fewer the outlines, the more is asked.
-const CONVINCING = { lumber: 3.5, overCount: 12, boards: 3 };
+const CONVINCING = { lumber: 4, overCount: 12, boards: 3 };
 
 /** (the bundle's outlines, markers) -> whether they are lumber. Where markers stand, someone has vouched for that. */
 export const isConvincing = (outlines, markers) =>

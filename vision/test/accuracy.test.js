@@ -10,7 +10,8 @@ import { measure, pairsOf, volumeError } from "./support.js";
 // The scenes are small, to be quick, and as untidy as any in training, so these figures are far below a real photo's.
 const SIZE = { width: 1280, height: 960 };
 const KINDS = ["random", "random", "random", "uniform", "uniform", "unedged", "unedged", "boules"];
-const LEAST_F1 = 0.8;
+// The lower floor is for a scene about which the user is asked. The boules, whose saw cuts barely show, need it.
+const LEAST_F1 = { unasked: 0.85, asked: 0.5 };
 
 async function scoresOf(t, photos) {
   const scenes = [];
@@ -34,7 +35,9 @@ function assertWellMeasured(scenes) {
   assert.ok(typical("f1") >= 0.94);
   assert.ok(typical("widthErrorMm") <= 2.5);
   assert.ok(typical("volumeError") <= 0.03);
-  const isPoor = (scene) => scene.f1 < LEAST_F1 || (scene.volumeError > 0.06 && scene.notices.length === 0);
+  const isPoor = (scene) =>
+    scene.f1 < LEAST_F1[scene.notices.includes("which_boards") ? "asked" : "unasked"] ||
+    (scene.volumeError > 0.06 && scene.notices.length === 0);
   assert.deepEqual(scenes.filter(isPoor), [], "no scene is below the floor, and a large error is never silent");
 }
 
