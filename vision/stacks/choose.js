@@ -3,6 +3,7 @@ import { maxBy, sum } from "../../core/statistics.js";
 import { joinWhileLikely } from "../joining.js";
 import { probabilityOf } from "../looks/maps.js";
 import { areaOf } from "../outlines/shape.js";
+import { areBoulesInRow } from "./boules.js";
 import { groupsOf, merge } from "./grouping.js";
 import { linkOdds } from "./links.js";
 import { markedRegion, markersBy } from "./marked.js";
@@ -13,6 +14,7 @@ import { prominenceOf } from "./subject.js";
 const MARKED = { between: 8, under: 0.6, inLine: 0.5, contested: -2.5, outside: -8 };
 // A stack that faces none of the bundle.
 const UNLINKED = -6;
+const BOULE_IN_ROW = 1.5;
 // Parts are one stack when their link is surer than this, or than half of it if one has only a few boards.
 const ONE_STACK = { odds: 3, fewBoards: 6 };
 // The user is asked when the wood that is likely to be wrongly in or out is this share of the bundle's, or when another
@@ -26,6 +28,7 @@ function growFrom(seed, stacks, contacts, markedOdds) {
   const bundle = groups[stacks.indexOf(seed)];
   const waiting = new Map(groups.map((group, i) => [group, { stack: stacks[i], marked: markedOdds(stacks[i]) }]));
   waiting.delete(bundle);
+  const taken = [seed];
   const odds = new Map([[seed, Infinity]]);
   // A card beside the bundle may lie on its neighbour, so what is in line with it may be of either.
   const touchesOutside = (group) =>
@@ -36,13 +39,15 @@ function growFrom(seed, stacks, contacts, markedOdds) {
     if (entry.marked <= MARKED.inLine && touchesOutside(group)) entry.marked = Math.min(entry.marked, MARKED.contested);
   for (;;) {
     for (const [group, { stack, marked }] of waiting) {
-      const link = bundle.borders.has(group) ? linkOdds(bundle, group) : UNLINKED;
+      const faced = bundle.borders.has(group) ? linkOdds(bundle, group) : UNLINKED;
+      const link = taken.some((other) => areBoulesInRow(stack, other)) ? Math.max(faced, BOULE_IN_ROW) : faced;
       // Markers may stand short of the corners, so they alone never settle that a close fit is left out.
       odds.set(stack, Math.max(marked + link, link > ONE_STACK.odds ? -1 : -Infinity));
     }
     const best = maxBy([...waiting.keys()], (group) => odds.get(waiting.get(group).stack));
     if (!best || odds.get(waiting.get(best).stack) <= 0) return odds;
     merge(bundle, best);
+    taken.push(waiting.get(best).stack);
     waiting.delete(best);
   }
 }

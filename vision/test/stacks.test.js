@@ -10,22 +10,25 @@ import { boardAt, check, HEIGHT, markerAt, placings } from "./outlines.js";
 const [WIDTH, COLUMNS, LAYERS, SURE] = [150, 6, 8, 6];
 const centred = (place) => (point) => place(point).map((value, k) => 4000 + value - place([450, 170])[k]);
 
-// A block of boards as a faultless network would see it. Every other layer is shifted, so that the joints are staggered.
+// As a faultless network would see it.
+const asSeen = (board) => ({
+  ...board,
+  place: board.centre.map((px) => (px - 4000) / 1000),
+  presence: SURE,
+  lumber: SURE,
+  odds: SURE,
+  colour: [7, 0.5, 0],
+  isCut: false,
+});
+
+// Every other layer is shifted, so that the joints are staggered.
 function blockAt(place, [left, top], { sticker = 0 } = {}) {
   return Array.from({ length: COLUMNS * LAYERS }, (_, i) => {
     const [column, layer] = [i % COLUMNS, Math.floor(i / COLUMNS)];
     const jointAt = (k) => left + k * WIDTH + (k % COLUMNS && layer % 2 ? WIDTH / 3 : 0);
     const span = [jointAt(column), jointAt(column + 1) - 2];
     const board = boardAt(place, span, span, top + layer * (HEIGHT + 2 + sticker));
-    return {
-      ...board,
-      place: board.centre.map((px) => (px - 4000) / 1000),
-      presence: SURE,
-      lumber: SURE,
-      odds: SURE,
-      colour: [7, 0.5, 0],
-      isCut: false,
-    };
+    return asSeen(board);
   });
 }
 const [BLOCK_WIDTH, BLOCK_HEIGHT] = [COLUMNS * WIDTH, LAYERS * (HEIGHT + 2)];
@@ -84,4 +87,16 @@ test("two like bundles with no markers, and neither in the middle, raise the que
   check(placings.map(centred), (place) => {
     const blocks = [-1, 1].map((side) => blockAt(place, [side * (BLOCK_WIDTH / 2 + 100), 0]));
     assert.equal(choose(blocks).isUnsure, true);
+  }));
+
+test("boules in a row are one load, even with a log's width between them", () =>
+  check(placings.map(centred), fc.integer({ min: 10, max: 400 }), (place, gap) => {
+    const faces = [60, 130, 150, 130, 60];
+    const bouleAt = (x) =>
+      faces
+        .slice(1)
+        .map((below, i) =>
+          asSeen(boardAt(place, [x - faces[i], x + faces[i]], [x - below, x + below], i * (HEIGHT + 2))),
+        );
+    assert.deepEqual(choose([0, 1, 2].map((i) => bouleAt(i * (300 + gap)))).counts, [1, 1, 1]);
   }));
