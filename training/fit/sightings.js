@@ -1,13 +1,13 @@
 // A sighting is one look at a labelled photo: {picture, view, truth, outlines, isClose}. Each outline has the `bundle` that it
 // truly lies on, if any. The looks are framed by the truth, so that they do not depend on the weights that are being fitted.
 import { readFile } from "node:fs/promises";
-import { area, between, bounds, containsPoint, dot } from "../../core/geometry.js";
+import { between, bounds, breadthOf, containsPoint, dot } from "../../core/geometry.js";
 import { look } from "../../vision/looks/look.js";
 import { decodePicture } from "../../vision/node/decode.js";
 import * as tools from "../../vision/node/tools.js";
 import { findOutlines } from "../../vision/outlines/find.js";
 import { middleOf } from "../../vision/outlines/shape.js";
-import { cropOf, grown, sidesOf, wholeOf } from "../../vision/picture/regions.js";
+import { cropOf, grown, wholeOf } from "../../vision/picture/regions.js";
 import { FIRST_LOOK_SIDES, framingFor } from "../../vision/search.js";
 import { createRandom } from "../scenes/random.js";
 
@@ -39,7 +39,7 @@ const labelsOf = ({ boards, ignore, others }) =>
     polygon,
     bundle,
     shape: { left: polygon, right: [] },
-    thickness: area(polygon) / Math.max(...Object.values(sidesOf(bounds(polygon)))),
+    thickness: breadthOf(polygon),
   }));
 
 function bundleUnder({ shape, thickness }, labels) {

@@ -5,7 +5,7 @@ import { oddsFrom } from "../fitted.js";
 import { weakestCoreOf } from "../joints/cores.js";
 import { probabilityOf } from "../looks/maps.js";
 import { nearestTo } from "../outlines/nearby.js";
-import { middleOf } from "../outlines/shape.js";
+import { longSideOf, middleOf, thicknessOf } from "../outlines/shape.js";
 import { areManyRecessed } from "./photo.js";
 
 // A board is doubtful when its outline is at least this likely to be wrong.
@@ -19,15 +19,13 @@ const RECESS_SHRINKAGE = 0.035;
 
 const unsureness = (odds) => Math.max(0, SURE - Math.max(-2, odds));
 
-const longSideOf = ({ width, height }) => Math.max(width, height);
-
 /** (one of a bundle's boards, them all, their look) -> {features: {name: value}, joint: its likeliest place, shrinkage} */
 export function evidenceOn(board, boards, view) {
   const near = [board, ...nearestTo(board, boards, NEIGHBOURS)];
-  const [thicker, wider] = [({ thickness }) => thickness, longSideOf].map((sizeOf) =>
-    Math.log(sizeOf(board) / median(near.map(sizeOf))),
-  );
-  const widthSpread = median(near.map((other) => Math.abs(Math.log(longSideOf(other) / median(near.map(longSideOf))))));
+  const usualWidth = median(near.map(longSideOf));
+  const thicker = Math.log(board.thickness / thicknessOf(near));
+  const wider = Math.log(longSideOf(board) / usualWidth);
+  const widthSpread = median(near.map((other) => Math.abs(Math.log(longSideOf(other) / usualWidth))));
   const weakest = weakestCoreOf(board, view);
   const { before, after, within, shift } = board.joints;
   return {

@@ -1,5 +1,6 @@
 import { cross, dot, vector } from "../../core/geometry.js";
 import { minBy } from "../../core/statistics.js";
+import { alongTo } from "../outlines/nearby.js";
 
 // In thicknesses: a strap may lie between two parts of one board, but their faces are in line.
 const MAX_GAP = 0.8;
@@ -7,9 +8,8 @@ const MAX_OVERLAP = 0.6;
 const MAX_STEP = 0.25;
 
 function gapBetween(first, second) {
-  const offset = vector(first.centre, second.centre);
-  if (dot(first.along, offset) <= 0 || dot(first.along, offset) > first.width + second.width + first.height)
-    return Infinity;
+  const ahead = alongTo(first, second);
+  if (ahead <= 0 || ahead > first.width + second.width + first.height) return Infinity;
   const [top, bottom] = [0, -1].map((corner) => vector(first.shape.right.at(corner), second.shape.left.at(corner)));
   const gap = (dot(first.along, top) + dot(first.along, bottom)) / 2 / first.height;
   const isInLine = [top, bottom].every((step) => Math.abs(cross(first.along, step)) < MAX_STEP * first.height);

@@ -1,6 +1,6 @@
 import { fileURLToPath } from "node:url";
 import { openSync } from "fontkit";
-import { area, bounds, centroid } from "../../core/geometry.js";
+import { bounds, breadthOf, centroid } from "../../core/geometry.js";
 import { inspectPhoto, openPhoto } from "./photo.js";
 
 const LONGEST_SIDE_PX = 4096;
@@ -11,10 +11,9 @@ const font = openSync(
 );
 
 function numberOn({ polygon, index }) {
-  const { left, top, right, bottom } = bounds(polygon);
+  const { left, right } = bounds(polygon);
   const { glyphs, advanceWidth } = font.layout(String(index));
-  const thickness = area(polygon) / Math.max(right - left, bottom - top);
-  const scale = Math.min((0.5 * thickness) / font.capHeight, (0.9 * (right - left)) / advanceWidth);
+  const scale = Math.min((0.5 * breadthOf(polygon)) / font.capHeight, (0.9 * (right - left)) / advanceWidth);
   // Every digit is equally wide.
   const path = glyphs
     .map((glyph, i) => glyph.path.translate((i / glyphs.length - 0.5) * advanceWidth, -font.capHeight / 2).toSVG())

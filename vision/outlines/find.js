@@ -7,7 +7,7 @@ import { sampleOf } from "../sampling.js";
 import { fitOutline } from "./fit.js";
 import { isOneLayer, layersOf } from "./layers.js";
 import { findPieces } from "./pieces.js";
-import { frameOf, isCutBy, mapShape, sizeOf } from "./shape.js";
+import { frameOf, isCutBy, longSideOf, mapShape, sizeOf } from "./shape.js";
 
 const MIN_CELLS = 12;
 const MAX_BOARD_DROP = 0.25;
@@ -45,7 +45,7 @@ function outlinesOf(cells, maps) {
     maps,
   );
   const size = shape && sizeOf(shape);
-  if (!shape || !(Math.max(size.width, size.height) < MAX_ASPECT * size.thickness)) return [];
+  if (!shape || !(longSideOf(size) < MAX_ASPECT * size.thickness)) return [];
   const saidHeight = levelAtShare((cell) => decodeReach(maps.top[cell]) + decodeReach(maps.bottom[cell]), cells, 0.5);
   return [
     { cells, shape, ...size, presence, saidHeight, misfit: Math.abs(Math.log(Math.max(1, saidHeight) / size.height)) },

@@ -21,6 +21,9 @@ export function sizeOf({ left, right }) {
   return { centre: between(start, end, 0.5), along, width, height, thickness: Math.min(width, height) };
 }
 
+/** (a size) -> the greater of its width and height. */
+export const longSideOf = ({ width, height }) => Math.max(width, height);
+
 /** (a board) -> {toFrame(point), fromFrame(point)}: its own frame runs from its centre, along it and then down. */
 export const frameOf = ({ centre, along }) => ({
   toFrame: (point) => [dot(along, vector(centre, point)), cross(along, vector(centre, point))],

@@ -4,6 +4,7 @@ import { clamp, sum } from "../../core/statistics.js";
 import { oddsFrom } from "../fitted.js";
 import { probabilityOf } from "../looks/maps.js";
 import { alongTo, downTo, gapBetween, nearestTo } from "./nearby.js";
+import { longSideOf } from "./shape.js";
 
 const NEIGHBOURS = 10;
 // In log-odds: the network is seldom wrong beyond the first, and as good as sure beyond the second.
@@ -25,7 +26,6 @@ function usualAmong(outlines, valueOf) {
 }
 
 const capped = (value, most = 1) => clamp(value, 0, most);
-const lengthOf = ({ width, height }) => Math.max(width, height);
 
 const isAsThick = (first, second) =>
   first.thickness < FELLOW.ratio * second.thickness && second.thickness < FELLOW.ratio * first.thickness;
@@ -47,7 +47,7 @@ function featuresOf(outline, { outlines, sure, usualPresence }) {
   const near = nearestTo(outline, outlines, NEIGHBOURS);
   const above = (valueOf) => valueOf(outline) - usualAmong([outline, ...near], valueOf);
   const thicker = above(({ thickness }) => Math.log(thickness));
-  const longer = above((one) => Math.log(lengthOf(one)));
+  const longer = above((one) => Math.log(longSideOf(one)));
   const fellows = near.filter(
     (other) => gapBetween(outline, other) < FELLOW.gap * outline.thickness && isAsThick(outline, other),
   );
@@ -88,4 +88,5 @@ export const withBoardOdds = (outlines) =>
   boardFeatures(outlines).map((features, i) => ({ ...outlines[i], odds: oddsFrom("board", features) }));
 
 /** (an outline with its odds) -> whether it is kept. */
-export const isKept = (outline) => outline.odds > (lengthOf(outline) < STUB.aspect * outline.thickness ? STUB.odds : 0);
+export const isKept = (outline) =>
+  outline.odds > (longSideOf(outline) < STUB.aspect * outline.thickness ? STUB.odds : 0);

@@ -1,6 +1,6 @@
 // The photo in a report, with each board outlined and numbered. Both are vectors, so they stay sharp when enlarged.
 import sharp from "sharp";
-import { area, bounds, centroid } from "../../../core/geometry.js";
+import { bounds, breadthOf, centroid } from "../../../core/geometry.js";
 import { clamp, median } from "../../../core/statistics.js";
 import { liveBoards } from "../../../core/tally.js";
 
@@ -48,7 +48,7 @@ export function drawPhoto(pages, { jpeg, frame }, boards, { mustNumber = false }
   const toPage = ([x, y]) => [left + (x - frame.left) * scale, top + (y - frame.top) * scale];
   const outlines = liveBoards(boards).map(({ index, polygon }) => ({ index, points: polygon.map(toPage) }));
 
-  const thickness = median(outlines.map(({ points }) => thicknessOf(points)));
+  const thickness = median(outlines.map(({ points }) => breadthOf(points)));
   const isNumbered = mustNumber || thickness * NUMBER_SIZE.share >= NUMBER_SIZE.min;
 
   const { pdf } = pages;
@@ -63,13 +63,8 @@ export function drawPhoto(pages, { jpeg, frame }, boards, { mustNumber = false }
   return isNumbered;
 }
 
-function thicknessOf(points) {
-  const { left, top, right, bottom } = bounds(points);
-  return area(points) / Math.max(right - left, bottom - top);
-}
-
 function drawNumber({ pdf, type }, { index, points }) {
-  const size = clamp(thicknessOf(points) * NUMBER_SIZE.share, NUMBER_SIZE.min, NUMBER_SIZE.max);
+  const size = clamp(breadthOf(points) * NUMBER_SIZE.share, NUMBER_SIZE.min, NUMBER_SIZE.max);
   const style = { size, bold: true, align: "centre" };
   const width = type.widthOf(String(index), style) + size * 0.4;
   const [x, y] = centroid(points);
