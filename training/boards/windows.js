@@ -7,7 +7,7 @@ export const CROP_PX = 384;
 const FROM_CENTRE = Float32Array.from({ length: CROP_PX }, (_, i) => i + 0.5 - CROP_PX / 2);
 
 function drawWindow(random, size) {
-  const angle = random.normal(0.02);
+  const angle = random.chance(0.12) ? random.between(-0.16, 0.16) : random.normal(0.02);
   const spanPx = CROP_PX * (1 + 1.5 * Math.abs(angle)) + 8;
   const zoom = random.scale(0.8, 1.3);
   const steps = size.map((side) => Math.min(zoom * random.scale(0.87, 1.15), side / spanPx));

@@ -75,6 +75,8 @@ function boardPrism(random, look, place, { marks, lengthMm, sideTint, thicknessM
 
 // Three gains and a greying that turn the colour of an end into that of the sides.
 function drawSideTint(random, { wear }) {
+  // Boards that lay in the weather and were then trimmed are grey but for their ends.
+  if (wear && random.chance(0.15)) return [...Array(3).fill(random.between(0.15, 0.6)), random.between(0.08, 0.25)];
   const gain = wear ? random.scale(0.75, 1.6) : random.between(0.9, 1.5);
   return [
     gain,

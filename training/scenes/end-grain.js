@@ -77,7 +77,8 @@ function drawCrack(random, { unitMm, splitShare }, pith, width, height) {
   const x = random.between(-0.47, 0.47) * width;
   const y = random.chance(0.5) ? (random.sign() * height) / 2 : random.normal(height / 4);
   const radial = Math.atan2(y - pith[1], x - pith[0]) + (random.chance(0.08) ? Math.PI / 2 : 0);
-  const angle = (random.chance(0.45) ? Math.PI / 2 : radial) + random.normal(0.17);
+  const isAcross = width > 1.5 * height && random.chance(0.45);
+  const angle = (isAcross ? Math.PI / 2 : radial) + random.normal(0.17);
   return {
     x,
     y,

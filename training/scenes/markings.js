@@ -6,6 +6,8 @@ import { cellNoise, noise, saturate } from "./noise.js";
 
 const BLACK = [0.015, 0.015, 0.02];
 const WHITE = [0.85, 0.85, 0.85];
+// Unlike crayon, it hides the wood wholly, and so is as dark as a joint.
+const FELT_PEN = { ink: 1, patchy: 0.03 };
 const inkColour = (random) => random.pick([BLACK, BLACK, BLACK, WHITE, paintColour(random), paintColour(random)]);
 const thicknessOf = (place) => Math.min(place.width, place.height);
 
@@ -26,7 +28,8 @@ const somewhereOn = (random, place, wander) => ({
 
 function handwriting(random) {
   const hand = { colour: inkColour(random), slant: random.normal(0.25), weight: random.scale(0.06, 0.17) };
-  const [size, wander, patchy] = [random.between(0.55, 1.1), random.scale(0.04, 0.22), random.between(0, 0.6)];
+  const [size, wander] = [random.between(0.55, 1.1), random.scale(0.04, 0.22)];
+  const pen = random.chance(0.55) ? FELT_PEN : { patchy: random.between(0, 0.6) };
   return (place) =>
     lettering(random, drawNumber(random, random.pick([1, 2, 2, 2, 3])), {
       ...hand,
@@ -34,21 +37,23 @@ function handwriting(random) {
       heightMm: thicknessOf(place) * size * random.between(0.8, 1.2),
       angle: random.normal(0.15),
       shake: 0.35,
-      patchy,
+      ...pen,
     });
 }
 
 // A tally stroke across the whole end, which looks much like a joint.
 function strokes(random) {
   const [colour, weight, lean] = [inkColour(random), random.scale(0.03, 0.13), random.normal(0.3)];
+  const pen = random.chance(0.4) ? FELT_PEN : {};
   return (place) =>
     lettering(random, random.pick([["1"], ["1"], ["1", "1"], ["/"], ["X"]]), {
       ...somewhereOn(random, place, 0.2),
-      heightMm: thicknessOf(place) * random.between(0.8, 1.4),
+      heightMm: thicknessOf(place) * random.between(0.6, 1.2),
       angle: lean + random.normal(0.12),
       shake: 0.2,
       colour,
       weight,
+      ...pen,
     });
 }
 

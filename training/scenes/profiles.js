@@ -47,7 +47,7 @@ export function edgedProfile(random, width, height, { waneShare = 0, skew = 0, e
 
 /** (random, widthMm, heightMm) -> a beam from a log too small for it, so that most of its corners are waney. */
 export function cantProfile(random, width, height) {
-  const wane = random.between(0.08, 0.26);
+  const wane = random.between(0.08, 0.3);
   const [leftSide, rightSide] = [-1, 1].map((side) =>
     [-1, 1].flatMap((face) => {
       const [x, y, cut] = [(side * width) / 2, (face * height) / 2, wane * random.between(0.15, 1.3)];

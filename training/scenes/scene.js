@@ -11,13 +11,17 @@ const LEAST_FOCAL_PX = 480;
 // The styles that the network gets wrong most are shown more often than they are met.
 const TAUGHT_SHARES = {
   ...STYLE_SHARES,
-  planed: 8,
+  planed: 6,
   written: 12,
   ragged: 11,
-  unedged: 8,
+  unedged: 11,
   rough: 7,
   boules: 7,
   beams: 5,
+  waxed: 4,
+  stickered: 6,
+  "cross-laid": 4,
+  "on-edge": 3,
 };
 
 // A close look falls anywhere on the face, and more often on the edge beyond which the top or a side shows.
@@ -29,7 +33,7 @@ function drawCloseAim(random, { view, lookalike }, yaw) {
 }
 
 function drawTrainingView(random, plan, { subject, floor }) {
-  const look = random.weighted({ close: 72, first: 23, large: 5 });
+  const look = random.weighted({ close: 64, first: 20, large: 16 });
   const turn = drawTurn(random, plan.view, subject);
   const unitMm = subject.unitMm ?? plan.thicknessMm;
   const wholePx = unitMm * Math.min(WIDTH / subject.width, HEIGHT / subject.height);
@@ -40,7 +44,7 @@ function drawTrainingView(random, plan, { subject, floor }) {
       random.between(7, 9),
       random.between(16, 20),
     ),
-    large: random.scale(36, 70),
+    large: random.scale(34, 62),
   }[look];
   // Seen from above, the ends are foreshortened.
   const pxPerMm = thicknessPx / unitMm / (subject.isLying ? 1 : Math.cos(turn.pitch));

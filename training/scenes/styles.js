@@ -206,7 +206,12 @@ const STYLES = {
     return {
       kind: "random",
       thicknessMm: mm,
-      habits: { widthMm: mm * random.between(1.6, 4), stickerMm: random.between(10, 22) },
+      habits: {
+        widthMm: mm * random.scale(1.2, 4),
+        stickerEvery: random.pick([1, 1, 1000]),
+        stickerMm: random.between(10, 22),
+      },
+      view: random.pick(["square", "corner", "corner"]),
       look: { colour: varied(random, [0.36, 0.14, 0.07], 0.3) },
       wear: { coat: waxCoat(random) },
       lettered: random.chance(0.4),
@@ -217,19 +222,27 @@ const STYLES = {
     const mm = random.between(100, 220);
     return {
       kind: "uniform",
-      ...sized(mm, random.between(7, 16), random.whole(4, 10)),
+      ...sized(mm, random.between(7, 22), random.whole(4, 14)),
       habits: {
         widthMm: mm * random.between(1, 1.35),
         widthSpread: 0.07,
-        jointMm: mm * random.scale(0.02, 0.12),
+        jointMm: mm * random.scale(0.03, 0.15),
+        tightShare: 0.1,
         tilt: 0.025,
         cantShare: random.between(0.3, 1.3),
         stickerEvery: random.pick([1, 1, 1000]),
         stickerMm: mm * random.between(0.1, 0.3),
         onEdgeShare: 0,
       },
-      look: { unitMm: mm / 45, pithShare: 1, cracksPerBoard: random.between(1, 5), splitShare: 0.3, barkMm: 1 },
-      ...(random.chance(0.2) && { markings: { plates: 0.9 } }),
+      look: {
+        unitMm: mm / random.between(24, 45),
+        pithShare: 1,
+        cracksPerBoard: random.between(1, 6),
+        splitShare: 0.35,
+        barkMm: 1,
+      },
+      light: random.pick(["any", "deep"]),
+      ...(random.chance(0.1) && { markings: { plates: 0.9 } }),
     };
   },
   squares(random) {
@@ -243,6 +256,7 @@ const STYLES = {
         depthMm: mm * random.scale(0.02, 0.5),
         ...(spaced && { jointMm: mm * random.scale(0.05, 0.5), unevenness: 0.4, stickerEvery: 1 }),
       },
+      ...(random.chance(0.3) && { look: { pithShare: 1, cracksPerBoard: random.between(1, 4) } }),
       ...(random.chance(0.25) && { wear: { coat: paintCoat(random) } }),
     };
   },
@@ -271,7 +285,7 @@ const STYLES = {
     kind: "random",
     layers: random.whole(6, 13),
     habits: { stickerEvery: random.pick([1, 1, 2]), stickerMm: mm, looseShare: random.between(0.2, 1), onEdgeShare: 0 },
-    look: { weatheredShare: random.pick([0, 0.5]) },
+    look: { weatheredShare: random.pick([0, 0.5]), cracksPerBoard: random.scale(0.3, 4) },
     crossLaid: true,
     view: "square",
   }),
@@ -292,11 +306,19 @@ const STYLES = {
     return { kind: "uniform", layers, habits: { ...habits, edgeFromLayer: layers - random.whole(0, 1) } };
   },
   boules: (random) => ({ kind: "boules", widthMm: random.between(700, 1900), view: random.pick(["square", "above"]) }),
-  unedged: (random, mm) => ({
-    kind: "unedged",
-    habits: random.chance(0.5) ? raggedHabits(random, mm, 2.5) : {},
-    wear: { cup: sometimes(random, 0.5, 0.05, 0.16) },
-  }),
+  unedged(random, mm) {
+    // Slabs that were piled to dry lie loose, with their ends far out of line.
+    const isPile = random.chance(0.5);
+    return {
+      kind: "unedged",
+      habits: {
+        widthMm: mm * random.scale(3.5, 11),
+        ...(isPile && { ...raggedHabits(random, mm, 2.5), looseShare: random.between(0.2, 1) }),
+      },
+      wear: { cup: sometimes(random, 0.5, 0.05, 0.16), ...(random.chance(0.2) && { coat: paintCoat(random) }) },
+      ...(isPile && { widthMm: mm * random.between(25, 45), view: random.pick(["square", "above", "above"]) }),
+    };
+  },
   weathered: (random, mm) => ({
     kind: random.pick(["random", "uniform", "uniform", "unedged"]),
     habits: random.chance(0.4) ? raggedHabits(random, mm, 1.5) : {},

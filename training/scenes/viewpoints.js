@@ -13,7 +13,7 @@ export function drawTurn(random, view, { isLying, squareOn }) {
   const roll = random.chance(0.88) ? random.normal(0.022) : random.between(-0.21, 0.21);
   if (isLying) return { yaw: random.normal(0.25), pitch: -random.between(0.55, 1.4), roll };
   if (view === "square" || squareOn) return { yaw: random.normal(0.13), pitch: random.normal(0.14) - 0.08, roll };
-  if (view === "above") return { yaw: random.normal(0.2), pitch: -random.between(0.28, 0.75), roll };
+  if (view === "above") return { yaw: random.normal(0.28), pitch: -random.between(0.28, 0.75), roll };
   return { yaw: random.sign() * random.between(0.35, 0.8), pitch: random.normal(0.15) - 0.15, roll };
 }
 
