@@ -7,7 +7,7 @@ import { endNetwork } from "./ends/architecture.js";
 import { endBatchOf, endLosses } from "./ends/batch.js";
 import { layoutOf } from "./network/weights.js";
 
-/** {name: {build(ops, photo), outputs: their names, batchOf(random, shelved scenes), lossesOf(output, targets), parameters, weightCount}} */
+/** {name: {build(ops, photo), outputs: their names, batchOf(random, drawScene()), lossesOf(output, targets), parameters, weightCount}} */
 export const NETWORKS = {
   boards: {
     build: boardNetwork,

@@ -54,12 +54,11 @@ export function boardExample({ ends, boards, pixels, isLookalike, isBoardShaped,
     columnOf[board.number] = i + 2;
     describe(board, (row, value) => (table[row * width + i + 2] = value));
   });
+  const columns = new Int16Array(ends.length);
+  for (let at = 0; at < ends.length; at++) columns[at] = columnOf[ends[at]];
   return {
     pixels: { values: pixels, shape: [size.height, size.width, 3] },
-    columns: {
-      values: new Int16Array(ends).map((number) => columnOf[number & 0xffff]),
-      shape: [1, size.height, size.width],
-    },
+    columns: { values: columns, shape: [1, size.height, size.width] },
     table: { values: table, shape: TABLE_SHAPE },
   };
 }

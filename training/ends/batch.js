@@ -1,23 +1,29 @@
-import { STRIP_CHANNEL, STRIP_CHANNELS } from "../../vision/joints/strip.js";
+import { STRETCH_PX, STRIP_CHANNEL, STRIP_CHANNELS, STRIP_ROWS } from "../../vision/joints/strip.js";
 import { photographAnew } from "../examples/phone.js";
 import { channelsOf, distanceLoss, oddsLoss } from "../network/loss.js";
-import { concat, tensorOf, TYPE } from "../torch/tensor.js";
+import { call, concat, tensorOf, TYPE } from "../torch/tensor.js";
+import { ROW_PX, stripRowsOf } from "./example.js";
 
-const ROWS_PER_SCENE = 2;
+const ROWS = 12;
 const FIRST_DISTANCE = STRIP_CHANNEL.leftTop;
 
-/** (random, {pixels, values, weights}: tensors of some scenes' rows of strips) -> {photos, targets}: a few rows of each. */
-export function endBatchOf(random, scenes) {
-  const rows = tensorOf(Array.from({ length: ROWS_PER_SCENE }, () => random.whole(0, scenes.pixels.shape[1] - 1)));
-  const drawn = (all) =>
-    all
-      .select(1, rows)
-      .reshape([-1, ...all.shape.slice(2)])
-      .as(TYPE.float32)
-      .permute([0, 3, 1, 2]);
+/** (random, drawScene()) -> {photos, targets}: rows of strips from a few scenes. */
+export function endBatchOf(random, drawScene) {
+  const rows = [];
+  while (rows.length < ROWS) rows.push(...stripRowsOf(drawScene(), random));
+  function stacked(part, shape) {
+    const all = concat(
+      rows.map((row) => tensorOf(row[part], [1, ...shape])),
+      0,
+    );
+    return call("contiguous", all.permute([0, 3, 1, 2]), 0).as(TYPE.float32);
+  }
+  const [values, weights] = ["values", "weights"].map((part) =>
+    stacked(part, [1, ROW_PX / STRETCH_PX, STRIP_CHANNELS]),
+  );
   return {
-    photos: photographAnew(random, drawn(scenes.pixels).div(255)),
-    targets: { values: drawn(scenes.values), weights: drawn(scenes.weights) },
+    photos: photographAnew(random, stacked("pixels", [STRIP_ROWS, ROW_PX, 3]).div(255)),
+    targets: { values, weights },
   };
 }
 

@@ -1,52 +1,35 @@
-import { sum } from "../../core/statistics.js";
-import {
-  laidEndToEnd,
-  sampleStrip,
-  STRETCH_PX,
-  STRIP_CHANNELS,
-  STRIP_MULTIPLE_PX,
-  STRIP_ROWS,
-} from "../../vision/joints/strip.js";
+import { median, sum } from "../../core/statistics.js";
+import { laidEndToEnd, sampleStrip, STRIP_MULTIPLE_PX, STRIP_SCALE } from "../../vision/joints/strip.js";
 import { stripTargets } from "./targets.js";
 import { drawStrip, readableBoards } from "./window.js";
 
 // A scene gives this many rows, each with one strip of every length.
-const ROWS = 8;
+const ROWS = 4;
 const LENGTHS_PX = [10, 12, 12, 14].map((multiples) => multiples * STRIP_MULTIPLE_PX);
 const MIN_BOARDS = 8;
 
-function concatenated(Values, parts) {
-  const values = new Values(sum(parts.map((part) => part.length)));
-  parts.reduce((at, part) => (values.set(part, at), at + part.length), 0);
-  return values;
-}
+/** The length of a row of strips. */
+export const ROW_PX = sum(LENGTHS_PX);
 
-/** (a scene, random) -> rows of strips as `pixels`, with their targets' `values` and `weights`, each as {values, shape}. Null if it has too few boards. */
-export function endExample(scene, random) {
-  const boards = readableBoards(scene);
-  if (boards.length < MIN_BOARDS) return null;
-  const rows = Array.from({ length: ROWS }, () =>
-    LENGTHS_PX.map((length) => drawStrip(random, random.pick(boards), length, scene.width)),
-  );
+function drawRow(random, scene, boards) {
+  const strips = LENGTHS_PX.map((length) => drawStrip(random, random.pick(boards), length, scene.width));
   const pixelsOf = ({ centreAt, down, length }) =>
     sampleStrip({ ...scene, data: scene.pixels }, centreAt, down, length);
-  const targets = rows.flat().map((strip) => stripTargets(scene, strip));
-  const stacked = (part) => ({
-    values: concatenated(
-      Float32Array,
-      targets.map((target) => target[part]),
-    ),
-    shape: [ROWS, 1, sum(LENGTHS_PX) / STRETCH_PX, STRIP_CHANNELS],
-  });
+  const targets = strips.map((strip) => stripTargets(scene, strip));
   return {
-    pixels: {
-      values: concatenated(
-        Uint8Array,
-        rows.map((row) => laidEndToEnd(row.map(pixelsOf)).pixels),
-      ),
-      shape: [ROWS, STRIP_ROWS, sum(LENGTHS_PX), 3],
-    },
-    values: stacked("values"),
-    weights: stacked("weights"),
+    pixels: laidEndToEnd(strips.map(pixelsOf)).pixels,
+    values: targets.flatMap(({ values }) => [...values]),
+    weights: targets.flatMap(({ weights }) => [...weights]),
   };
+}
+
+/**
+ * (a scene, random) -> rows of strips, each as its `pixels` with their targets' `values` and `weights`. A scene with thin
+ * boards often gives none, since a phone's photo is mostly as fine as a strip.
+ */
+export function stripRowsOf(scene, random) {
+  const boards = readableBoards(scene);
+  const fineness = median(boards.map(({ height }) => height)) / STRIP_SCALE.along;
+  if (boards.length < MIN_BOARDS || !random.chance(fineness ** 2)) return [];
+  return Array.from({ length: ROWS }, () => drawRow(random, scene, boards));
 }

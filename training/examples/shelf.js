@@ -1,24 +1,24 @@
-import { allocate, scoped, tensorOf, typeOf } from "../torch/tensor.js";
+// Rendered scenes wait in a folder, where every thread, and the next run, can draw on them.
+import { mkdirSync, readdirSync, readFileSync, renameSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { deserialize, serialize } from "node:v8";
 
-/**
- * Keeps the newest examples in the trainer's memory. Each new one takes the oldest one's place.
- * (capacity) -> {count: those stored so far, store({part: {values, shape}}), draw(random, count) -> {part: a tensor of that many}}
- */
-export function createShelf(capacity) {
-  const stored = {};
-  const shelf = {
-    count: 0,
-    store(example) {
-      const slot = shelf.count++ % capacity;
-      for (const [part, { values, shape }] of Object.entries(example)) {
-        stored[part] ??= allocate([capacity, ...shape], typeOf(values));
-        scoped(() => stored[part].narrow(0, slot).set(tensorOf(values, shape)));
-      }
-    },
-    draw(random, count) {
-      const slots = tensorOf(Array.from({ length: count }, () => random.whole(0, Math.min(capacity, shelf.count) - 1)));
-      return Object.fromEntries(Object.entries(stored).map(([part, all]) => [part, all.select(0, slots)]));
-    },
-  };
-  return shelf;
+// About 6.5 GB. Each further scene takes an old one's place.
+const CAPACITY = 4000;
+
+/** (folder) -> the paths of the scenes in it. */
+export function shelvedIn(folder) {
+  mkdirSync(folder, { recursive: true });
+  return readdirSync(folder).flatMap((file) => (file.endsWith(".scene") ? join(folder, file) : []));
 }
+
+/** (folder, seed, its scene) -> the path at which it now lies. */
+export function shelve(folder, seed, scene) {
+  const path = join(folder, `${seed % CAPACITY}.scene`);
+  writeFileSync(`${path}.part`, serialize(scene));
+  renameSync(`${path}.part`, path);
+  return path;
+}
+
+/** (path) -> the scene. */
+export const sceneAt = (path) => deserialize(readFileSync(path));

@@ -27,7 +27,9 @@ export function runNetwork({ build, parameters }, weights, photos, type = TYPE.b
         "bilinear",
       ),
     concat: (list) => channelsLast(concat(list, 1).as(type)),
-    ...Object.fromEntries(["add", "sub", "mul", "div", "map"].map((name) => [name, (x, other) => x[name](other)])),
+    // No layer needs what went into a relu, so that works in place.
+    map: (x, name) => x.map(name === "relu" ? "relu_" : name),
+    ...Object.fromEntries(["add", "sub", "mul", "div"].map((name) => [name, (x, other) => x[name](other)])),
   };
   return call("contiguous", build(ops, photos), 0).as(TYPE.float32);
 }

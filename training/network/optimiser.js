@@ -9,50 +9,28 @@ const ADAM_RATE_SHARE = 0.2;
 const MIN_MUON_WEIGHTS = 2000;
 const NEWTON_SCHULZ = { steps: 5, a: 3.4445, b: -4.775, c: 2.0315 };
 
-// All kernels are padded with zeros to one size, so that they go through each matrix product together. `sources` says where
-// each padded value comes from, and `places` where each weight lies among them. Padding reads a zero after the last weight.
-function paddedKernels({ parameters, weightCount }) {
-  const kernels = parameters.filter(({ size }) => size >= MIN_MUON_WEIGHTS);
-  const rows = Math.max(...kernels.map(({ shape }) => shape[0]));
-  const width = Math.max(...kernels.map(({ shape, size }) => size / shape[0]));
-  const sources = new Float32Array(kernels.length * rows * width).fill(weightCount);
-  const [places, isKernel] = [new Float32Array(weightCount), new Float32Array(weightCount)];
-  kernels.forEach(({ shape, size, offset }, kernel) => {
-    const columns = size / shape[0];
-    for (let i = 0; i < size; i++) {
-      places[offset + i] = (kernel * rows + Math.floor(i / columns)) * width + (i % columns);
-      sources[places[offset + i]] = offset + i;
-    }
-    isKernel.fill(1, offset, offset + size);
-  });
-  return {
-    rows,
-    width,
-    sources: tensorOf(sources).as(TYPE.int64),
-    places: tensorOf(places).as(TYPE.int64),
-    isKernel: tensorOf(isKernel),
-  };
-}
+const identityOf = (rows) =>
+  tensorOf(
+    Float32Array.from({ length: rows * rows }, (_, i) => i % (rows + 1) === 0),
+    [rows, rows],
+  ).as(TYPE.bfloat16);
 
 // 16 bits are exact enough for this, and several times quicker.
-function orthogonalised(kernels, identity) {
+function orthogonalised(kernel, identity) {
   const { steps, a, b, c } = NEWTON_SCHULZ;
-  let wide = kernels.div(kernels.mul(kernels).sum([1, 2]).add(1e-30).map("sqrt")).as(TYPE.bfloat16);
+  const scaled = kernel.div(kernel.mul(kernel).sum([0]).add(1e-30).map("sqrt"));
+  let wide = scaled.as(TYPE.bfloat16).reshape([identity.shape[0], -1]);
   for (let step = 0; step < steps; step++) {
-    const gram = wide.matmul(wide.permute([0, 2, 1]));
+    const gram = wide.matmul(wide.permute([1, 0]));
     wide = identity.mul(a).add(gram.mul(b)).add(gram.matmul(gram).mul(c)).matmul(wide);
   }
-  return wide.as(TYPE.float32);
+  return wide.as(TYPE.float32).reshape([-1]);
 }
 
 /** (network, the flat tensor of weights) -> step(gradient, rate), which changes them in place. */
 export function createOptimiser(network, weights) {
-  const { weightCount } = network;
-  const { rows, width, sources, places, isKernel } = paddedKernels(network);
-  const identity = tensorOf(
-    Float32Array.from({ length: rows * rows }, (_, i) => i % (rows + 1) === 0),
-    [1, rows, rows],
-  ).as(TYPE.bfloat16);
+  const { parameters, weightCount } = network;
+  const identities = parameters.map(({ shape, size }) => size >= MIN_MUON_WEIGHTS && identityOf(shape[0]));
   const [momentum, square, usualNorm] = [zeros([weightCount]), zeros([weightCount]), zeros([1])];
   let steps = 0;
 
@@ -71,13 +49,12 @@ export function createOptimiser(network, weights) {
     const slope = clipped(gradient);
     momentum.set(slope.toward(momentum, MOMENTUM));
     square.set(slope.mul(slope).toward(square, SQUARE_MOMENTUM));
-    const ahead = concat([slope.toward(momentum, MOMENTUM), zeros([1])], 0);
-    const byMuon = orthogonalised(ahead.select(0, sources).reshape([-1, rows, width]), identity)
-      .reshape([-1])
-      .select(0, places)
-      .add(weights.mul(WEIGHT_DECAY));
-    const spread = square.div(tensorOf([1 - SQUARE_MOMENTUM ** steps])).map("sqrt");
-    const byAdam = momentum.mul(ADAM_RATE_SHARE).div(spread.add(1e-9));
-    weights.set(weights.sub(byAdam.toward(byMuon, isKernel).mul(tensorOf([rate]))));
+    const [ahead, settled] = [slope.toward(momentum, MOMENTUM), tensorOf([1 - SQUARE_MOMENTUM ** steps])];
+    const changes = parameters.map(({ offset, size }, i) => {
+      const own = (all) => all.narrow(0, offset, size);
+      if (identities[i]) return orthogonalised(own(ahead), identities[i]).add(own(weights).mul(WEIGHT_DECAY));
+      return own(momentum).mul(ADAM_RATE_SHARE).div(own(square).div(settled).map("sqrt").add(1e-9));
+    });
+    weights.set(weights.sub(concat(changes, 0).mul(tensorOf([rate]))));
   };
 }

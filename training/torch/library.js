@@ -34,7 +34,8 @@ function answering(name, parameters) {
 }
 
 const [HANDLE, POINTER] = ["uint64", "void *"];
-const malloc = koffi.load("libc.so.6").func("malloc", POINTER, ["size_t"]);
+// From the process as a whole, so that it is the one whose memory libtorch frees.
+const malloc = koffi.load(null).func("malloc", POINTER, ["size_t"]);
 const dispatch = checked("torch_call_dispatcher", ["str", "str", POINTER, "uint64"]);
 const gradientOf = c10.func("_ZNK3c1010TensorImpl4gradEv", HANDLE, [HANDLE]);
 const wordAt = (address, index = 0) => koffi.decode(BigInt(address), 8 * index, "int64");

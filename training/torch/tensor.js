@@ -8,8 +8,7 @@ const TYPE_OF_ARRAY = {
   Int16Array: TYPE.int16,
   Float32Array: TYPE.float32,
 };
-/** (typed array) -> its TYPE. */
-export const typeOf = (array) => TYPE_OF_ARRAY[array.constructor.name];
+const typeOf = (array) => TYPE_OF_ARRAY[array.constructor.name];
 const [CPU, CUDA] = [0, 1];
 
 /** Marks an argument of `call` that the operator's schema has as optional; null stands for none. */
@@ -61,8 +60,8 @@ function wrap(array, shape) {
   return Object.assign(new Tensor(handle), { array });
 }
 
-/** (shape, a TYPE) -> a tensor whose values are not set. */
-export const allocate = (shape, type = TYPE.float32) =>
+// Its values are not set.
+const allocate = (shape, type = TYPE.float32) =>
   new Tensor(native.allocate(...layoutOf(shape), type, ON_GPU ? CUDA : CPU, 0));
 
 /** (shape) -> a tensor of zeros. */
@@ -104,6 +103,12 @@ export class Tensor {
   /** -> this tensor, which now outlives its scope. */
   kept() {
     madeInScope.splice(madeInScope.indexOf(this), 1);
+    return this;
+  }
+
+  /** -> this kept tensor, which is freed with the present scope. */
+  released() {
+    madeInScope.push(this);
     return this;
   }
 

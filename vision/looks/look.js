@@ -1,6 +1,6 @@
 import { clamp } from "../../core/statistics.js";
 import { cropOf } from "../picture/regions.js";
-import { CELL_PX, LEAST_BOARD, logOddsOf, MAPS, probabilityOf, SIDE_MULTIPLE_PX } from "./maps.js";
+import { CELL_PX, LEAST_BOARD, logOddsOf, MAPS, mirrorOf, probabilityOf, SIDE_MULTIPLE_PX } from "./maps.js";
 
 // In log-odds above its core, a cell's being on a board leaves the core as it is.
 const SURE_BOARD = 4;
@@ -33,7 +33,7 @@ function mirrored(pixels, { width }) {
 function averageWithMirrored(values, others, columns) {
   const cells = values.length / MAPS.length;
   MAPS.forEach((name, i) => {
-    const twin = MAPS.indexOf({ left: "right", right: "left" }[name] ?? name);
+    const twin = MAPS.indexOf(mirrorOf(name));
     for (let row = 0; row < cells; row += columns)
       for (let k = 0, at = i * cells + row, from = twin * cells + row + columns; k < columns; k++, at++)
         values[at] = (values[at] + others[--from]) / 2;

@@ -15,6 +15,9 @@ export const SIDES = ["left", "right", "top", "bottom"];
  */
 export const MAPS = [...SIDES, "core", "board", "recessed", "lumber"];
 
+/** (a map's name) -> that of the map which says the same of the mirror image. */
+export const mirrorOf = (name) => ({ left: "right", right: "left" })[name] ?? name;
+
 /** In log-odds: a cell below this is on no board, whatever lies around it. */
 export const LEAST_BOARD = -2.5;
 
