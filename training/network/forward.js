@@ -1,13 +1,13 @@
 import { convolve, mix, pool, resize } from "../torch/pictures.js";
-import { call, concat, TYPE } from "../torch/tensor.js";
+import { call, concat, QUICK_TYPE, TYPE } from "../torch/tensor.js";
 import { paddingOf } from "./layers.js";
 
-// GPUs and recent CPUs convolve fastest in 16 bits, with the channels last.
+// Convolutions are fastest with the channels last.
 const CHANNELS_LAST = 2;
 const channelsLast = (pictures) => call("contiguous", pictures, CHANNELS_LAST);
 
 /** (network, the flat tensor of weights, photos, the TYPE to work in) -> their maps. */
-export function runNetwork({ build, parameters }, weights, photos, type = TYPE.bfloat16) {
+export function runNetwork({ build, parameters }, weights, photos, type = QUICK_TYPE) {
   const parts = weights.as(type).split(parameters.map(({ size }) => size));
   const named = Object.fromEntries(parameters.map(({ name, shape }, i) => [name, parts[i].reshape(shape)]));
   const ops = {

@@ -1,6 +1,6 @@
 // Muon for the kernels: each step is the momentum with its singular values made equal. The small first and last layers,
 // and the biases, use Adam.
-import { call, concat, optional, real, tensorOf, TYPE, zeros } from "../torch/tensor.js";
+import { call, concat, optional, QUICK_TYPE, real, tensorOf, TYPE, zeros } from "../torch/tensor.js";
 
 const MOMENTUM = 0.94;
 const SQUARE_MOMENTUM = 0.99;
@@ -13,13 +13,12 @@ const identityOf = (rows) =>
   tensorOf(
     Float32Array.from({ length: rows * rows }, (_, i) => i % (rows + 1) === 0),
     [rows, rows],
-  ).as(TYPE.bfloat16);
+  ).as(QUICK_TYPE);
 
-// 16 bits are exact enough for this, and several times quicker.
 function orthogonalised(kernel, identity) {
   const { steps, a, b, c } = NEWTON_SCHULZ;
   const scaled = kernel.div(kernel.mul(kernel).sum([0]).add(1e-30).map("sqrt"));
-  let wide = scaled.as(TYPE.bfloat16).reshape([identity.shape[0], -1]);
+  let wide = scaled.as(QUICK_TYPE).reshape([identity.shape[0], -1]);
   for (let step = 0; step < steps; step++) {
     const gram = wide.matmul(wide.permute([1, 0]));
     wide = identity.mul(a).add(gram.mul(b)).add(gram.matmul(gram).mul(c)).matmul(wide);

@@ -1,7 +1,10 @@
+import { readFileSync } from "node:fs";
 import { native, ON_GPU, shapeOf } from "./library.js";
 
 /** libtorch's numbers for the types of value. */
 export const TYPE = { uint8: 0, int16: 2, int64: 4, float32: 6, bfloat16: 15 };
+/** 16 bits are several times quicker where the processor has them, and many times slower where it does not. */
+export const QUICK_TYPE = ON_GPU || readFileSync("/proc/cpuinfo").includes("bf16") ? TYPE.bfloat16 : TYPE.float32;
 const TYPE_OF_ARRAY = {
   Uint8Array: TYPE.uint8,
   Uint8ClampedArray: TYPE.uint8,
