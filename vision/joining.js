@@ -28,13 +28,14 @@ export function joinWhileLikely(things, oddsOfOne, join) {
         .filter((other) => left.has(other) && (!changed.has(other) || left.get(kept) < left.get(other)))
         .map((other) => ({ kept, other, odds: oddsOfOne(kept, other) })),
     );
-    // One that has changed waits for the next round, when its odds are fresh.
+    // One that has changed, or whose likeliest neighbour has, waits for the next round, when its odds are fresh.
     changed = new Set();
     for (const { kept, other } of pairs.filter(({ odds }) => odds > 0).sort((a, b) => b.odds - a.odds)) {
-      if (changed.has(kept) || changed.has(other) || !left.has(kept) || !left.has(other)) continue;
-      join(kept, other);
-      changed.add(kept);
-      left.delete(other);
+      if ([kept, other].every((one) => left.has(one) && !changed.has(one))) {
+        join(kept, other);
+        left.delete(other);
+      }
+      for (const one of [kept, other]) if (left.has(one)) changed.add(one);
     }
   }
   return [...left.keys()];

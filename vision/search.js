@@ -9,7 +9,8 @@ import { grown, holds, sidesOf, wholeOf } from "./picture/regions.js";
 import { chooseStacks } from "./stacks/choose.js";
 import { contactsAmong } from "./stacks/contacts.js";
 import { findParts } from "./stacks/find.js";
-import { isConvincing } from "./stacks/subject.js";
+import { settleMembers } from "./stacks/members.js";
+import { isConvincing, isPassedOver } from "./stacks/subject.js";
 import { isMuchUnread } from "./stacks/unread.js";
 
 /** Long sides to try, in pixels: the usual one, then those for a distant bundle and for a close-up of a few boards. */
@@ -38,7 +39,7 @@ const standUpright = (outlines) =>
 // Only the markers' printed tops tell on which of its sides a photo lies.
 const quarterTurnFor = (markers) => (sum(markers.map(({ corners }) => corners[1][1] - corners[0][1])) > 0 ? -90 : 90);
 
-function stacksNear(chosen, stacks, picture) {
+function stacksNear({ chosen, stacks }, picture) {
   const thickness = thicknessOf(chosen.flat());
   const around = grown(extentOf(chosen.flat()), NEAR.thicknesses * thickness, picture);
   const isAround = ({ centre: [x, y] }) => x > around.left && x < around.right && y > around.top && y < around.bottom;
@@ -49,13 +50,23 @@ function stacksNear(chosen, stacks, picture) {
   return stacks.filter((stack) => !chosen.includes(stack) && isNear(stack));
 }
 
-function read(view, framing, markers, picture) {
-  const candidates = withBoardOdds(findOutlines(view, picture));
-  const outlines = candidates.filter(isKept);
-  const contacts = contactsAmong(outlines);
-  const { stacks, chosen, isUnsure } = chooseStacks(findParts(outlines, contacts), contacts, markers);
-  const others = stacksNear(chosen, stacks, picture);
-  return { view, framing, chosen, others, isUnsure: isMuchUnread(chosen.flat(), candidates, markers) || isUnsure };
+/** (a look's outlines, markers) -> what `chooseStacks` makes of them, and `candidates`: them all with their odds. */
+export function readOutlines(outlines, markers) {
+  const candidates = withBoardOdds(outlines);
+  const kept = candidates.filter(isKept);
+  const contacts = contactsAmong(kept);
+  return { candidates, ...chooseStacks(findParts(kept, contacts), contacts, markers) };
+}
+
+async function see(framing, markers, picture, tools) {
+  const view = await look(picture, framing, tools);
+  return { view, framing, ...readOutlines(findOutlines(view, picture), markers) };
+}
+
+function settled(seen, markers, picture) {
+  const { stacks, chosen, weighed } = settleMembers(seen, markers);
+  const isUnsure = seen.isUnsure || isMuchUnread(chosen.flat(), weighed, markers);
+  return { view: seen.view, framing: seen.framing, chosen, others: stacksNear({ stacks, chosen }, picture), isUnsure };
 }
 
 /** (the bundle's outlines, all that should show, turn, margin in thicknesses, picture) -> a close look's framing. */
@@ -84,14 +95,14 @@ async function lookCloser(first, markers, picture, tools) {
     const showedAll = holds(region, grown(extentOf(bundle), LEAST_MARGIN * thicknessOf(bundle), picture));
     const framing = framingFor(
       bundle,
-      [...bundle, ...seen.others.flat()],
+      [...bundle, ...stacksNear(seen, picture).flat()],
       nextTurn,
       showedAll ? MARGINS[0] : margin,
       picture,
     );
     if (count > 0 && nextTurn === turn && showedAll && Math.abs(Math.log(framing.scale / scale)) < SCALE_TOLERANCE)
       break;
-    seen = read(await look(picture, framing, tools), framing, markers, picture);
+    seen = await see(framing, markers, picture, tools);
   }
   return seen;
 }
@@ -101,15 +112,20 @@ async function lookCloser(first, markers, picture, tools) {
  * stacks near it, isUnsure}> from the last look. What may be no lumber at all is among the others.
  */
 export async function findBundle(picture, markers, tools) {
-  const unconvincing = [];
-  for (const side of FIRST_LOOK_SIDES) {
+  const [passedOver, unconvincing] = [[], []];
+  for (const [tries, side] of FIRST_LOOK_SIDES.entries()) {
     const framing = { region: wholeOf(picture), scale: side / Math.max(picture.width, picture.height), turn: 0 };
-    const first = read(await look(picture, framing, tools), framing, markers, picture);
-    const seen = await lookCloser(first, markers, picture, tools);
-    if (seen.chosen.length > 0 && seen.framing.scale <= MAX_ENLARGEMENT && isConvincing(seen.chosen.flat(), markers))
-      return seen;
-    unconvincing.push(seen);
+    const first = await see(framing, markers, picture, tools);
+    const last = await lookCloser(first, markers, picture, tools);
+    const seen = settled(last, markers, picture);
+    const isMeasurable = seen.chosen.length > 0 && seen.framing.scale <= MAX_ENLARGEMENT;
+    if (!isMeasurable || !isConvincing(first.chosen.flat(), last.chosen.flat(), markers, tries > 0))
+      unconvincing.push(seen);
+    // The marked bundle's boards may have been too thin for this first look.
+    else if (isPassedOver(seen.chosen.flat(), markers)) passedOver.push(seen);
+    else return seen;
   }
+  if (passedOver.length > 0) return { ...passedOver[0], isUnsure: true };
   const best = maxBy(unconvincing, ({ chosen }) => areaOf(chosen.flat()));
   const offered = [best.chosen.flat(), ...best.others].filter((stack) => stack.length >= NEAR.boards);
   return { ...best, chosen: [], others: offered, isUnsure: false };

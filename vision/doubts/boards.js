@@ -1,27 +1,27 @@
 // Judges which boards the user should check, and why.
 import { distance } from "../../core/geometry.js";
-import { maxBy, median, minBy } from "../../core/statistics.js";
+import { clamp, mean, median, minBy } from "../../core/statistics.js";
 import { oddsFrom } from "../fitted.js";
 import { weakestCoreOf } from "../joints/cores.js";
 import { probabilityOf } from "../looks/maps.js";
-import { nearestTo } from "../outlines/nearby.js";
+import { searchAmong } from "../outlines/nearby.js";
 import { longSideOf, middleOf, thicknessOf } from "../outlines/shape.js";
 import { areManyRecessed } from "./photo.js";
 
-// A board is doubtful when its outline is at least this likely to be wrong.
-const DOUBTFUL_FROM = 0.09;
+// A board is doubtful when its outline is this likely to be wrong. Where that leaves little to check, so are the riskiest
+// few of the bundle's boards, down to the lesser chance.
+const DOUBTFUL = { from: 0.09, fewShare: 0.045, fewFrom: 0.03 };
 // Sizes are compared with this many nearest boards, since perspective changes them across the photo.
 const NEIGHBOURS = 8;
 // In log-odds: the network is as good as sure beyond this.
 const SURE = 6;
+const BARELY_KEPT = 1;
 // A recessed board whose thickness reads this much less than its neighbours' reads as much too narrow.
 const RECESS_SHRINKAGE = 0.035;
 
 const unsureness = (odds) => Math.max(0, SURE - Math.max(-2, odds));
 
-/** (one of a bundle's boards, them all, their look) -> {features: {name: value}, joint: its likeliest place, shrinkage} */
-export function evidenceOn(board, boards, view) {
-  const near = [board, ...nearestTo(board, boards, NEIGHBOURS)];
+function evidenceOnOne(board, near, view) {
   const usualWidth = median(near.map(longSideOf));
   const thicker = Math.log(board.thickness / thicknessOf(near));
   const wider = Math.log(longSideOf(board) / usualWidth);
@@ -40,8 +40,18 @@ export function evidenceOn(board, boards, view) {
       wide: Math.min(3, Math.max(0, wider) / (widthSpread + 0.15)),
       narrow: Math.min(3, Math.max(0, -wider) / (widthSpread + 0.15)),
       misfit: Math.min(0.5, shift),
+      hollow: 1 - board.fill,
+      recessed: clamp(board.recessed + 4, 0, 8),
+      slender: clamp(Math.log(longSideOf(board) / board.thickness), 0, 3),
+      troubleNear: mean(near.map((other) => unsureness(Math.min(other.odds, other.presence)))),
     },
   };
+}
+
+/** (a bundle's boards, their look) -> for each, {features: {name: value}, joint: its likeliest place, shrinkage} */
+export function evidenceOn(boards, view) {
+  const { nearestTo } = searchAmong(boards);
+  return boards.map((board) => evidenceOnOne(board, [board, ...nearestTo(board, NEIGHBOURS)], view));
 }
 
 // Which features speak for each reason.
@@ -52,34 +62,37 @@ const REASONS = {
   width: ["oddThickness", "misfit"],
 };
 
-function reasonFor(features, hasPartner) {
-  const zeros = Object.fromEntries(Object.keys(features).map((name) => [name, 0]));
-  const oddsBy = (names) =>
-    oddsFrom("doubt", { ...zeros, ...Object.fromEntries(names.map((name) => [name, features[name]])) });
-  return maxBy(
+function reasonFor(features, { isCut, odds }) {
+  // The frame makes a board look odd in every way, which is said once for the photo.
+  if (isCut) return odds < BARELY_KEPT ? "maybe_none" : null;
+  const hasPartner = features.weakJoint > 0;
+  const oddsWithout = (names) =>
+    oddsFrom("doubt", { ...features, ...Object.fromEntries(names.map((name) => [name, 0])) });
+  return minBy(
     Object.keys(REASONS).filter((reason) => hasPartner || reason !== "maybe_part"),
-    (reason) => oddsBy(REASONS[reason]),
+    (reason) => oddsWithout(REASONS[reason]),
   );
 }
 
 /** (a bundle's boards, their look) -> [{confidence, doubt: a reason or null, joint}] in their order. */
 export function judgeBoards(boards, view) {
   const fewAreRecessed = !areManyRecessed(boards);
-  const verdicts = boards.map((board) => {
-    const { features, joint, shrinkage } = evidenceOn(board, boards, view);
-    const risk = probabilityOf(oddsFrom("doubt", features));
+  const evidence = evidenceOn(boards, view);
+  const risks = evidence.map(({ features }) => probabilityOf(oddsFrom("doubt", features)));
+  const afterFew = risks.toSorted((a, b) => b - a)[Math.floor(DOUBTFUL.fewShare * boards.length)];
+  const leastRisk = clamp(afterFew, DOUBTFUL.fewFrom, DOUBTFUL.from);
+  const verdicts = evidence.map(({ features, joint, shrinkage }, i) => {
+    const [board, risk] = [boards[i], risks[i]];
     const readsNarrow = fewAreRecessed && board.recessed > 0 && shrinkage > RECESS_SHRINKAGE;
-    const doubt =
-      risk > DOUBTFUL_FROM && !board.isCut ? reasonFor(features, features.weakJoint > 0) : readsNarrow ? "width" : null;
-    return { confidence: 1 - risk, doubt, joint };
+    const reason = risk > leastRisk ? reasonFor(features, board) : null;
+    return { confidence: 1 - risk, doubt: reason ?? (readsNarrow ? "width" : null), joint };
   });
   // The two sides of a doubtful joint are checked together.
   for (const board of boards.filter((_, i) => verdicts[i].doubt === "maybe_part")) {
     const [own, facing] = board.joints.before < board.joints.after ? ["left", "right"] : ["right", "left"];
-    const partner = minBy([...boards.keys()], (i) =>
-      distance(middleOf(board.shape[own]), middleOf(boards[i].shape[facing])),
-    );
-    verdicts[partner].doubt ??= "maybe_part";
+    const apart = (i) => distance(middleOf(board.shape[own]), middleOf(boards[i].shape[facing]));
+    const partner = minBy([...boards.keys()], apart);
+    if (apart(partner) < board.height) verdicts[partner].doubt ??= "maybe_part";
   }
   return verdicts;
 }

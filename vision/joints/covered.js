@@ -24,12 +24,11 @@ const markerFrom = (board, point, marker) =>
 
 function liesAcross({ first, second }, marker) {
   const [from, to] = [first.shape.right, second.shape.left].map((side) => markerFrom(first, middleOf(side), marker));
-  return (
-    Math.abs(from[1] + to[1]) / 2 < CARD.most &&
-    from[0] > -CARD.least &&
-    to[0] < CARD.least &&
-    (Math.abs(from[1] + to[1]) / 2 < CARD.least + first.height / sideOf(marker) / 2 || from[0] - to[0] > 2 * CARD.least)
-  );
+  const level = Math.abs(from[1] + to[1]) / 2;
+  // How far the gap reaches past the marker's centre, on the side where that is less.
+  const reach = Math.min(from[0], -to[0]);
+  const isByCard = level < CARD.least + first.height / sideOf(marker) / 2;
+  return level < CARD.most && reach > (isByCard ? -CARD.least : CARD.least);
 }
 
 // The two boards, and any between them, as would make them most nearly of the usual width.
@@ -66,7 +65,10 @@ function extended(board, side, marker, boards) {
 }
 
 function behindCard(boards, marker) {
-  const isOnCard = (board) => markerFrom(board, board.centre, marker).every((sides) => Math.abs(sides) < CARD.least);
+  const isOnCard = (board) =>
+    [board.shape.left, board.shape.right]
+      .flatMap((end) => markerFrom(board, middleOf(end), marker))
+      .every((sides) => Math.abs(sides) < CARD.least);
   const isNear = (board) => Math.abs(markerFrom(board, board.centre, marker)[1]) < CARD.most;
   const shown = boards.filter((board) => !isOnCard(board));
   const usualWidth = median(shown.map((board) => board.width));

@@ -1,19 +1,17 @@
 // The one place where it is decided where one board ends and the next begins. There are three witnesses: the look that
 // found the outlines, a second network that reads each one's strip in finer detail, and the sizes of the bundle's boards.
-import { containsPoint, distance, vector } from "../../core/geometry.js";
-import { clamp, maxBy, median, sum } from "../../core/statistics.js";
+import { containsPoint, distance } from "../../core/geometry.js";
+import { maxBy, median, sum } from "../../core/statistics.js";
 import { oddsFrom } from "../fitted.js";
-import { frameOf, polygonOf, sizeOf } from "../outlines/shape.js";
-import { jointOddsIn, weakestCoreOf } from "./cores.js";
+import { polygonOf, sizeOf } from "../outlines/shape.js";
+import { weakestCoreOf } from "./cores.js";
 import { shapeOfParts } from "./outline.js";
 import { partsOf } from "./parts.js";
 import { interpretStrip } from "./reading.js";
 import { createSizeJudge } from "./regularity.js";
 import { rowsOf } from "./rows.js";
+import { habitsOf, signsBetween } from "./signs.js";
 import { readStrips } from "./strips.js";
-
-// In log-odds: where both networks are this sure of a joint, the sizes need not be asked.
-const SURE_JOINT = 3;
 
 // To keep it quick, boards and strips together stay within the first. The surest boards of a large bundle are not read.
 const MOST_BOARDS_AND_STRIPS = 440;
@@ -27,11 +25,6 @@ const isReadable = (board, usualHeight) =>
   board.width > 0.4 * board.height && Math.abs(Math.log(board.height / usualHeight)) < Math.log(1.5);
 
 // A run is the parts that are taken for one board.
-function sizeOfRun(parts) {
-  const width = distance(parts[0].left.points[1], parts.at(-1).right.points[1]);
-  return { width, height: parts[0].board.height, sources: parts.map((part) => part.board) };
-}
-
 function boardOf({ parts, weakest }, [before, after]) {
   const shape = shapeOfParts(parts);
   const { board } = maxBy(parts, (part) => part.stretches.length);
@@ -41,37 +34,18 @@ function boardOf({ parts, weakest }, [before, after]) {
   return { ...board, shape, ...sizeOf(shape), joints: { before, after, within: weakest, shift } };
 }
 
-// What the networks and the photo say of the place where two parts meet.
-function signsBetween({ right: end, board }, { left: start }, view) {
-  const { toFrame } = frameOf(board);
-  const [top, middle, bottom] = [0, 1, 2].map((k) =>
-    vector(toFrame(end.points[k]), toFrame(start.points[k])).map((px) => px / board.height),
-  );
-  return {
-    strip: clamp((end.odds + start.odds) / 2, -6, 6),
-    look: clamp(jointOddsIn(view, end.points, start.points), -6, 6),
-    gap: clamp(middle[0], 0, 0.5),
-    step: Math.min(0.3, Math.abs(top[1] + bottom[1])),
-  };
-}
-
-// Takes out the row's joints, the least likely first, until only likely ones are left.
-function settleRow(parts, view, oddsBySize, oddsOfJoint) {
-  const runs = parts.map((part, i) => ({
+const runsOf = (parts, view, picture) =>
+  parts.map((part, i) => ({
     parts: [part],
     weakest: NO_JOINT,
-    signs: i > 0 && signsBetween(parts[i - 1], part, view),
+    signs: i > 0 && signsBetween(parts[i - 1], part, view, picture),
   }));
-  function oddsBefore(i) {
-    if (i === 0 || i === runs.length) return Infinity;
-    const [first, second] = [runs[i - 1].parts, runs[i].parts];
-    const { signs } = runs[i];
-    const isSure = Math.min(signs.strip, signs.look) > SURE_JOINT;
-    const size = isSure ? 0 : -oddsBySize(...[first, second, [...first, ...second]].map(sizeOfRun));
-    return oddsOfJoint({ ...signs, size }, first.at(-1), second[0]);
-  }
+
+// Takes out the row's joints, the least likely first, until only likely ones are left.
+function settleRow(runs, oddsBetween) {
+  const oddsBefore = (i) => (i === 0 || i === runs.length ? Infinity : oddsBetween(runs[i - 1], runs[i]));
+  const odds = [...runs.keys(), runs.length].map(oddsBefore);
   for (;;) {
-    const odds = [...runs.keys(), runs.length].map(oddsBefore);
     const weakest = odds.indexOf(Math.min(...odds));
     if (odds[weakest] > 0) return runs.map((run, i) => boardOf(run, odds.slice(i, i + 2)));
     const [kept, [joined]] = [runs[weakest - 1], runs.splice(weakest, 1)];
@@ -80,6 +54,7 @@ function settleRow(parts, view, oddsBySize, oddsOfJoint) {
       [kept.weakest, joined.weakest, { odds: odds[weakest], point: joined.parts[0].left.points[1] }],
       (joint) => joint.odds,
     );
+    odds.splice(weakest - 1, 3, oddsBefore(weakest - 1), oddsBefore(weakest));
   }
 }
 
@@ -106,11 +81,20 @@ export async function decideJoints(boards, view, picture, tools, oddsOfJoint = (
   const strips = await readStrips(picture, readable, tools);
   const parts = new Map(readable.map((board, i) => [board, partsOf(board, interpretStrip(strips[i], picture))]));
   const wasRead = (board) => parts.get(board)?.length > 0;
-  const oddsBySize = createSizeJudge(boards.map((board) => ({ ...board, sources: [board] })));
   const partsIn = (row) => row.flatMap((board) => parts.get(board));
-  const settled = rowsOf(boards.filter(wasRead)).flatMap((row) =>
-    settleRow(partsIn(row), view, oddsBySize, oddsOfJoint),
+  const rows = rowsOf(boards.filter(wasRead)).map((row) => runsOf(partsIn(row), view, picture));
+  const habits = habitsOf(
+    rows.flat().flatMap(({ signs }) => signs || []),
+    boards,
   );
+  const sizeSigns = createSizeJudge(boards);
+  const oddsBetween = (first, second) =>
+    oddsOfJoint(
+      { ...second.signs, ...habits, ...sizeSigns(first.parts, second.parts) },
+      first.parts.at(-1),
+      second.parts[0],
+    );
+  const settled = rows.flatMap((runs) => settleRow(runs, oddsBetween));
   const all = [...settled, ...boards.filter((board) => !wasRead(board)).map((board) => ({ ...board, joints: UNREAD }))];
   return all.filter((board) => board.thickness > 0 && !settled.some((other) => hasGrownOver(other, board)));
 }

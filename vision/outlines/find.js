@@ -1,11 +1,12 @@
 // An outline is {shape, ...its size, place, isCut, colour, presence, core, lumber, recessed, fill, misfit}, in the picture's
 // pixels. `place` is its centre, from -1 to 1 over the picture. `presence` to `recessed` are the network's log-odds over it,
 // `fill` is the share of it that its cells cover, and `misfit` is how far its height is from what they say, on a log scale.
-import { clamp } from "../../core/statistics.js";
 import { CELL_PX, decodeReach, logOddsOf, probabilityOf } from "../looks/maps.js";
 import { sampleOf } from "../sampling.js";
+import { colourAt } from "./colour.js";
 import { fitOutline } from "./fit.js";
 import { isOneLayer, layersOf } from "./layers.js";
+import { searchAmong } from "./nearby.js";
 import { findPieces } from "./pieces.js";
 import { frameOf, isCutBy, longSideOf, mapShape, sizeOf } from "./shape.js";
 
@@ -14,25 +15,18 @@ const MAX_BOARD_DROP = 0.25;
 // Anything longer than this many times its thickness is a batten, or siding.
 const MAX_ASPECT = 30;
 // This many of a piece's cells tell its levels well enough.
-const SAMPLED_CELLS = 40;
+const SAMPLED_CELLS = 24;
+const levels = new Float32Array(SAMPLED_CELLS);
 
 function levelAtShare(levelOf, cells, share) {
-  const levels = new Float32Array(Math.min(SAMPLED_CELLS, cells.length));
   for (let i = 0; i < levels.length; i++) levels[i] = levelOf(sampleOf(cells, i));
   return levels.sort()[Math.floor(share * levels.length)];
 }
 
-// [brightness, warmth, greenness], each on a log scale, from a few pixels along the middle.
-function colourOf(size, { data, width, height }) {
-  const { fromFrame } = frameOf(size);
-  const sums = [1, 1, 1];
-  for (const share of [-0.3, -0.2, -0.1, 0, 0.1, 0.2, 0.3]) {
-    const [x, y] = fromFrame([share * size.width, (share * size.height) / 2]);
-    const at = 3 * (clamp(Math.floor(y), 0, height - 1) * width + clamp(Math.floor(x), 0, width - 1));
-    for (let k = 0; k < 3; k++) sums[k] += data[at + k];
-  }
-  return [Math.log(sums[1]), Math.log(sums[0] / sums[2]), Math.log(sums[1] ** 2 / (sums[0] * sums[2]))];
-}
+const pointsAlong = (size) =>
+  [-0.3, -0.2, -0.1, 0, 0.1, 0.2, 0.3]
+    .map((share) => [share * size.width, (share * size.height) / 2])
+    .map(frameOf(size).fromFrame);
 
 // In the look's pixels. None for a piece with no outline that a board could have.
 function outlinesOf(cells, maps) {
@@ -61,7 +55,7 @@ function inPicture({ cells, presence, misfit, ...inLook }, { maps, toPicture }, 
     ...size,
     place: [picture.width, picture.height].map((side, k) => (2 * size.centre[k]) / side - 1),
     isCut: isCutBy({ shape, ...size }, picture),
-    colour: colourOf(size, picture),
+    colour: colourAt(pointsAlong(size), picture),
     presence,
     core: levelOf("core", 0.75),
     lumber: levelOf("lumber", 0.5),
@@ -75,7 +69,7 @@ function inPicture({ cells, presence, misfit, ...inLook }, { maps, toPicture }, 
 export function findOutlines(view, picture) {
   const { maps } = view;
   const pieces = findPieces(maps).flatMap((cells) => outlinesOf(cells, maps));
-  const sound = pieces.filter((piece) => piece.presence > 0 && isOneLayer(piece));
+  const sound = searchAmong(pieces.filter((piece) => piece.presence > 0 && isOneLayer(piece)));
   return pieces
     .flatMap((piece) => {
       const layers = piece.presence > 0 ? layersOf(piece, sound, maps) : [];

@@ -17,15 +17,43 @@ export const gapAcross = (first, second) => Math.abs(downTo(first, second)) - (f
 /** The larger of those two gaps. */
 export const gapBetween = (first, second) => Math.max(gapAlong(first, second), gapAcross(first, second));
 
-/** (outline, outlines, count) -> that many others, the nearest first. */
-export function nearestTo(outline, outlines, count) {
-  const nearest = [];
-  for (const other of outlines) {
-    const apart = Math.max(0, gapAlong(outline, other)) + Math.abs(downTo(outline, other));
-    if (other === outline || (nearest.length === count && apart >= nearest[count - 1].apart)) continue;
-    let place = Math.min(nearest.length, count - 1);
-    for (; place > 0 && nearest[place - 1].apart > apart; place--) nearest[place] = nearest[place - 1];
-    nearest[place] = { other, apart };
+/**
+ * (outlines) -> {nearestTo(outline, count): that many others, the nearest first, inLineWith(outline): the others that lie
+ * beside, above or below it, however far off}. Their sizes are packed, since going through them all is then many times quicker.
+ */
+export function searchAmong(outlines) {
+  const packed = Float64Array.from(outlines.flatMap(({ centre, width, height }) => [...centre, width, height]));
+  const [gapsAlong, levels] = [0, 1].map(() => new Float64Array(outlines.length));
+
+  function measureFrom({ centre: [x, y], along: [alongX, alongY], width }) {
+    for (let i = 0; i < levels.length; i++) {
+      const dx = packed[4 * i] - x;
+      const dy = packed[4 * i + 1] - y;
+      gapsAlong[i] = Math.abs(dx * alongX + dy * alongY) - (width + packed[4 * i + 2]) / 2;
+      levels[i] = Math.abs(dy * alongX - dx * alongY);
+    }
   }
-  return nearest.map(({ other }) => other);
+
+  function nearestTo(outline, count) {
+    measureFrom(outline);
+    const apart = (i) => (gapsAlong[i] > 0 ? gapsAlong[i] : 0) + levels[i];
+    const nearest = [];
+    for (let i = 0, furthest = Infinity; i < levels.length; i++) {
+      if (apart(i) >= furthest || outlines[i] === outline) continue;
+      let place = Math.min(nearest.length, count - 1);
+      for (; place > 0 && apart(nearest[place - 1]) > apart(i); place--) nearest[place] = nearest[place - 1];
+      nearest[place] = i;
+      if (nearest.length === count) furthest = apart(nearest[count - 1]);
+    }
+    return nearest.map((i) => outlines[i]);
+  }
+
+  function inLineWith(outline) {
+    measureFrom(outline);
+    const { height } = outline;
+    return outlines.filter(
+      (other, i) => (gapsAlong[i] <= 0 || 2 * levels[i] <= height + packed[4 * i + 3]) && other !== outline,
+    );
+  }
+  return { nearestTo, inLineWith };
 }

@@ -32,8 +32,8 @@ function piecesBetweenValleys(maps) {
 
 // Only a border's better half counts, since both of its ends lie at the edges of the boards, where there is no core in any case.
 function coreAlongBorder(piece, other) {
-  const levels = piece.borders.get(other).toSorted((a, b) => b - a);
-  return mean(levels.slice(0, Math.ceil(levels.length / 2)));
+  const levels = new Float32Array(piece.borders.get(other)).sort();
+  return mean(levels.subarray(Math.floor(levels.length / 2)));
 }
 
 function absorb(kept, absorbed) {

@@ -22,12 +22,14 @@ function solveSmall(rows) {
 export function robustFit(samples, tolerance, damping) {
   const size = samples[0].terms.length + 1;
   let fit = [median(samples.map((sample) => sample.value)), ...Array(size - 1).fill(0)];
+  const rows = fit.map(() => new Float64Array(size + 1));
   for (let round = REWEIGHTINGS - 1; round >= 0; round--) {
-    const rows = Array.from({ length: size }, () => new Float64Array(size + 1));
+    const slack = tolerance * (1 << round);
+    for (const row of rows) row.fill(0);
     for (const { value, terms, weight } of samples) {
       let error = value - fit[0];
       for (let k = 1; k < size; k++) error -= fit[k] * terms[k - 1];
-      const heed = weight / (1 + (error / (tolerance * 2 ** round)) ** 2);
+      const heed = weight / (1 + (error * error) / (slack * slack));
       for (let row = 0; row < size; row++) {
         const share = row ? heed * terms[row - 1] : heed;
         for (let k = 0; k < size; k++) rows[row][k] += k ? share * terms[k - 1] : share;

@@ -75,11 +75,11 @@ function stacksOf(parts, contacts, mayJoin) {
 }
 
 /**
- * (parts, their contacts, markers) -> {stacks, chosen: those of the bundle, isUnsure: whether another choice is
- * plausible}
+ * (parts, their contacts, markers) -> {stacks, chosen: those of the bundle, stackOdds: Map of each outline to the
+ * log-odds that its stack is, isUnsure: whether another choice is plausible}
  */
 export function chooseStacks(parts, contacts, markers) {
-  if (parts.length === 0) return { stacks: [], chosen: [], isUnsure: false };
+  if (parts.length === 0) return { stacks: [], chosen: [], stackOdds: new Map(), isUnsure: false };
   const bundles = joinWhileLikely(groupsOf(parts, contacts), linkOdds, merge)
     .map(({ outlines }) => ({ outlines, prominence: prominenceOf(outlines, markers) }))
     .sort((a, b) => b.prominence - a.prominence);
@@ -104,6 +104,7 @@ export function chooseStacks(parts, contacts, markers) {
   return {
     stacks: settled,
     chosen: settled.filter(([first]) => taken.has(first)),
+    stackOdds: new Map(stacks.flatMap((stack) => stack.map((outline) => [outline, odds.get(stack)]))),
     isUnsure: hasRival || unsureWood > UNSURE_WOOD * areaOf([...taken]),
   };
 }

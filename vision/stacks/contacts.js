@@ -1,7 +1,7 @@
 // A contact is {first, second, isBelow, gap, facing, rarity}: two outlines that face each other, the second below the first or to
 // its right. The gap is in thicknesses, and `facing` is the share of the shorter side that faces the other. `rarity` runs
 // from 0, where every such gap in the picture is about as wide, to 1.
-import { alongTo, downTo, gapAcross, gapAlong } from "../outlines/nearby.js";
+import { alongTo, downTo, gapAcross, gapAlong, searchAmong } from "../outlines/nearby.js";
 
 // In thicknesses. Thin boards may stand this far apart across a bearer.
 const MAX_GAP = 8;
@@ -12,12 +12,11 @@ const MIN_FACING = 0.2;
 const ALIKE_GAP = 0.65;
 const RARE = 20;
 
-function contactsOf(first, outlines, maxGap) {
+function contactsOf(first, inLine, maxGap) {
   const [below, beside] = [[], []];
-  for (const second of outlines) {
+  for (const second of inLine) {
     const apartAlong = gapAlong(first, second);
     const apartAcross = gapAcross(first, second);
-    if (apartAlong > 0 && apartAcross > 0) continue;
     const shareAlong = -apartAlong / Math.min(first.width, second.width);
     const shareAcross = -apartAcross / Math.min(first.height, second.height);
     const isBelow = shareAlong > shareAcross;
@@ -34,7 +33,8 @@ function contactsOf(first, outlines, maxGap) {
 
 /** (outlines, the widest gap to look across) -> all their contacts. */
 export function contactsAmong(outlines, maxGap = MAX_GAP) {
-  const contacts = outlines.flatMap((first) => contactsOf(first, outlines, maxGap));
+  const { inLineWith } = searchAmong(outlines);
+  const contacts = outlines.flatMap((first) => contactsOf(first, inLineWith(first), maxGap));
   for (const isBelow of [true, false]) {
     const widestFirst = contacts.filter((contact) => contact.isBelow === isBelow).sort((a, b) => b.gap - a.gap);
     let alike = 0;

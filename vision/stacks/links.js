@@ -94,9 +94,16 @@ export function linkFeatures(first, second) {
     rareGapBeside: isBelow ? 0 : rareGap,
     overhang: 1 - sharedOf(alongBorder),
     interlock: sharedOf(acrossBorder),
+    share: Math.max(-4, Math.log(smaller.count / larger.count)),
+    lengthStep: bulk * stepBetween(...alongBorder.lengths.map(Math.log)),
     cutStep: bulk * stepBetween(smaller.cutShare, larger.cutShare),
     decentring: offCentre(smaller, larger) - Math.min(offCentre(smaller), offCentre(larger)),
     nearFrame: Math.max(0.6, nearnessToFrame(smaller), nearnessToFrame(larger)) - 0.6,
+    bothNearFrame: Math.max(0.6, Math.min(nearnessToFrame(smaller), nearnessToFrame(larger))) - 0.6,
+    borderOut: Math.max(
+      ...[0, 1].map((k) => Math.abs(mean(contacts.map(({ first, second }) => first.place[k] + second.place[k])) / 2)),
+    ),
+    seam: Math.log(contacts.length),
     sureness: Math.min(smaller.odds, larger.odds),
     surenessStep: Math.abs(smaller.odds - larger.odds),
   };

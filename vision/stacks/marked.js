@@ -39,8 +39,8 @@ const offsetsFrom = (outline, pair) =>
 
 /**
  * (two markers, outlines that are taken to be of their bundle) -> {boundsBoth: whether they stand at opposite corners,
- * isAbove: whether the bundle would lie above them, sharesOf(outlines): {inside, outside}, the shares of these that lie
- * plainly within the markers' bounds and plainly beyond them}
+ * isAbove: whether the bundle would lie above them, depthOf(outline): how far within their bounds it lies, in marker sides,
+ * sharesOf(outlines): {inside, outside}, the shares of these that lie plainly within the markers' bounds and plainly beyond them}
  */
 export function markedRegion(pair, sureOutlines) {
   const sure = sureOutlines.map((outline) => offsetsFrom(outline, pair));
@@ -64,6 +64,7 @@ export function markedRegion(pair, sureOutlines) {
   return {
     boundsBoth: axes.every(({ isLevel }) => !isLevel),
     isAbove: axes[1].isLevel && axes[1].bundleSide < 0,
+    depthOf,
     sharesOf,
   };
 }

@@ -1,6 +1,6 @@
 // How likely some outlines are to be what the photo was taken of.
 import { between, containsPoint } from "../../core/geometry.js";
-import { median, sum } from "../../core/statistics.js";
+import { mean, median, sum } from "../../core/statistics.js";
 import { probabilityOf } from "../looks/maps.js";
 import { faceOf } from "../outlines/shape.js";
 import { centreOf, markedRegion, markersBy, reachOf } from "./marked.js";
@@ -28,12 +28,24 @@ export function prominenceOf(outlines, markers) {
   return sum(weights) * markerPull(outlines, markers);
 }
 
-// In log-odds. Bricks, cartons and planks seen from the side each give some outlines, of which the network is less sure.
-// Among them a small patch is often sure by chance, so the fewer the outlines, the more is asked.
-const CONVINCING = { lumber: 4, overCount: 12, boards: 3 };
+/** (the bundle's outlines, markers) -> whether the photo has a pair of markers that do not mark these. */
+export function isPassedOver(outlines, markers) {
+  if (new Set(markers.map(({ id }) => id)).size < 2) return false;
+  const pair = markersBy(markers, outlines);
+  return pair.length < 2 || markedRegion(pair, outlines).sharesOf(outlines).outside > 0.5;
+}
 
-/** (the bundle's outlines, markers) -> whether they are lumber. Where markers stand, someone has vouched for that. */
-export const isConvincing = (outlines, markers) =>
-  markersBy(markers, outlines).length > 0 ||
-  (outlines.length >= CONVINCING.boards &&
-    median(outlines.map(({ lumber }) => lumber)) > CONVINCING.lumber + CONVINCING.overCount / outlines.length);
+// In log-odds. Bricks, cartons and planks seen from the side each give some outlines, of which the network is less sure.
+// Among them a small patch is often sure by chance, so the fewer the outlines, the more is asked. So it is when a search is retried.
+const CONVINCING = { sureness: 3, overCount: 12, retried: 1 };
+
+const surenessOf = (outlines) =>
+  median(outlines.map(({ lumber, odds }) => (lumber + odds) / 2)) - CONVINCING.overCount / outlines.length;
+
+/**
+ * (the bundle's outlines in the first look, those in the last, markers, isRetry) -> whether they are lumber. Close looks drift to
+ * whatever is most like it, so the first counts as much. Where markers stand, someone has vouched for the bundle.
+ */
+export const isConvincing = (first, last, markers, isRetry) =>
+  markersBy(markers, last).length > 0 ||
+  mean([first, last].map(surenessOf)) > CONVINCING.sureness + (isRetry ? CONVINCING.retried : 0);

@@ -6,8 +6,8 @@ import { gapBetween } from "../outlines/nearby.js";
 import { areaOf, faceOf } from "../outlines/shape.js";
 import { sideOf } from "./marked.js";
 
-// As shares of the face.
-const MOST = { unsure: 0.03, bare: 0.02 };
+// As shares of the face. With markers the total is trusted more closely, so less may be unsure.
+const MOST = { unsure: 0.035, unsureWithMarkers: 0.015, bare: 0.02 };
 // In thicknesses: the middle of a batten or a sticker is nearer to a board than this.
 const BARE_FROM = 1.5;
 // In marker sides. The boards behind a card are a guess.
@@ -35,5 +35,6 @@ export function isMuchUnread(bundle, candidates, markers) {
   const unsureWood =
     sum(within.map((outline) => areaOf([outline]) * probabilityOf(-Math.abs(outline.odds)))) +
     sum(onFace.map((marker) => (CARD * sideOf(marker)) ** 2));
-  return unsureWood > MOST.unsure * areaOf(bundle) || bareShareOf(face, bundle) > MOST.bare;
+  const mostUnsure = markers.length > 0 ? MOST.unsureWithMarkers : MOST.unsure;
+  return unsureWood > mostUnsure * areaOf(bundle) || bareShareOf(face, bundle) > MOST.bare;
 }

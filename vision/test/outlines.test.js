@@ -6,6 +6,7 @@ import { sum } from "../../core/statistics.js";
 import { withCoveredBoards } from "../joints/covered.js";
 import { CELL_PX } from "../looks/maps.js";
 import { layersOf } from "../outlines/layers.js";
+import { searchAmong } from "../outlines/nearby.js";
 import { isMuchUnread } from "../stacks/unread.js";
 import { boardAt, check, HEIGHT, markerAt, placings } from "./outlines.js";
 
@@ -18,7 +19,7 @@ function layerCountOf(width, height, saidHeight) {
     (_, i) => COLUMNS * Math.floor(i / across) + (i % across),
   );
   const piece = { cells, centre: [width / 2, height / 2], along: [1, 0], width, height, saidHeight, misfit: 0.5 };
-  return layersOf(piece, [boardAt((point) => point, [200, 350])], { columns: COLUMNS }).length;
+  return layersOf(piece, searchAmong([boardAt((point) => point, [200, 350])]), { columns: COLUMNS }).length;
 }
 
 test("a piece that runs over several layers is parted, and a beam or a board on edge is not", () =>
@@ -28,11 +29,33 @@ test("a piece that runs over several layers is parted, and a beam or a board on 
     assert.equal(layerCountOf(HEIGHT, layers * HEIGHT, HEIGHT), 1);
   }));
 
+test("a board that runs into one of the next layer is parted from it", () =>
+  check(fc.integer({ min: 0, max: 70 }), fc.integer({ min: 30, max: 80 }), (from, across) => {
+    const rows = HEIGHT / CELL_PX;
+    const block = (column, row, count) =>
+      Array.from({ length: count * rows }, (_, i) => COLUMNS * (row + Math.floor(i / count)) + column + (i % count));
+    const boards = [block(0, 0, 80), block(from, rows, across)];
+    const piece = { ...boardAt((point) => point, [0, 160]), cells: boards.flat(), misfit: 0 };
+    assert.deepEqual(layersOf(piece, searchAmong([]), { columns: COLUMNS }), boards);
+  }));
+
 test("a layer runs on behind a marker's card", () =>
   check(placings, fc.integer({ min: 150, max: 450 }), (place, x) => {
     const shown = [boardAt(place, [0, x - 90]), boardAt(place, [x + 90, 600])];
     const boards = withCoveredBoards(shown, [markerAt(place, [x, HEIGHT / 2])]);
     assert.ok(Math.abs(sum(boards.map(({ width }) => width)) - 600) < 1e-6);
+  }));
+
+test("a board that is outlined right through a card is kept", () =>
+  check(placings, fc.integer({ min: 150, max: 450 }), (place, x) => {
+    const shown = [boardAt(place, [0, 600])];
+    assert.deepEqual(withCoveredBoards(shown, [markerAt(place, [x, HEIGHT / 2])]), shown);
+  }));
+
+test("a true gap that lies off to one side under a card stays a gap", () =>
+  check(placings, fc.integer({ min: 120, max: 280 }), (place, x) => {
+    const shown = [boardAt(place, [0, 200]), boardAt(place, [450, 600])];
+    assert.deepEqual(withCoveredBoards(shown, [markerAt(place, [x, -140])]), shown);
   }));
 
 test("a hole in the face raises the question, and a whole face does not", () =>

@@ -5,6 +5,7 @@ import fc from "fast-check";
 import { chooseStacks } from "../stacks/choose.js";
 import { contactsAmong } from "../stacks/contacts.js";
 import { findParts } from "../stacks/find.js";
+import { isPassedOver } from "../stacks/subject.js";
 import { boardAt, check, HEIGHT, markerAt, placings } from "./outlines.js";
 
 const [WIDTH, COLUMNS, LAYERS, SURE] = [150, 6, 8, 6];
@@ -80,6 +81,16 @@ test("of two bundles that touch, the one under the markers is chosen", () =>
     assert.deepEqual(
       counts,
       [0, 1].map((i) => Number(i === marked)),
+    );
+  }));
+
+test("markers pass over a bundle that lies beside the one that they mark", () =>
+  check(placings.map(centred), fc.integer({ min: 10, max: 600 }), (place, gap) => {
+    const markers = markersAt(place, [100, -90], [BLOCK_WIDTH - 100, -90]);
+    const [marked, beside] = [0, BLOCK_WIDTH + gap].map((left) => blockAt(place, [left, 0]));
+    assert.deepEqual(
+      [isPassedOver(marked, markers), isPassedOver(beside, markers), isPassedOver(beside, markers.slice(1))],
+      [false, true, false],
     );
   }));
 
