@@ -8,7 +8,7 @@ export const signOf = (place, value) => (place === 0 ? 1 : value <= 0 ? 0 : plac
 /** (a judgement's sums) -> its log-odds. */
 export const totalOf = (sums) => sums.reduce((odds, value, place) => odds + value * signOf(place, value), 0);
 
-/** ("board" | "link" | "joint" | "doubt", {feature: value}) -> the log-odds that they add up to. */
+/** ("board" | "link" | "member" | "joint" | "doubt", {feature: value}) -> the log-odds that they add up to. */
 export function oddsFrom(judgement, features) {
   const weights = WEIGHTS[judgement];
   const sums = weights.base.map(() => 0);

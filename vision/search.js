@@ -50,12 +50,18 @@ function stacksNear({ chosen, stacks }, picture) {
   return stacks.filter((stack) => !chosen.includes(stack) && isNear(stack));
 }
 
-/** (a look's outlines, markers) -> what `chooseStacks` makes of them, and `candidates`: them all with their odds. */
-export function readOutlines(outlines, markers) {
+/** (a look's outlines) -> {candidates: them all with their odds, and the `parts` and `contacts` of those that are kept} */
+export function siftIntoParts(outlines) {
   const candidates = withBoardOdds(outlines);
   const kept = candidates.filter(isKept);
   const contacts = contactsAmong(kept);
-  return { candidates, ...chooseStacks(findParts(kept, contacts), contacts, markers) };
+  return { candidates, parts: findParts(kept, contacts), contacts };
+}
+
+/** (a look's outlines, markers) -> what `chooseStacks` makes of them, and their `candidates`. */
+export function readOutlines(outlines, markers) {
+  const { candidates, parts, contacts } = siftIntoParts(outlines);
+  return { candidates, ...chooseStacks(parts, contacts, markers) };
 }
 
 async function see(framing, markers, picture, tools) {

@@ -1,9 +1,7 @@
 // What one sighting teaches of which groups are one bundle.
 import { groupBy, sum } from "../../core/statistics.js";
 import { joinWhileLikely } from "../../vision/joining.js";
-import { isKept, withBoardOdds } from "../../vision/outlines/sift.js";
-import { contactsAmong } from "../../vision/stacks/contacts.js";
-import { findParts } from "../../vision/stacks/find.js";
+import { siftIntoParts } from "../../vision/search.js";
 import { groupsOf, merge } from "../../vision/stacks/grouping.js";
 import { linkFeatures } from "../../vision/stacks/links.js";
 import { isSubject, subjectShareOf } from "./sightings.js";
@@ -46,9 +44,7 @@ function againstTheRest(parts, contacts) {
 
 /** (sighting) -> its examples of the `link` judgement. */
 export function linkExamples({ outlines }) {
-  const kept = withBoardOdds(outlines).filter(isKept);
-  const contacts = contactsAmong(kept);
-  const parts = findParts(kept, contacts);
+  const { parts, contacts } = siftIntoParts(outlines);
   return [whileJoining, againstTheRest]
     .flatMap((examplesAmong) => [...groupBy(examplesAmong(parts, contacts), ({ isSo }) => isSo).values()])
     .flatMap((alike) => {

@@ -5,7 +5,7 @@ import { oddsFrom } from "../fitted.js";
 import { weakestCoreOf } from "../joints/cores.js";
 import { probabilityOf } from "../looks/maps.js";
 import { searchAmong } from "../outlines/nearby.js";
-import { longSideOf, middleOf, thicknessOf } from "../outlines/shape.js";
+import { aspectOf, longSideOf, middleOf, thicknessOf } from "../outlines/shape.js";
 import { areManyRecessed } from "./photo.js";
 
 // A board is doubtful when its outline is this likely to be wrong. Where that leaves little to check, so are the riskiest
@@ -42,7 +42,7 @@ function evidenceOnOne(board, near, view) {
       misfit: Math.min(0.5, shift),
       hollow: 1 - board.fill,
       recessed: clamp(board.recessed + 4, 0, 8),
-      slender: clamp(Math.log(longSideOf(board) / board.thickness), 0, 3),
+      slender: clamp(aspectOf(board), 0, 3),
       troubleNear: mean(near.map((other) => unsureness(Math.min(other.odds, other.presence)))),
     },
   };

@@ -4,7 +4,7 @@ import { clamp, mean, sum } from "../../core/statistics.js";
 import { probabilityOf } from "../looks/maps.js";
 import { tintBetween } from "./colour.js";
 import { alongTo, downTo, gapAcross, gapAlong, gapBetween, searchAmong } from "./nearby.js";
-import { longSideOf } from "./shape.js";
+import { aspectOf, longSideOf } from "./shape.js";
 
 const NEIGHBOURS = 10;
 // In log-odds: the network is seldom wrong beyond the first, and as good as sure beyond the second.
@@ -64,7 +64,7 @@ function shapeFeatures(outline, usual) {
     cross(outline.along, vector(side[0], side.at(-1))),
   );
   return {
-    aspect: capped(Math.log(longSideOf(outline) / outline.thickness), 3),
+    aspect: capped(aspectOf(outline), 3),
     skew: capped(skewOf(outline)),
     usualSkew: capped(usual(skewOf)),
     taper: capped(Math.abs(left - right) / outline.height),

@@ -1,11 +1,11 @@
 // An outline is {shape, ...its size, place, isCut, colour, presence, core, lumber, recessed, fill, misfit}, in the picture's
 // pixels. `place` is its centre, from -1 to 1 over the picture. `presence` to `recessed` are the network's log-odds over it,
 // `fill` is the share of it that its cells cover, and `misfit` is how far its height is from what they say, on a log scale.
-import { CELL_PX, decodeReach, logOddsOf, probabilityOf } from "../looks/maps.js";
+import { decodeReach, logOddsOf, probabilityOf } from "../looks/maps.js";
 import { sampleOf } from "../sampling.js";
 import { colourAt } from "./colour.js";
 import { fitOutline } from "./fit.js";
-import { isOneLayer, layersOf } from "./layers.js";
+import { fillOf, isOneLayer, layersOf } from "./layers.js";
 import { searchAmong } from "./nearby.js";
 import { findPieces } from "./pieces.js";
 import { frameOf, isCutBy, longSideOf, mapShape, sizeOf } from "./shape.js";
@@ -46,7 +46,8 @@ function outlinesOf(cells, maps) {
   ];
 }
 
-function inPicture({ cells, presence, misfit, ...inLook }, { maps, toPicture }, picture) {
+function inPicture(inLook, { maps, toPicture }, picture) {
+  const { cells, presence, misfit } = inLook;
   const shape = mapShape(inLook.shape, toPicture);
   const size = sizeOf(shape);
   const levelOf = (name, share) => levelAtShare((cell) => maps[name][cell], cells, share);
@@ -60,7 +61,7 @@ function inPicture({ cells, presence, misfit, ...inLook }, { maps, toPicture }, 
     core: levelOf("core", 0.75),
     lumber: levelOf("lumber", 0.5),
     recessed: levelOf("recessed", 0.5),
-    fill: Math.min(1, (cells.length * CELL_PX ** 2) / (inLook.width * inLook.height)),
+    fill: Math.min(1, fillOf(inLook)),
     misfit,
   };
 }

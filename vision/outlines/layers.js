@@ -24,15 +24,15 @@ function partedAtFaces(outline, columns) {
   return [...groupBy(outline.cells, sideOf).values()];
 }
 
+/** (an outline in the look with its `cells`) -> how many times they would fill it. */
+export const fillOf = ({ cells, width, height }) => (cells.length * CELL_PX ** 2) / (width * height);
+
 /** Whether the network bears out an outline's height. */
 export const isOneLayer = ({ misfit }) => misfit < LEAST_MISFIT;
 
 /** (an outline in the look with its `cells` and `saidHeight`, a search among those that are one layer, maps) -> its cells, as a list for each layer. */
 export function layersOf(outline, sound, { columns }) {
-  if (isOneLayer(outline)) {
-    const isOverfull = outline.cells.length * CELL_PX ** 2 > OVERFULL * outline.width * outline.height;
-    return isOverfull ? partedAtFaces(outline, columns) : [outline.cells];
-  }
+  if (isOneLayer(outline)) return fillOf(outline) > OVERFULL ? partedAtFaces(outline, columns) : [outline.cells];
   const near = sound.nearestTo(outline, NEIGHBOURS);
   const layer = median(near.map((other) => other.height));
   if (!(outline.width > ONE_LAYER * layer && outline.saidHeight < ONE_LAYER * layer)) return [outline.cells];

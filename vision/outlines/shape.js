@@ -24,6 +24,9 @@ export function sizeOf({ left, right }) {
 /** (a size) -> the greater of its width and height. */
 export const longSideOf = ({ width, height }) => Math.max(width, height);
 
+/** (a size) -> how many times as long as thick it is, on a log scale. */
+export const aspectOf = (size) => Math.log(longSideOf(size) / size.thickness);
+
 /** (a board) -> {toFrame(point), fromFrame(point)}: its own frame runs from its centre, along it and then down. */
 export const frameOf = ({ centre, along }) => ({
   toFrame: (point) => [dot(along, vector(centre, point)), cross(along, vector(centre, point))],

@@ -2,7 +2,7 @@
 import { bounds, convexHull, cross, dot } from "../../core/geometry.js";
 import { clamp, mean, median } from "../../core/statistics.js";
 import { oddsFrom } from "../fitted.js";
-import { thicknessOf } from "../outlines/shape.js";
+import { aspectOf, thicknessOf } from "../outlines/shape.js";
 import { sampleOf } from "../sampling.js";
 
 // A group of this many outlines says all it can by its sizes, its colour and its extent.
@@ -28,7 +28,7 @@ function summaryOf(group) {
     hull: convexHull([...hull, ...outlines.slice(count).flatMap(({ shape }) => [shape.left[0], shape.right.at(-1)])]),
     widest: Math.max(...sample.map(({ width }) => width)),
     place: bounds(outlines.map(({ place }) => place)),
-    aspect: usual(({ width, height }) => Math.abs(Math.log(width / height))),
+    aspect: usual(aspectOf),
     colour: [0, 1].map((k) => usual(({ colour }) => colour[k])),
     odds: Math.min(
       6,
